@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { HOUR_MS, idSchema, timestampSchema } from './common';
+import { positionSchema } from './locations';
+import { memberSummarySchema } from './members';
+
+export const ALARM_EXPIRY_MS = 2 * HOUR_MS;
+
+const alarmEndStateSchema = z.enum([
+  'resolved_pin',
+  'resolved_contact',
+  'expired',
+]);
+export type AlarmEndState = z.infer<typeof alarmEndStateSchema>;
+
+export const alarmStateSchema = z.enum([
+  'active',
+  ...alarmEndStateSchema.options,
+]);
+export type AlarmState = z.infer<typeof alarmStateSchema>;
+
+export const responseStateSchema = z.enum([
+  'notified',
+  'going',
+  'declined',
+  'arrived',
+]);
+export type ResponseState = z.infer<typeof responseStateSchema>;
+
+const pairingShape = {
+  /** Identifies a name-protected helper on both devices; otherwise `null`. */
+  helperCode: z.string().nullable(),
+  isConfirmedBySender: z.boolean(),
+};
+
+const helperSchema = memberSummarySchema.extend({
+  ...pairingShape,
+  state: responseStateSchema.extract(['going', 'arrived']),
+  location: positionSchema.nullable(),
+});
+export type Helper = z.infer<typeof helperSchema>;
+
+/** The mutable fields that are equal for every reader of an alarm. */
+const alarmProgressSchema = z.object({
+  /** Helpers in state `going` or `arrived`. */
+  goingCount: z.int(),
+});
+
+const alarmBaseSchema = alarmProgressSchema.extend({
+  id: idSchema,
+  state: alarmStateSchema,
+  sender: memberSummarySchema,
+  startedAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
+  resolvedByHelperId: idSchema.nullable(),
+  lastLocation: positionSchema.nullable(),
+  /** Server time before the read. Clients discard older snapshots. */
+  readAt: timestampSchema,
+});
+
+/** An alarm as its sender reads it. */
+export const ownAlarmSchema = alarmBaseSchema.extend({
+  role: z.literal('sender'),
+  alertedCount: z.int(),
+  /** Recipients whose device acknowledged the alarm. */
+  reachedCount: z.int(),
+  /** The nearest helpers. `goingCount` holds the total. */
+  helpers: z.array(helperSchema),
+});
+export type OwnAlarm = z.infer<typeof ownAlarmSchema>;
+
+/** An alarm as one of its recipients reads it. */
+export const receivedAlarmSchema = alarmBaseSchema.extend({
+  role: z.enum(['circle', 'nearby']),
+  response: z.object({ ...pairingShape, state: responseStateSchema }),
+});
+export type ReceivedAlarm = z.infer<typeof receivedAlarmSchema>;
+
+export const alarmSchema = z.discriminatedUnion('role', [
+  ownAlarmSchema,
+  receivedAlarmSchema,
+]);
+export type Alarm = z.infer<typeof alarmSchema>;
+
+export const alarmListSchema = z.object({ alarms: z.array(alarmSchema) });
+export type AlarmList = z.infer<typeof alarmListSchema>;
+
+export const alarmRequestSchema = z.object({
+  /** Generated on the device; the idempotency key. */
+  id: idSchema,
+  sentAt: timestampSchema,
+  location: positionSchema.nullable(),
+});
+export type AlarmRequest = z.infer<typeof alarmRequestSchema>;
+
+export const responseRequestSchema = z.object({
+  state: responseStateSchema.extract(['going', 'declined']),
+});
+export type ResponseRequest = z.infer<typeof responseRequestSchema>;
+
+export const contactRequestSchema = z.object({ helperId: idSchema });
+
+export const alarmEventSchemas = [
+  z.object({ type: z.literal('alarm.new'), alarm: receivedAlarmSchema }),
+  /** To the sender, and to the helper whose response or pairing changed. */
+  z.object({ type: z.literal('response.updated'), alarm: alarmSchema }),
+  /** To every recipient, coalesced. */
+  z.object({
+    type: z.literal('alarm.updated'),
+    alarmId: idSchema,
+    readAt: timestampSchema,
+    progress: alarmProgressSchema,
+  }),
+  /** Has a `noticeId` for going helpers and the circle; silent for the rest. */
+  z.object({
+    type: z.literal('alarm.ended'),
+    noticeId: idSchema.optional(),
+    alarmId: idSchema,
+    sender: memberSummarySchema,
+    state: alarmEndStateSchema,
+    endedAt: timestampSchema,
+  }),
+] as const;

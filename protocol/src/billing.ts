@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { timestampSchema } from './common';
+
+export const planSchema = z.enum(['monthly', 'yearly']);
+export type Plan = z.infer<typeof planSchema>;
+
+export const subscriptionSchema = z.object({
+  status: z.enum(['trial', 'active', 'expired', 'cancelled']),
+  plan: planSchema.nullable(),
+  /** End of the paid period, also when `status` is `cancelled`. */
+  renewsAt: timestampSchema.nullable(),
+});
+export type Subscription = z.infer<typeof subscriptionSchema>;
