@@ -1,0 +1,41 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import * as members from './migrations/001_members';
+import * as identity from './migrations/002_identity';
+import * as circle from './migrations/003_circle';
+import * as locations from './migrations/004_locations';
+import * as alarms from './migrations/005_alarms';
+import * as realtime from './migrations/006_realtime';
+import * as recordings from './migrations/007_recordings';
+import * as places from './migrations/008_places';
+import * as walks from './migrations/009_walks';
+import * as billing from './migrations/010_billing';
+import * as reports from './migrations/011_reports';
+import * as safety from './migrations/012_safety';
+
+const migrations = {
+  '001_members': members,
+  '002_identity': identity,
+  '003_circle': circle,
+  '004_locations': locations,
+  '005_alarms': alarms,
+  '006_realtime': realtime,
+  '007_recordings': recordings,
+  '008_places': places,
+  '009_walks': walks,
+  '010_billing': billing,
+  '011_reports': reports,
+  '012_safety': safety,
+};
+
+/** Kysely holds an advisory lock, so servers may start concurrently. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: db.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw new Error('Database migration failed', { cause: error });
+  }
+}

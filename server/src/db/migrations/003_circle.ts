@@ -1,0 +1,16 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE TABLE circle_links (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      owner_key integer NOT NULL REFERENCES members (key) ON DELETE CASCADE,
+      contact_key integer NOT NULL REFERENCES members (key) ON DELETE CASCADE,
+      status text NOT NULL CHECK (status IN ('pending', 'accepted')),
+      created_at timestamptz NOT NULL,
+      UNIQUE (owner_key, contact_key),
+      CHECK (owner_key <> contact_key)
+    );
+    CREATE INDEX ON circle_links (contact_key);
+  `.execute(db);
+}

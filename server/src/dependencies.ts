@@ -1,0 +1,40 @@
+import type { Writable } from 'node:stream';
+import type { Language, Plan, ServerEvent } from '@bavn/protocol';
+import type { Settings } from './settings';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface PushMessage {
+  pushToken: string;
+  language: Language;
+  event: ServerEvent;
+}
+
+/** Reaches devices that have no socket. */
+export interface PushSender {
+  send(messages: PushMessage[]): Promise<void>;
+}
+
+export interface VerifiedPurchase {
+  /** Stable across renewals of one store subscription. */
+  purchaseId: string;
+  plan: Plan;
+  periodEndsAt: Date;
+  willRenew: boolean;
+}
+
+export interface PurchaseVerifier {
+  /** Resolves `null` for an invalid `proof`; rejects when the store is unreachable. */
+  verify(proof: string): Promise<VerifiedPurchase | null>;
+}
+
+/** Everything outside the server. An entry point builds these and passes them in. */
+export interface ServerDependencies {
+  settings: Settings;
+  clock: Clock;
+  pushSender: PushSender | null;
+  purchaseVerifier: PurchaseVerifier | null;
+  logStream: Writable;
+}

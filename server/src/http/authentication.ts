@@ -1,0 +1,39 @@
+import type { ServerContext } from '../context';
+import { type Caller, findCaller } from '../identity/sessions';
+import type { HttpServer } from './createHttpServer';
+import { RequestError } from './RequestError';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Omitted: a full session is required. `upload` also admits upload-only sessions. */
+    access?: 'public' | 'upload';
+  }
+  interface FastifyRequest {
+    /** Unset on routes with `access: 'public'`. */
+    caller: Caller;
+  }
+}
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+export function registerAuthentication(
+  server: HttpServer,
+  context: ServerContext,
+): void {
+  server.decorateRequest('caller');
+  server.addHook('onRequest', async request => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token ? await findCaller(context, token) : undefined;
+    if (!caller || (caller.isUploadOnly && access !== 'upload')) {
+      throw new RequestError(
+        'unauthenticated',
+        'The Authorization header has no valid bearer token',
+      );
+    }
+    request.caller = caller;
+  });
+}

@@ -1,0 +1,66 @@
+import { SERVER_TIME_HEADER } from '@bavn/protocol';
+import swagger from '@fastify/swagger';
+import fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import manifest from '../../package.json' with { type: 'json' };
+import type { ServerDependencies } from '../dependencies';
+import { handleError } from './errorHandler';
+import { logSerializers } from './logSerializers';
+import { RequestError } from './RequestError';
+
+const JSON_BODY_LIMIT_BYTES = 64 * 1024;
+
+export async function createHttpServer({
+  settings,
+  clock,
+  logStream,
+}: ServerDependencies) {
+  const server = fastify({
+    bodyLimit: JSON_BODY_LIMIT_BYTES,
+    frameworkErrors: handleError,
+    logger: {
+      level: settings.LOG_LEVEL,
+      stream: logStream,
+      serializers: logSerializers,
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(request => {
+    throw new RequestError(
+      'not_found',
+      `No ${request.method} route matches the URL`,
+    );
+  });
+  server.addHook('onSend', (_request, reply, payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    reply.header('cache-control', 'no-store');
+    done(null, payload);
+  });
+
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Bavn', version: manifest.version },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+      security: [{ bearer: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  server.get('/openapi.json', { config: { access: 'public' } }, () =>
+    server.swagger(),
+  );
+
+  return server;
+}
+
+export type HttpServer = Awaited<ReturnType<typeof createHttpServer>>;

@@ -1,0 +1,24 @@
+import type { Language, Plan } from '@bavn/protocol';
+import type { Generated } from 'kysely';
+
+export interface MemberTables {
+  members: {
+    id: Generated<string>;
+    /** Compact internal key for foreign keys and fan-out. Never leaves the server. */
+    key: Generated<number>;
+    issuer: string;
+    pseudonymId: string;
+    displayName: string | null;
+    pinHash: string | null;
+    alertRadiusKm: number | null;
+    language: Language;
+    pushToken: string | null;
+    trialEndsAt: Date;
+    subscriptionPlan: Plan | null;
+    subscriptionRenewsAt: Date | null;
+    subscriptionWillRenew: Generated<boolean>;
+    /** Until when the member may start an alarm or a walk. Billing maintains it. */
+    accessEndsAt: Date;
+    createdAt: Date;
+  };
+}

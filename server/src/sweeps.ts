@@ -1,0 +1,63 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@bavn/protocol';
+import { accountSweeps } from './account/sweeps';
+import { alarmSweeps } from './alarms/sweeps';
+import { billingSweeps } from './billing/sweeps';
+import { circleSweeps } from './circle/sweeps';
+import type { ServerContext } from './context';
+import type { HttpServer } from './http/createHttpServer';
+import { identitySweeps } from './identity/sweeps';
+import { locationSweeps } from './locations/sweeps';
+import { realtimeSweeps } from './realtime/sweeps';
+import { recordingSweeps } from './recordings/sweeps';
+import { walkSweeps } from './walks/sweeps';
+
+/** Idempotent, and safe to run on several servers at once. */
+type Sweep = (context: ServerContext) => Promise<unknown>;
+
+const SWEEP_INTERVAL_MS = 3 * SECOND_MS;
+
+const sweeps: Record<string, Sweep> = {
+  ...identitySweeps,
+  ...locationSweeps,
+  ...alarmSweeps,
+  ...recordingSweeps,
+  ...circleSweeps,
+  ...walkSweeps,
+  ...billingSweeps,
+  ...accountSweeps,
+  ...realtimeSweeps,
+};
+
+/** Runs every sweep once, in order. Rejects at the first failure. */
+export async function runSweeps(context: ServerContext): Promise<void> {
+  for (const sweep of Object.values(sweeps)) {
+    await sweep(context);
+  }
+}
+
+/** Gives each sweep its own loop, so a slow or failing one delays no other. */
+export function scheduleSweeps(
+  server: HttpServer,
+  context: ServerContext,
+): void {
+  const shutdown = new AbortController();
+  const loops = Promise.allSettled(
+    Object.entries(sweeps).map(async ([name, sweep]) => {
+      // A signal per loop stays under EventTarget's listener limit.
+      const signal = AbortSignal.any([shutdown.signal]);
+      while (!signal.aborted) {
+        try {
+          await sweep(context);
+        } catch (err) {
+          context.log.error({ err, sweep: name }, 'sweep failed');
+        }
+        await sleep(SWEEP_INTERVAL_MS, undefined, { signal });
+      }
+    }),
+  );
+  server.addHook('preClose', async () => {
+    shutdown.abort();
+    await loops;
+  });
+}

@@ -1,0 +1,32 @@
+import { SERVER_TIME_HEADER } from '@bavn/protocol';
+import { expect, test } from 'vitest';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+
+test('reports ready when the database answers', async () => {
+  expect((await server.anonymous.get('/health/ready')).status).toBe(200);
+});
+
+test('returns the standard error body for an unknown route', async () => {
+  expect(await server.anonymous.get('/unknown')).toMatchObject({
+    status: 404,
+    body: { error: { code: 'not_found' } },
+  });
+});
+
+test('sends the injected clock in the server time header', async () => {
+  const response = await server.anonymous.get('/health/live');
+  expect(response.headers.get(SERVER_TIME_HEADER)).toBe(server.getTimestamp());
+});
+
+test('omits query strings from the log', async () => {
+  await server.anonymous.get('/health/live?code=secret-code');
+  expect(server.logLines.join('')).toContain('/health/live');
+  expect(server.logLines.join('')).not.toContain('secret-code');
+});
+
+test('lists registered routes in the OpenAPI document', async () => {
+  const { body } = await server.anonymous.get('/openapi.json');
+  expect(body.paths).toHaveProperty(['/health/ready']);
+});
