@@ -1,0 +1,20 @@
+import { errorResponseSchema } from '@bavn/protocol';
+import { z } from 'zod';
+
+const serverErrorSchema = errorResponseSchema.shape.error;
+
+/** `network` covers everything that is not our server's answer: timeouts, proxies, captive portals. */
+const requestFailureSchema = serverErrorSchema.extend({
+  code: z.enum([...serverErrorSchema.shape.code.options, 'network']),
+});
+export type RequestFailure = z.infer<typeof requestFailureSchema>;
+
+/** Narrows a caught value. Anything that is not a request failure becomes `internal`. */
+export function toRequestFailure(error: unknown): RequestFailure {
+  return (
+    requestFailureSchema.safeParse(error).data ?? {
+      code: 'internal',
+      message: 'Unexpected client error',
+    }
+  );
+}

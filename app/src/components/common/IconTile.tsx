@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
+import { usePalette } from '../../theme/usePalette';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  /** The large round form that heads a screen. */
+  hero?: boolean;
+}
+
+export function IconTile({ icon, tone = 'info', hero = false }: Props) {
+  const { tint, foreground } = usePalette()[tone];
+  return (
+    <View style={[styles.tile, hero && styles.hero, { backgroundColor: tint }]}>
+      <Icon name={icon} color={foreground} size={hero ? 36 : 22} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radii.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  hero: {
+    width: 72,
+    height: 72,
+    borderRadius: radii.round,
+    alignSelf: 'center',
+  },
+});

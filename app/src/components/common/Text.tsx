@@ -1,0 +1,46 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type TextVariant, typeScale } from '../../theme/typeScale';
+import { usePalette } from '../../theme/usePalette';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: string;
+  centered?: boolean;
+  /** Fixed-width digits, for timers. */
+  tabular?: boolean;
+}
+
+const QUIET_VARIANTS: TextVariant[] = ['detail', 'caption', 'overline'];
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color,
+  centered,
+  tabular,
+  style,
+  ...textProps
+}: Props) {
+  const palette = usePalette();
+  const defaultColor = QUIET_VARIANTS.includes(variant)
+    ? palette.quietText
+    : palette.text;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typeScale[variant],
+        { color: color ?? defaultColor },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

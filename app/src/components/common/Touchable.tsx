@@ -1,0 +1,28 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { opacities, sizes } from '../../theme/metrics';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with a button role, the minimum touch target and pressed feedback. */
+export function Touchable({ style, ...pressableProps }: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  pressed: { opacity: opacities.pressed },
+});

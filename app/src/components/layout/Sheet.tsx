@@ -1,0 +1,112 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, space } from '../../theme/metrics';
+import { brandColors, palettes } from '../../theme/palette';
+import { ColorSchemeContext } from '../../theme/usePalette';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { SetOpenSheetCountContext } from './SheetHost';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Rendered in `SheetHost`, outside the navigator's context. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const colorScheme = useContext(ColorSchemeContext);
+  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    setOpenSheetCount?.(count => count + 1);
+    return () => setOpenSheetCount?.(count => count - 1);
+  }, [setOpenSheetCount]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <ColorSchemeContext value={colorScheme}>
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.backdrop}
+          />
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: palettes[colorScheme].page,
+                paddingBottom: insets.bottom,
+              },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            <ScrollView contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </ColorSchemeContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: brandColors.scrim },
+  backdrop: { flexGrow: 1, minHeight: space.xl },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,31 @@
+import type { en } from '../en';
+
+export const common: typeof en.common = {
+  appName: 'Bavn',
+  banner: 'Bavn erstatter ikke 112.',
+  callEmergency: 'Ring 112',
+  dialerFailed: 'Opkaldet kunne ikke åbnes. Tast selv 112.',
+  back: 'Tilbage',
+  close: 'Luk',
+  cancel: 'Annuller',
+  continue: 'Fortsæt',
+  done: 'Færdig',
+  retry: 'Prøv igen',
+  loading: 'Henter',
+  loadFailed: 'Indholdet kunne ikke hentes',
+  verified: 'Identitet bekræftet',
+  protectedName: 'Bekræftet medlem med navnebeskyttelse',
+  protectedNameShort: 'Et bekræftet medlem',
+  tabs: {
+    home: 'Hjem',
+    circle: 'Kreds',
+    history: 'Historik',
+    settings: 'Indstillinger',
+  },
+  failure: {
+    network:
+      'Der er ingen forbindelse til Bavn. Tjek dit netværk, og prøv igen.',
+    rateLimited: 'For mange forsøg. Vent lidt, og prøv igen.',
+    unknown: 'Det lykkedes ikke. Prøv igen senere.',
+  },
+};

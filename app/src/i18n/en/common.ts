@@ -1,0 +1,28 @@
+export const common = {
+  appName: 'Bavn',
+  banner: 'Bavn does not replace 112.',
+  callEmergency: 'Call 112',
+  dialerFailed: 'The dialler did not open. Dial 112 yourself.',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  done: 'Done',
+  retry: 'Try again',
+  loading: 'Loading',
+  loadFailed: 'This could not be loaded',
+  verified: 'Identity-checked',
+  protectedName: 'Verified member, name protected',
+  protectedNameShort: 'A verified member',
+  tabs: {
+    home: 'Home',
+    circle: 'Circle',
+    history: 'History',
+    settings: 'Settings',
+  },
+  failure: {
+    network: 'Bavn cannot be reached. Check your connection and try again.',
+    rateLimited: 'Too many tries. Wait a little and try again.',
+    unknown: 'That did not work. Try again later.',
+  },
+};

@@ -1,0 +1,63 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Circle: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  PinSetup: undefined;
+  PermissionSetup: undefined;
+
+  ActiveAlarm: undefined;
+  CancelAlarm: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AlarmDetail: { alarmId: string };
+  AlarmHistory: { alarmId: string };
+
+  AddContact: undefined;
+  InviteCode: undefined;
+
+  WalkSetup: undefined;
+  ActiveWalk: undefined;
+  WalkPin: { action: 'end' | 'extend' };
+  FollowWalk: { walkId: string };
+
+  Permissions: undefined;
+  ChangePin: undefined;
+  Subscription: undefined;
+  Paywall: undefined;
+  ExportData: undefined;
+  DeleteAccount: undefined;
+  ProblemReport: undefined;
+  About: undefined;
+  LegalDocument: { document: 'privacy' | 'terms' };
+
+  Readiness: undefined;
+  Practice: undefined;
+  TestPin: undefined;
+  DuressPin: undefined;
+  Visibility: undefined;
+  ReportAlarm: { alarmId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends StackParams {}
+  }
+}

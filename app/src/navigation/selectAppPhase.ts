@@ -1,0 +1,15 @@
+import type { RootState } from '../store/rootReducer';
+
+export type AppPhase =
+  'signedOut' | 'pinSetup' | 'permissionSetup' | 'ownAlarm' | 'main';
+
+export function selectAppPhase(state: RootState): AppPhase {
+  const { member } = state.session;
+  if (!member) {
+    return 'signedOut';
+  }
+  if (!member.hasPin) {
+    return 'pinSetup';
+  }
+  return state.permissions.isReviewPending ? 'permissionSetup' : 'main';
+}

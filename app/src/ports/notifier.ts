@@ -1,0 +1,31 @@
+import type { Unsubscribe } from './common';
+
+/** The screen that a tap on a notification opens. */
+export type NotificationTarget =
+  | { kind: 'alarm' | 'walk' | 'alarmHistory'; id: string }
+  | { kind: 'circle' | 'home' };
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  /** Both channels play Bavn's sound; `urgent` is also time-sensitive. */
+  channel: 'urgent' | 'update';
+  /** Localized; Android shows it in the system settings. */
+  channelName: string;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+export interface Notifier {
+  show(notification: LocalNotification): Promise<void>;
+  schedule(
+    notification: LocalNotification,
+    deviceTimeMs: number,
+  ): Promise<void>;
+  /** Removes a displayed or scheduled notification. */
+  cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** Also delivers, once, the tap that launched the app. */
+  onOpen(handler: (target: NotificationTarget) => void): Unsubscribe;
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const alarmsSlice = createSlice({
+  name: 'alarms',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const problemReportSlice = createSlice({
+  name: 'problemReport',
+  initialState: {},
+  reducers: {},
+});

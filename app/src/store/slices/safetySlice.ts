@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const safetySlice = createSlice({
+  name: 'safety',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const savedPlacesSlice = createSlice({
+  name: 'savedPlaces',
+  initialState: {},
+  reducers: {},
+});

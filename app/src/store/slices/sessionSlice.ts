@@ -1,0 +1,41 @@
+import type { Member } from '@bavn/protocol';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  sessionEnded,
+  type SessionEndReason,
+  sessionStarted,
+} from '../actions';
+
+interface SessionState {
+  /** Persisted, so that Home and SOS need no request at launch. */
+  member: Member | null;
+  endReason: SessionEndReason | null;
+}
+
+const initialState: SessionState = { member: null, endReason: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    memberReceived(state, action: PayloadAction<Member>) {
+      // A response that arrives after sign-out must not restore the session.
+      if (state.member?.id === action.payload.id) {
+        state.member = action.payload;
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(sessionStarted, (_state, action) => ({
+        member: action.payload.member,
+        endReason: null,
+      }))
+      .addCase(sessionEnded, (_state, action) => ({
+        member: null,
+        endReason: action.payload,
+      }));
+  },
+});
+
+export const { memberReceived } = sessionSlice.actions;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const signInSlice = createSlice({
+  name: 'signIn',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sosSlice = createSlice({
+  name: 'sos',
+  initialState: {},
+  reducers: {},
+});

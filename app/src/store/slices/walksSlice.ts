@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const walksSlice = createSlice({
+  name: 'walks',
+  initialState: {},
+  reducers: {},
+});
