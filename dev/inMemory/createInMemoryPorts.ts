@@ -43,7 +43,10 @@ export function createInMemoryPorts(overrides: Partial<Ports> = {}) {
     files: {
       writeText: resolveVoid,
       listFiles: () => Promise.resolve([]),
+      copy: resolveVoid,
       remove: resolveVoid,
+      computeSha256: rejectUnavailable,
+      zipDirectory: resolveVoid,
       share: resolveVoid,
       upload: rejectUnavailable,
       download: rejectUnavailable,
