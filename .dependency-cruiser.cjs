@@ -4,9 +4,10 @@ const nativeOnlyPackages = [
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/(geolocation|netinfo)',
+  '@sayem314/react-native-keep-awake',
   'react-native-(audio-api|device-info|get-random-values|haptic-feedback)',
   'react-native-(inappbrowser-reborn|keychain|maps|permissions|share|tts)',
-  'react-native-(nitro-image|nitro-modules|video|vision-camera)',
+  'react-native-(config|nitro-image|nitro-modules|video|vision-camera)',
 ];
 
 module.exports = {
