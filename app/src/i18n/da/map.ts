@@ -1,3 +1,12 @@
 import type { en } from '../en';
 
-export const map: typeof en.map = {};
+export const map: typeof en.map = {
+  recenter: 'Centrér kortet',
+  openInMaps: 'Åbn i kort',
+  openFailed: 'Der kunne ikke åbnes en kort-app.',
+  noPosition: 'Ingen position endnu',
+  veryClose: 'Helt tæt på dig',
+  live: 'Live',
+  accuracyAndAge: 'Inden for {{accuracy}} · {{age}}',
+  stalePosition: 'Seneste position {{age}}, inden for {{accuracy}}',
+};

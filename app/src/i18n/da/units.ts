@@ -1,3 +1,36 @@
 import type { en } from '../en';
 
-export const units: typeof en.units = {};
+export const units: typeof en.units = {
+  language: 'da',
+  decimalSeparator: ',',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  seconds_one: '{{count}} sekund',
+  seconds_other: '{{count}} sekunder',
+  minutes: '{{count}} min.',
+  hours_one: '{{count}} time',
+  hours_other: '{{count}} timer',
+  hoursAndMinutes: '{{hours}} t. {{minutes}} min.',
+  days_one: '{{count}} dag',
+  days_other: '{{count}} dage',
+  justNow: 'lige nu',
+  ago: 'for {{duration}} siden',
+  list: '{{leadingItems}} og {{lastItem}}',
+  patterns: {
+    clockTime: 'HH.mm',
+    date: 'd. MMMM',
+    dateWithYear: 'd. MMMM yyyy',
+    dateTime: "d. MMMM 'kl.' HH.mm",
+  },
+  directions: {
+    north: 'nord',
+    northEast: 'nordøst',
+    east: 'øst',
+    southEast: 'sydøst',
+    south: 'syd',
+    southWest: 'sydvest',
+    west: 'vest',
+    northWest: 'nordvest',
+  },
+  offset: '{{distance}} mod {{direction}}',
+};

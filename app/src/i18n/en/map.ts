@@ -1,1 +1,10 @@
-export const map = {};
+export const map = {
+  recenter: 'Re-centre the map',
+  openInMaps: 'Open in maps',
+  openFailed: 'No map app could be opened.',
+  noPosition: 'No position yet',
+  veryClose: 'Very close to you',
+  live: 'Live',
+  accuracyAndAge: 'Within {{accuracy}} · {{age}}',
+  stalePosition: 'Last position {{age}}, within {{accuracy}}',
+};

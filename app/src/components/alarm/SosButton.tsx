@@ -1,0 +1,118 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  useLongPressGesture,
+} from 'react-native-gesture-handler';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  HOLD_DURATION_MS,
+  type HoldSource,
+  useSosHold,
+} from '../../hooks/useSosHold';
+import { radii } from '../../theme/metrics';
+import { brandColors } from '../../theme/palette';
+import { Text } from '../common/Text';
+import { HoldRing } from './HoldRing';
+
+const COMPACT_DIAMETER = 96;
+/** Exceeds any screen, so that a drifting finger never fails the gesture. */
+const MAX_DRIFT_DISTANCE = 10_000;
+
+interface Props {
+  /** Including the ring. Defaults to the compact size. */
+  diameter?: number;
+  onHoldCompleted: () => void;
+  onHoldChange?: (source: HoldSource | null) => void;
+}
+
+/** Keep it out of scroll views, which would take over a drifting touch. */
+export function SosButton({
+  diameter = COMPACT_DIAMETER,
+  onHoldCompleted,
+  onHoldChange,
+}: Props) {
+  const { t } = useTranslation();
+  const { hold, startHold, cancelHold, completeHold } =
+    useSosHold(onHoldCompleted);
+  const holdSource = hold?.source ?? null;
+  const isAssistiveHold = holdSource === 'assistive';
+  const gesture = useLongPressGesture({
+    testID: 'sos-hold',
+    minDuration: HOLD_DURATION_MS,
+    maxDistance: MAX_DRIFT_DISTANCE,
+    shouldCancelWhenOutside: false,
+    disableReanimated: true,
+    onBegin: () => startHold('touch'),
+    onActivate: () => completeHold(),
+    onFinalize: () => cancelHold(),
+  });
+
+  useEffect(() => {
+    onHoldChange?.(holdSource);
+  }, [holdSource, onHoldChange]);
+  useAnnouncement(isAssistiveHold ? t('alarm.sos.countdownStarted') : null);
+
+  function toggleAssistiveHold() {
+    if (hold) {
+      cancelHold();
+    } else {
+      startHold('assistive');
+    }
+  }
+
+  function handlePress({ nativeEvent }: GestureResponderEvent) {
+    // A press from a keyboard, a switch or TalkBack has no pointer coordinates.
+    if (!nativeEvent.pageX && !nativeEvent.pageY) {
+      toggleAssistiveHold();
+    }
+  }
+
+  const ringWidth = Math.max(5, Math.round(diameter / 24));
+  const fontSize = Math.round(diameter * (hold ? 0.34 : 0.22));
+  return (
+    <GestureDetector gesture={gesture}>
+      <Pressable
+        role="button"
+        aria-label={t(isAssistiveHold ? 'alarm.sos.stop' : 'alarm.sos.label')}
+        accessibilityHint={isAssistiveHold ? undefined : t('alarm.sos.hint')}
+        onAccessibilityTap={toggleAssistiveHold}
+        onPress={handlePress}
+        style={{ width: diameter, height: diameter, padding: 2 * ringWidth }}
+      >
+        <HoldRing
+          diameter={diameter}
+          strokeWidth={ringWidth}
+          isFilling={hold !== null}
+        />
+        <View style={styles.disc}>
+          <Text
+            variant="display"
+            color={brandColors.white}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: 1.25 * fontSize }}
+          >
+            {hold?.secondsLeft ?? t('alarm.sos.label')}
+          </Text>
+        </View>
+      </Pressable>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: brandColors.sos,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,69 @@
+import { SECOND_MS } from '@bavn/protocol';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { usePorts } from './usePorts';
+
+const HOLD_SECOND_COUNT = 3;
+export const HOLD_DURATION_MS = HOLD_SECOND_COUNT * SECOND_MS;
+
+/** A `touch` hold is completed by its gesture, an `assistive` one by the countdown. */
+export type HoldSource = 'touch' | 'assistive';
+
+interface Hold {
+  source: HoldSource;
+  secondsLeft: number;
+}
+
+/** The SOS countdown and its haptics. Leaving the foreground cancels it. */
+export function useSosHold(onCompleted: () => void) {
+  const { haptics, lifecycle } = usePorts();
+  const [hold, setHold] = useState<Hold | null>(null);
+  // Gesture events can arrive before a render, so the timer marks a running hold.
+  const tickTimer = useRef<ReturnType<typeof setInterval> | null>(null);
+
+  const cancelHold = useCallback(() => {
+    if (tickTimer.current !== null) {
+      clearInterval(tickTimer.current);
+      tickTimer.current = null;
+    }
+    setHold(null);
+  }, []);
+
+  function completeHold() {
+    if (tickTimer.current === null) {
+      return;
+    }
+    cancelHold();
+    onCompleted();
+    haptics.vibrate('holdCompleted');
+  }
+
+  function startHold(source: HoldSource) {
+    cancelHold();
+    let secondsLeft = HOLD_SECOND_COUNT;
+    function advanceCountdown() {
+      if (secondsLeft > 0) {
+        setHold({ source, secondsLeft });
+        haptics.vibrate('tick');
+        secondsLeft -= 1;
+      } else if (source === 'assistive') {
+        completeHold();
+      }
+    }
+    tickTimer.current = setInterval(advanceCountdown, SECOND_MS);
+    advanceCountdown();
+  }
+
+  useEffect(() => {
+    const unsubscribe = lifecycle.onChange(isForeground => {
+      if (!isForeground) {
+        cancelHold();
+      }
+    });
+    return () => {
+      unsubscribe();
+      cancelHold();
+    };
+  }, [lifecycle, cancelHold]);
+
+  return { hold, startHold, cancelHold, completeHold };
+}
