@@ -7,7 +7,7 @@ const nativeOnlyPackages = [
   '@sayem314/react-native-keep-awake',
   'react-native-(audio-api|device-info|get-random-values|haptic-feedback)',
   'react-native-(inappbrowser-reborn|keychain|maps|permissions|share|tts)',
-  'react-native-(config|nitro-image|nitro-modules|video|vision-camera)',
+  'react-native-(config|nitro-image|nitro-modules|video|vision-camera|zip-archive)',
 ];
 
 module.exports = {
