@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../../hooks/usePorts';
 import { elevations, radii, space } from '../../theme/metrics';
+import { brandColors } from '../../theme/palette';
 import { ColorSchemeContext, usePalette } from '../../theme/usePalette';
 import { IconButton } from '../common/IconButton';
 import { MapFallback } from './MapFallback';
