@@ -1,1 +1,62 @@
-export {};
+import { z } from 'zod';
+import { languageSchema, timestampSchema } from './common';
+import { memberSchema } from './members';
+
+export const SIGN_IN_CALLBACK_PATH = '/sign-in/callback';
+
+/** Body of `POST /sign-in`. */
+export const signInRequestSchema = z.object({ language: languageSchema });
+
+export const signInAttemptSchema = z.object({
+  authorizationUrl: z.url(),
+  /** Stays in the app instance that began the sign-in. No URL contains it. */
+  instanceSecret: z.string(),
+});
+export type SignInAttempt = z.infer<typeof signInAttemptSchema>;
+
+/** Body of `POST /sessions` and `POST /me/pin/reset`. */
+export const assertionRequestSchema = z.object({
+  assertion: z.string().max(1024),
+  instanceSecret: z.string().max(128),
+});
+export type AssertionRequest = z.infer<typeof assertionRequestSchema>;
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  member: memberSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+/** Until `expiresAt`, the session may call `PUT /me/pin` once without the current PIN. */
+export const pinResetGrantSchema = z.object({ expiresAt: timestampSchema });
+export type PinResetGrant = z.infer<typeof pinResetGrantSchema>;
+
+const brokerFailureSchema = z.enum([
+  'cancelled',
+  'refused',
+  'unreachable',
+  'expired',
+]);
+export type BrokerFailure = z.infer<typeof brokerFailureSchema>;
+
+export type SignInResult = { assertion: string } | { failure: BrokerFailure };
+
+const SIGN_IN_LINK_PATTERN =
+  /^bavn:\/\/sign-in\/?\?(assertion|failure)=([\w.-]+)/;
+
+export function formatSignInLink(result: SignInResult): string {
+  return 'assertion' in result
+    ? `bavn://sign-in?assertion=${result.assertion}`
+    : `bavn://sign-in?failure=${result.failure}`;
+}
+
+/** Returns `null` when `link` carries no sign-in result. */
+export function parseSignInLink(link: string): SignInResult | null {
+  const [, parameter, value] = SIGN_IN_LINK_PATTERN.exec(link) ?? [];
+  if (value === undefined) {
+    return null;
+  }
+  return parameter === 'assertion'
+    ? { assertion: value }
+    : { failure: brokerFailureSchema.catch('refused').parse(value) };
+}

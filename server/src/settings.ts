@@ -7,6 +7,34 @@ const requiredTextSchema = z
   .string({ error: 'is required' })
   .trim()
   .min(1, 'is required');
+const wordListSchema = requiredTextSchema.transform(text => text.split(/\s+/));
+
+/** The scopes with which MitID brokers release a CPR number or an address. */
+const FORBIDDEN_SCOPE_PATTERN = /^(ssn(\..+)?|nin|address|nemid\.pid)$/i;
+
+const scopesSchema = wordListSchema
+  .refine(scopes => scopes.includes('openid'), 'must include openid')
+  .refine(
+    scopes => !scopes.some(scope => FORBIDDEN_SCOPE_PATTERN.test(scope)),
+    'must not request a CPR number or an address',
+  );
+
+/** The low level accepts a password alone. */
+const assuranceLevelsSchema = wordListSchema.refine(
+  levels => !levels.some(level => /\blow$/i.test(level)),
+  'must not include the low level',
+);
+
+const DEFAULT_ASSURANCE_LEVELS = [
+  'https://data.gov.dk/concept/core/nsis/Substantial',
+  'https://data.gov.dk/concept/core/nsis/High',
+].join(' ');
+
+const queryStringSchema = z
+  .string()
+  .trim()
+  .regex(/^([\w.-]+=[^&]+(&|$))*$/, 'must have the form name=value&name=value')
+  .transform(query => Object.fromEntries(new URLSearchParams(query)));
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
@@ -21,6 +49,15 @@ const settingsSchema = z.object({
   OIDC_ISSUER: httpsUrlSchema,
   OIDC_CLIENT_ID: requiredTextSchema,
   OIDC_CLIENT_SECRET: requiredTextSchema,
+  OIDC_SCOPES: scopesSchema.prefault('openid profile'),
+  OIDC_EXTRA_PARAMETERS: queryStringSchema.prefault(''),
+  OIDC_NAME_CLAIM: requiredTextSchema
+    .refine(claim => /name/i.test(claim), 'must be a name claim')
+    .default('name'),
+  OIDC_ASSURANCE_CLAIM: requiredTextSchema.default('acr'),
+  OIDC_ASSURANCE_LEVELS: assuranceLevelsSchema.prefault(
+    DEFAULT_ASSURANCE_LEVELS,
+  ),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,5 +1,5 @@
 import type { Language, Plan } from '@bavn/protocol';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export interface MemberTables {
   members: {
@@ -10,6 +10,9 @@ export interface MemberTables {
     pseudonymId: string;
     displayName: string | null;
     pinHash: string | null;
+    /** Attempts since the last correct PIN or the last lockout. */
+    pinAttemptCount: Generated<number>;
+    pinLockedUntil: Date | null;
     alertRadiusKm: number | null;
     language: Language;
     pushToken: string | null;
@@ -22,3 +25,5 @@ export interface MemberTables {
     createdAt: Date;
   };
 }
+
+export type MemberRow = Selectable<MemberTables['members']>;

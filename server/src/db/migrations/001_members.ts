@@ -9,6 +9,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       pseudonym_id text NOT NULL,
       display_name text,
       pin_hash text,
+      pin_attempt_count integer NOT NULL DEFAULT 0,
+      pin_locked_until timestamptz,
       alert_radius_km double precision CHECK (alert_radius_km BETWEEN 0.5 AND 10),
       language text NOT NULL CHECK (language IN ('da', 'en')),
       push_token text,
@@ -20,5 +22,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL,
       UNIQUE (issuer, pseudonym_id)
     );
+    CREATE INDEX ON members USING hash (push_token);
   `.execute(db);
 }
