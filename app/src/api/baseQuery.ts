@@ -8,7 +8,7 @@ import {
   type FetchArgs,
   fetchBaseQuery,
 } from '@reduxjs/toolkit/query';
-import { sessionEnded } from '../store/actions';
+import { handleRevokedToken } from '../store/handleRevokedToken';
 import type { CredentialsState } from '../store/slices/credentialsSlice';
 import { serverClockSampled } from '../store/slices/serverClockSlice';
 import type { ThunkExtra } from '../store/thunkExtra';
@@ -55,7 +55,7 @@ export const baseQuery: BaseQueryFn<
   const refusal = errorResponseSchema.safeParse(error.data).data?.error;
   // A request without a token (failed keychain read) or with a replaced one ends no session.
   if (refusal?.code === 'unauthenticated' && token && token === getToken()) {
-    api.dispatch(sessionEnded('revoked'));
+    api.dispatch(handleRevokedToken());
   }
   return {
     error: refusal ?? {

@@ -8,6 +8,9 @@ export function selectAppPhase(state: RootState): AppPhase {
   if (!member) {
     return 'signedOut';
   }
+  if (state.sos.attempt) {
+    return 'ownAlarm';
+  }
   if (!member.hasPin) {
     return 'pinSetup';
   }

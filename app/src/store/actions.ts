@@ -20,3 +20,6 @@ export const resyncRequested = createAction('server/resyncRequested');
 
 /** Dispatched before the dialer opens: speech and capture must yield to the call. */
 export const emergencyCallStarted = createAction('device/emergencyCallStarted');
+
+/** The network may be back, so everything that is backing off retries now. */
+export const retryRequested = createAction('network/retryRequested');

@@ -7,6 +7,7 @@ import { connectionSlice } from './slices/connectionSlice';
 import { credentialsSlice } from './slices/credentialsSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { noticesSlice } from './slices/noticesSlice';
+import { ownPositionSlice } from './slices/ownPositionSlice';
 import { permissionsSlice } from './slices/permissionsSlice';
 import { practiceSlice } from './slices/practiceSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -29,6 +30,7 @@ const combinedReducer = combineSlices(
   credentialsSlice,
   deviceSlice,
   noticesSlice,
+  ownPositionSlice,
   permissionsSlice,
   practiceSlice,
   preferencesSlice,

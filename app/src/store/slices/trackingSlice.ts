@@ -1,7 +1,77 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { ReportedPoint } from '@bavn/protocol';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sosAcknowledged } from '../alarmActions';
+
+/** Over 5 hours at the alarm rate; keeps the persisted state far below Android's 2 MB row limit. */
+export const MAX_QUEUED_POINT_COUNT = 4000;
+
+interface TrackingState {
+  /** Unacknowledged points, oldest first. */
+  queue: ReportedPoint[];
+  /** Device time of the last point that the server acknowledged as the newest. */
+  lastReportedAtMs: number | null;
+  /** False from a new point until its acknowledgement; older points may still be queued. */
+  isNewestPointSent: boolean;
+}
+
+const initialState: TrackingState = {
+  queue: [],
+  lastReportedAtMs: null,
+  isNewestPointSent: true,
+};
+
+function getPointKey({ parentId, at }: ReportedPoint): string {
+  return `${parentId ?? ''}/${at}`;
+}
 
 export const trackingSlice = createSlice({
   name: 'tracking',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    /** A point without `parentId` belongs to no trail, so any newer point replaces it. */
+    pointQueued(state, { payload }: PayloadAction<ReportedPoint>) {
+      if (state.queue.at(-1)?.parentId === undefined) {
+        state.queue.pop();
+      }
+      state.queue.push(payload);
+      state.isNewestPointSent = false;
+      if (state.queue.length > MAX_QUEUED_POINT_COUNT) {
+        state.queue.shift();
+      }
+    },
+    pointsAcknowledged(state, { payload }: PayloadAction<ReportedPoint[]>) {
+      const keys = new Set(payload.map(getPointKey));
+      const newestPoint = state.queue.at(-1);
+      if (
+        !state.isNewestPointSent &&
+        newestPoint &&
+        keys.has(getPointKey(newestPoint))
+      ) {
+        state.isNewestPointSent = true;
+        state.lastReportedAtMs = Date.parse(newestPoint.at);
+      }
+      state.queue = state.queue.filter(point => !keys.has(getPointKey(point)));
+    },
+    pointsDiscarded(state, { payload }: PayloadAction<ReportedPoint[]>) {
+      const keys = new Set(payload.map(getPointKey));
+      state.queue = state.queue.filter(point => !keys.has(getPointKey(point)));
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(sosAcknowledged, (state, { payload }) => {
+      for (const point of state.queue) {
+        if (point.parentId === payload.localId) {
+          point.parentId = payload.alarm.id;
+        }
+      }
+    });
+  },
+  selectors: {
+    selectIsNewestPointPending: state =>
+      state.queue.length > 0 && !state.isNewestPointSent,
+  },
 });
+
+export const { pointQueued, pointsAcknowledged, pointsDiscarded } =
+  trackingSlice.actions;
+export const { selectIsNewestPointPending } = trackingSlice.selectors;

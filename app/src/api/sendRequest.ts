@@ -1,0 +1,32 @@
+import type { AppThunk } from '../store/createRuntime';
+import type { RequestFailure } from './requestFailure';
+
+interface MutationEndpoint<Argument, Result> {
+  initiate(
+    argument: Argument,
+    options: { track: boolean },
+  ): AppThunk<{ unwrap(): Promise<Result> }>;
+}
+
+/**
+ * Runs a mutation from a service, without a cache entry. Rejects with a `RequestFailure`,
+ * also when the member signed out meanwhile, so that her data cannot re-enter the store.
+ */
+export function sendRequest<Argument, Result>(
+  endpoint: MutationEndpoint<Argument, Result>,
+  argument: NoInfer<Argument>,
+): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    const memberId = getState().session.member?.id;
+    const result = await dispatch(
+      endpoint.initiate(argument, { track: false }),
+    ).unwrap();
+    if (getState().session.member?.id !== memberId) {
+      const code: RequestFailure['code'] = 'unauthenticated';
+      throw Object.assign(new Error('Session ended during the request'), {
+        code,
+      });
+    }
+    return result;
+  };
+}

@@ -1,0 +1,90 @@
+import type { Alarm, ResponseRequest } from '@bavn/protocol';
+import { alarmsApi } from '../../api/alarmsApi';
+import { toRequestFailure } from '../../api/requestFailure';
+import { sendRequest } from '../../api/sendRequest';
+import { serverEventReceived } from '../../store/actions';
+import { alarmFetched, alarmRemoved } from '../../store/alarmActions';
+import type { AppThunk } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
+
+const { endpoints } = alarmsApi;
+
+/** A fetch may be the first delivery of an alarm, so it is announced and acknowledged like the event. */
+function storeAlarm(alarm: Alarm): AppThunk {
+  return dispatch => {
+    if (alarm.role !== 'sender' && alarm.state === 'active') {
+      dispatch(serverEventReceived({ type: 'alarm.new', alarm }));
+    } else {
+      dispatch(alarmFetched(alarm));
+    }
+  };
+}
+
+/** Stores the alarm that `request` returns. Rejects with its `RequestFailure`. */
+export function updateAlarm(
+  alarmId: string,
+  request: AppThunk<Promise<Alarm>>,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    try {
+      dispatch(storeAlarm(await dispatch(request)));
+    } catch (error) {
+      const { code } = toRequestFailure(error);
+      if (code === 'alarm_ended') {
+        return dispatch(fetchAlarm(alarmId));
+      }
+      if (code === 'not_found') {
+        dispatch(alarmRemoved(alarmId));
+      }
+      throw error;
+    }
+  };
+}
+
+export function fetchAlarm(alarmId: string): AppThunk<Promise<void>> {
+  return updateAlarm(alarmId, sendRequest(endpoints.readAlarm, alarmId));
+}
+
+export function respondToAlarm(
+  alarmId: string,
+  state: ResponseRequest['state'],
+): AppThunk<Promise<void>> {
+  return updateAlarm(
+    alarmId,
+    sendRequest(endpoints.putAlarmResponse, { alarmId, state }),
+  );
+}
+
+/** For either side. A helper passes her own id as `helperId`. */
+export function confirmContact(
+  alarmId: string,
+  helperId: string,
+): AppThunk<Promise<void>> {
+  return updateAlarm(
+    alarmId,
+    sendRequest(endpoints.confirmAlarmContact, { alarmId, helperId }),
+  );
+}
+
+export function selectOpenAlarmIds({ alarms, sos }: RootState): string[] {
+  const receivedIds = Object.keys(alarms.activeById);
+  return sos.alarm ? [sos.alarm.id, ...receivedIds] : receivedIds;
+}
+
+/** Never rejects: after a failure, the next resync fetches again. */
+export function fetchOpenAlarms(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const list = await dispatch(
+      sendRequest(endpoints.listOpenAlarms, undefined),
+    ).catch(() => null);
+    if (!list) {
+      return;
+    }
+    list.alarms.forEach(alarm => dispatch(storeAlarm(alarm)));
+    // An unlisted alarm has ended, or is newer than the list. Only reading it tells which.
+    const unlistedIds = selectOpenAlarmIds(getState()).filter(
+      alarmId => !list.alarms.some(({ id }) => id === alarmId),
+    );
+    await Promise.allSettled(unlistedIds.map(id => dispatch(fetchAlarm(id))));
+  };
+}

@@ -1,0 +1,45 @@
+import { v4 as generateUuid } from 'uuid';
+import { alarmsApi } from '../../api/alarmsApi';
+import { sendRequest } from '../../api/sendRequest';
+import type { AppThunk } from '../../store/createRuntime';
+import {
+  oldAttemptConfirmed,
+  selectSosAttempt,
+  sosStarted,
+  sosStopped,
+} from '../../store/slices/sosSlice';
+import { fetchOpenAlarms, updateAlarm } from './alarmCommands';
+
+/** Call when the hold completes. It only changes state; `sosSender` sends the alarm. */
+export function raiseAlarm(): AppThunk {
+  return (dispatch, getState, { ports }) => {
+    if (!selectSosAttempt(getState())) {
+      dispatch(
+        sosStarted({ localId: generateUuid(), startedAtMs: ports.clock.now() }),
+      );
+    }
+  };
+}
+
+export function confirmOldAttempt(): AppThunk {
+  return dispatch => void dispatch(oldAttemptConfirmed());
+}
+
+/** Discards an unsent or old attempt. If it did reach the server, a fetch restores it with `wasStopped`. */
+export function stopTrying(): AppThunk {
+  return dispatch => {
+    dispatch(sosStopped());
+    void dispatch(fetchOpenAlarms());
+  };
+}
+
+/** Rejects with a `RequestFailure`. The PIN is sent once and never queued. */
+export function cancelAlarm(
+  alarmId: string,
+  pin: string,
+): AppThunk<Promise<void>> {
+  return updateAlarm(
+    alarmId,
+    sendRequest(alarmsApi.endpoints.cancelAlarm, { alarmId, pin }),
+  );
+}

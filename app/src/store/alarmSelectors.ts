@@ -1,0 +1,51 @@
+import { getDistanceM, type ReceivedAlarm } from '@bavn/protocol';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from './rootReducer';
+import type { EndedAlarm } from './slices/alarmsSlice';
+import { selectLatestFix } from './slices/ownPositionSlice';
+
+/** Active alarms, nearest first. Those at an unknown distance follow, newest first. */
+export const selectReceivedAlarms = createSelector(
+  [(state: RootState) => state.alarms.activeById, selectLatestFix],
+  (activeById, fix) => {
+    const getSortDistanceM = ({ lastLocation }: ReceivedAlarm) =>
+      fix && lastLocation ? getDistanceM(fix, lastLocation) : Number.MAX_VALUE;
+    return Object.values(activeById).sort(
+      (first, second) =>
+        getSortDistanceM(first) - getSortDistanceM(second) ||
+        Date.parse(second.startedAt) - Date.parse(first.startedAt),
+    );
+  },
+);
+
+export function selectReceivedAlarm(
+  state: RootState,
+  alarmId: string,
+): ReceivedAlarm | undefined {
+  return state.alarms.activeById[alarmId];
+}
+
+export function selectEndedAlarm(
+  state: RootState,
+  alarmId: string,
+): EndedAlarm | undefined {
+  return state.alarms.ended.find(({ id }) => id === alarmId);
+}
+
+export const selectUnreadEndNotices = createSelector(
+  [
+    (state: RootState) => state.alarms.ended,
+    (state: RootState) => state.session.member?.id,
+  ],
+  (endedAlarms, memberId) =>
+    endedAlarms.filter(
+      alarm => alarm.noticeStatus === 'unread' && alarm.sender.id !== memberId,
+    ),
+);
+
+export function selectIsHelping(state: RootState): boolean {
+  return Object.values(state.alarms.activeById).some(
+    ({ response }) =>
+      response.state === 'going' || response.state === 'arrived',
+  );
+}
