@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { languageSchema, timestampSchema } from './common';
 import { memberSchema } from './members';
+import { pinRequestSchema } from './pin';
 
 export const SIGN_IN_CALLBACK_PATH = '/sign-in/callback';
 
@@ -14,7 +15,7 @@ export const signInAttemptSchema = z.object({
 });
 export type SignInAttempt = z.infer<typeof signInAttemptSchema>;
 
-/** Body of `POST /sessions` and `POST /me/pin/reset`. */
+/** Body of `POST /sessions`. */
 export const assertionRequestSchema = z.object({
   assertion: z.string().max(1024),
   instanceSecret: z.string().max(128),
@@ -27,9 +28,16 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-/** Until `expiresAt`, the session may call `PUT /me/pin` once without the current PIN. */
-export const pinResetGrantSchema = z.object({ expiresAt: timestampSchema });
-export type PinResetGrant = z.infer<typeof pinResetGrantSchema>;
+/** Body of `POST /me/pin/grant`: the current PIN, or a new broker sign-in. */
+export const pinGrantRequestSchema = z.union([
+  pinRequestSchema,
+  assertionRequestSchema,
+]);
+export type PinGrantRequest = z.infer<typeof pinGrantRequestSchema>;
+
+/** Until `expiresAt`, the session may replace the PIN once with `PUT /me/pin`. */
+export const pinGrantSchema = z.object({ expiresAt: timestampSchema });
+export type PinGrant = z.infer<typeof pinGrantSchema>;
 
 const brokerFailureSchema = z.enum([
   'cancelled',

@@ -15,7 +15,3 @@ export const pinSchema = z
   );
 
 export const pinRequestSchema = z.object({ pin: pinSchema });
-
-/** Body of `POST /me/pin/change`. `pin` is the current PIN. */
-export const pinChangeSchema = pinRequestSchema.extend({ newPin: pinSchema });
-export type PinChange = z.infer<typeof pinChangeSchema>;

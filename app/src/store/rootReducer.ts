@@ -9,6 +9,7 @@ import { deviceSlice } from './slices/deviceSlice';
 import { noticesSlice } from './slices/noticesSlice';
 import { ownPositionSlice } from './slices/ownPositionSlice';
 import { permissionsSlice } from './slices/permissionsSlice';
+import { pinSlice } from './slices/pinSlice';
 import { practiceSlice } from './slices/practiceSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { problemReportSlice } from './slices/problemReportSlice';
@@ -32,6 +33,7 @@ const combinedReducer = combineSlices(
   noticesSlice,
   ownPositionSlice,
   permissionsSlice,
+  pinSlice,
   practiceSlice,
   preferencesSlice,
   problemReportSlice,

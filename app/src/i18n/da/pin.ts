@@ -1,3 +1,48 @@
 import type { en } from '../en';
 
-export const pin: typeof en.pin = {};
+export const pin: typeof en.pin = {
+  deleteDigit: 'Slet det sidste ciffer',
+  digitCount_one: '{{count}} ciffer indtastet',
+  digitCount_other: '{{count}} cifre indtastet',
+  forgot: 'Glemt pinkode?',
+  wrong_one: 'Forkert pinkode. {{count}} forsøg tilbage.',
+  wrong_other: 'Forkert pinkode. {{count}} forsøg tilbage.',
+  alreadyTried: 'Den har du allerede prøvet.',
+  locked: {
+    title: 'For mange forkerte forsøg',
+    countdown_one: 'Prøv igen om {{count}} sekund.',
+    countdown_other: 'Prøv igen om {{count}} sekunder.',
+    announcement:
+      'For mange forkerte forsøg. Du kan prøve igen inden for et minut.',
+  },
+  advice:
+    '4 til 6 cifre. Den afslutter en alarm eller en tur, så vælg en, du også kan huske under pres.',
+  first: {
+    title: 'Vælg en pinkode',
+    refused:
+      'Den første pinkode, du valgte, blev gemt. Start forfra, og tast den.',
+  },
+  replacement: {
+    title: 'Vælg en ny pinkode',
+    refused: 'Pinkoden kunne ikke gemmes. Gå tilbage, og begynd forfra.',
+  },
+  repeat: {
+    title: 'Gentag din pinkode',
+    message: 'Tast de samme cifre en gang til.',
+    save: 'Gem pinkode',
+    restart: 'Start forfra',
+    mismatch: 'De to pinkoder var ikke ens. Vælg din pinkode igen.',
+  },
+  reset: {
+    title: 'Glemt din pinkode?',
+    message: 'Bekræft med MitID, at det er dig, og vælg så en ny pinkode.',
+    stillRunning: 'Er en alarm eller tur i gang, fortsætter den imens.',
+    saved: 'Din nye pinkode er gemt. Tast den for at fortsætte.',
+  },
+  change: {
+    title: 'Skift pinkode',
+    message: 'Tast først din nuværende pinkode.',
+    savedTitle: 'Din nye pinkode er gemt',
+    savedMessage: 'Brug den fremover, når du afslutter en alarm eller en tur.',
+  },
+};

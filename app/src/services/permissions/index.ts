@@ -1,7 +1,13 @@
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
-import { combineUnsubscribes } from '../subscriptions';
+import { foregroundChanged } from '../../store/slices/deviceSlice';
+import { checkPermissions } from './permissionRequests';
 
+/** The OS sends no event for a changed permission, so each return to the app checks again. */
 export function startPermissionServices(runtime: Runtime): Unsubscribe {
-  return combineUnsubscribes();
+  void runtime.store.dispatch(checkPermissions());
+  return runtime.startListening({
+    predicate: action => foregroundChanged.match(action) && action.payload,
+    effect: (_action, { dispatch }) => dispatch(checkPermissions()),
+  });
 }

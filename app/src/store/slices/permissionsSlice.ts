@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PermissionStatuses } from '../../ports/permissions';
+import { sessionStarted } from '../actions';
 
 interface PermissionsState {
   /** `null` until the first check has finished. */
@@ -20,7 +21,16 @@ export const permissionsSlice = createSlice({
     permissionsChecked(state, action: PayloadAction<PermissionStatuses>) {
       state.statuses = action.payload;
     },
+    permissionsReviewed(state) {
+      state.isReviewPending = false;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(sessionStarted, (state, action) => {
+      state.isReviewPending = !action.payload.member.hasPin;
+    });
   },
 });
 
-export const { permissionsChecked } = permissionsSlice.actions;
+export const { permissionsChecked, permissionsReviewed } =
+  permissionsSlice.actions;

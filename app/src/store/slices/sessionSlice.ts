@@ -21,7 +21,9 @@ export const sessionSlice = createSlice({
     memberReceived(state, action: PayloadAction<Member>) {
       // A response that arrives after sign-out must not restore the session.
       if (state.member?.id === action.payload.id) {
-        state.member = action.payload;
+        // A PIN is never removed, so `hasPin: false` after PIN Setup is a late response.
+        const hasPin = state.member.hasPin || action.payload.hasPin;
+        state.member = { ...action.payload, hasPin };
       }
     },
   },

@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toRequestFailure } from '../../api/requestFailure';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { formatFailure } from '../../i18n/formatFailure';
+import { savePin } from '../../services/pin/savePin';
+import { useAppDispatch } from '../../store/hooks';
+import { Callout } from '../common/Callout';
+import { PinForm } from './PinForm';
+
+interface Props {
+  header: ReactNode;
+  /** `first` is PIN Setup; `replacement` requires a PIN grant. */
+  kind: 'first' | 'replacement';
+  onSaved?: () => void;
+}
+
+/** Takes a PIN and its confirmation, and saves it. */
+export function NewPinForm({ header, kind, onSaved }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [chosenPin, setChosenPin] = useState<string | null>(null);
+  const [pin, setPin] = useState('');
+  const [isSaving, setIsSaving] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useAnnouncement(chosenPin === null ? null : t('pin.repeat.title'));
+
+  function startStep(nextChosenPin: string | null): void {
+    setChosenPin(nextChosenPin);
+    setPin('');
+    setErrorMessage(null);
+  }
+
+  async function confirmPin(): Promise<void> {
+    if (pin !== chosenPin) {
+      startStep(null);
+      setErrorMessage(t('pin.repeat.mismatch'));
+      return;
+    }
+    setErrorMessage(null);
+    setIsSaving(true);
+    try {
+      await dispatch(savePin(pin));
+      onSaved?.();
+    } catch (error) {
+      const isRefused = toRequestFailure(error).code === 'pin_already_set';
+      setErrorMessage(
+        isRefused ? t(`pin.${kind}.refused`) : formatFailure(t, error),
+      );
+      setIsSaving(false);
+    }
+  }
+
+  const stepProps =
+    chosenPin === null
+      ? {
+          title: t(`pin.${kind}.title`),
+          message: t('pin.advice'),
+          submitLabel: t('common.continue'),
+          onSubmit: () => startStep(pin),
+        }
+      : {
+          title: t('pin.repeat.title'),
+          message: t('pin.repeat.message'),
+          submitLabel: t('pin.repeat.save'),
+          keypadAction: isSaving
+            ? undefined
+            : {
+                label: t('pin.repeat.restart'),
+                onPress: () => startStep(null),
+              },
+          onSubmit: () => void confirmPin(),
+        };
+
+  return (
+    <PinForm
+      {...stepProps}
+      header={header}
+      notice={
+        errorMessage === null ? null : (
+          <Callout announced message={errorMessage} />
+        )
+      }
+      pin={pin}
+      busy={isSaving}
+      onChange={setPin}
+    />
+  );
+}

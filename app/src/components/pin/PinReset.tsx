@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTimeCondition } from '../../hooks/useTimeCondition';
+import { useAppSelector } from '../../store/hooks';
+import { sizes, space } from '../../theme/metrics';
+import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
+import { Text } from '../common/Text';
+import { MitIdSignIn } from '../join/MitIdSignIn';
+import { Screen } from '../layout/Screen';
+import { NewPinForm } from './NewPinForm';
+
+interface Props {
+  onCancel: () => void;
+  onSaved: () => void;
+}
+
+/** The steps for a forgotten PIN: a broker sign-in, then a new PIN. */
+export function PinReset({ onCancel, onSaved }: Props) {
+  const { t } = useTranslation();
+  const grant = useAppSelector(state => state.pin.resetGrant);
+  const isGranted = useTimeCondition(
+    nowMs => grant !== null && nowMs < Date.parse(grant.expiresAt),
+  );
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon="arrow-back"
+        label={t('common.back')}
+        onPress={onCancel}
+      />
+    </View>
+  );
+
+  if (isGranted) {
+    return <NewPinForm header={header} kind="replacement" onSaved={onSaved} />;
+  }
+  return (
+    <Screen header={header} footer={<MitIdSignIn purpose="pinReset" />}>
+      <IconTile hero icon="lock-reset" />
+      <Text role="heading" variant="title" centered>
+        {t('pin.reset.title')}
+      </Text>
+      <Text centered>{t('pin.reset.message')}</Text>
+      <Text variant="detail" centered>
+        {t('pin.reset.stillRunning')}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.button, flexDirection: 'row', padding: space.xs },
+});

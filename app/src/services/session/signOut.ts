@@ -1,0 +1,14 @@
+import { signInApi } from '../../api/signInApi';
+import { sessionEnded } from '../../store/actions';
+import type { AppThunk } from '../../store/createRuntime';
+
+/**
+ * Only the server knows whether an alarm or a walk is running, so the session stays
+ * when this rejects with a `RequestFailure`: `alarm_active`, `walk_active` or `network`.
+ */
+export function signOut(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(signInApi.endpoints.deleteSession.initiate()).unwrap();
+    dispatch(sessionEnded('signedOut'));
+  };
+}
