@@ -40,6 +40,16 @@ export const locationReportSchema = z.object({
 });
 export type LocationReport = z.infer<typeof locationReportSchema>;
 
+export const locationReceiptSchema = z.object({
+  /** Tells an upload-only session, which can read nothing else, when to stop. */
+  isAlarmActive: z.boolean(),
+});
+export type LocationReceipt = z.infer<typeof locationReceiptSchema>;
+
+/** Oldest first. */
+export const trailSchema = z.object({ points: z.array(positionSchema) });
+export type Trail = z.infer<typeof trailSchema>;
+
 export const locationUpdatedEventSchema = z.object({
   type: z.literal('location.updated'),
   parentType: z.enum(['alarm', 'walk']),

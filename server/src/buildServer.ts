@@ -3,7 +3,7 @@ import { registerAlarmRoutes } from './alarms/routes';
 import { registerBillingRoutes } from './billing/routes';
 import { registerCircleRoutes } from './circle/routes';
 import type { ServerContext } from './context';
-import { connectDatabase } from './db/database';
+import { connectDatabase, connectReservedDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
 import { registerHistoryRoutes } from './history/routes';
@@ -14,8 +14,12 @@ import { registerIdentityRoutes } from './identity/routes';
 import { registerLocationRoutes } from './locations/routes';
 import { registerMemberRoutes } from './members/routes';
 import { registerPlaceRoutes } from './places/routes';
+import { BackgroundTasks } from './realtime/backgroundTasks';
 import { Hub } from './realtime/hub';
-import { registerRealtimeRoutes } from './realtime/routes';
+import {
+  registerRealtimeRoutes,
+  registerSocketSupport,
+} from './realtime/routes';
 import { registerRecordingRoutes } from './recordings/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSafetyRoutes } from './safety/routes';
@@ -26,20 +30,34 @@ import { registerWalkRoutes } from './walks/routes';
 export async function buildServer(dependencies: ServerDependencies) {
   const server = await createHttpServer(dependencies);
   const { log } = server;
-  const db = connectDatabase(dependencies.settings.DATABASE_URL, err =>
-    log.warn({ err }, 'database connection lost'),
-  );
-  server.addHook('onClose', () => db.destroy());
+  const databaseUrl = dependencies.settings.DATABASE_URL;
+  const logConnectionError = (err: Error) =>
+    log.warn({ err }, 'database connection lost');
+  const db = connectDatabase(databaseUrl, logConnectionError);
+  const sosDb = connectReservedDatabase(databaseUrl, logConnectionError);
+  const locationDb = connectReservedDatabase(databaseUrl, logConnectionError);
+  const hub = new Hub(databaseUrl, db, log);
+  const backgroundTasks = new BackgroundTasks(log);
+  server.addHook('onClose', async () => {
+    await backgroundTasks.close();
+    await hub.close();
+    await Promise.all([db.destroy(), sosDb.destroy(), locationDb.destroy()]);
+  });
   await migrateDatabase(db);
+  await hub.open();
 
   const context: ServerContext = {
     ...dependencies,
     db,
-    hub: new Hub(),
+    sosDb,
+    locationDb,
+    backgroundTasks,
+    hub,
     keys: deriveKeys(dependencies.settings.SERVER_SECRET),
     log,
   };
 
+  await registerSocketSupport(server);
   registerAuthentication(server, context);
   registerHealthRoutes(server, context);
   registerIdentityRoutes(server, context);

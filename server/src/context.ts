@@ -1,12 +1,18 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './db/database';
 import type { ServerDependencies } from './dependencies';
+import type { BackgroundTasks } from './realtime/backgroundTasks';
 import type { Hub } from './realtime/hub';
 import type { Keys } from './secrets';
 
 /** The first argument of every subject function. */
 export interface ServerContext extends ServerDependencies {
   db: Database;
+  /** Reserved for `POST /alarms`, so that an SOS never waits behind other work. */
+  sosDb: Database;
+  /** Reserved for position reports, so that their volume delays no other request. */
+  locationDb: Database;
+  backgroundTasks: BackgroundTasks;
   hub: Hub;
   keys: Keys;
   log: FastifyBaseLogger;

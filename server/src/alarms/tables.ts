@@ -1,1 +1,46 @@
-export interface AlarmTables {}
+import type { AlarmState, Position, ResponseState } from '@bavn/protocol';
+import type { Generated } from 'kysely';
+
+export interface AlarmTables {
+  /** The position is in `trails`, under the alarm's id. */
+  alarms: {
+    id: string;
+    senderKey: number;
+    /** The session that raised the alarm. Only its device records. */
+    sessionId: string | null;
+    state: Generated<AlarmState>;
+    /** The recipients who were alerted as circle contacts. */
+    circleKeys: Generated<number[]>;
+    startedAt: Date;
+    expiresAt: Date;
+    endedAt: Date | null;
+    resolvedByHelperKey: number | null;
+  };
+  /** Every alerted member, hashed by key into a fixed number of rows per alarm. */
+  alarmRecipients: {
+    alarmId: string;
+    bucket: number;
+    memberKeys: number[];
+    /** Members whose device acknowledged the alarm. */
+    reachedKeys: Generated<number[]>;
+    /** Members for whom the push sender accepted the alarm. */
+    pushedKeys: Generated<number[]>;
+    redeliverAt: Date | null;
+  };
+  /** A recipient without a row is in state `notified`. */
+  alarmResponses: {
+    alarmId: string;
+    helperKey: number;
+    state: Exclude<ResponseState, 'notified'>;
+    isConfirmedBySender: Generated<boolean>;
+    helperCode: string | null;
+    /** Distance to the sender at `goingAt`. */
+    distanceKm: number | null;
+    /** Set only while the helper is going or has arrived and the alarm is active. */
+    location: Position | null;
+    /** The first time in each state. */
+    goingAt: Date | null;
+    arrivedAt: Date | null;
+    updatedAt: Date;
+  };
+}

@@ -7,6 +7,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Omitted: a full session is required. `upload` also admits upload-only sessions. */
     access?: 'public' | 'upload';
+    /** The pool for the token lookup, if the route has a reserved one. */
+    pool?: 'sosDb' | 'locationDb';
   }
   interface FastifyRequest {
     /** Unset on routes with `access: 'public'`. */
@@ -22,12 +24,14 @@ export function registerAuthentication(
 ): void {
   server.decorateRequest('caller');
   server.addHook('onRequest', async request => {
-    const { access } = request.routeOptions.config;
+    const { access, pool = 'db' } = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
     }
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token ? await findCaller(context, token) : undefined;
+    const caller = token
+      ? await findCaller({ ...context, db: context[pool] }, token)
+      : undefined;
     if (!caller || (caller.isUploadOnly && access !== 'upload')) {
       throw new RequestError(
         'unauthenticated',

@@ -1,5 +1,47 @@
 import { type Kysely, sql } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await sql``.execute(db);
+  await sql`
+    CREATE TABLE alarms (
+      id uuid PRIMARY KEY,
+      sender_key integer NOT NULL REFERENCES members (key) ON DELETE CASCADE,
+      session_id uuid REFERENCES sessions ON DELETE SET NULL,
+      state text NOT NULL DEFAULT 'active'
+        CHECK (state IN ('active', 'resolved_pin', 'resolved_contact', 'expired')),
+      circle_keys integer[] NOT NULL DEFAULT '{}',
+      started_at timestamptz NOT NULL,
+      expires_at timestamptz NOT NULL,
+      ended_at timestamptz,
+      resolved_by_helper_key integer REFERENCES members (key) ON DELETE SET NULL
+    );
+    CREATE UNIQUE INDEX alarms_one_active_per_sender ON alarms (sender_key) WHERE state = 'active';
+    CREATE INDEX ON alarms (sender_key, started_at);
+    CREATE INDEX ON alarms (session_id);
+    CREATE INDEX ON alarms (resolved_by_helper_key) WHERE resolved_by_helper_key IS NOT NULL;
+
+    CREATE TABLE alarm_recipients (
+      alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
+      bucket integer NOT NULL,
+      redeliver_at timestamptz,
+      member_keys integer[] NOT NULL,
+      reached_keys integer[] NOT NULL DEFAULT '{}',
+      pushed_keys integer[] NOT NULL DEFAULT '{}',
+      PRIMARY KEY (alarm_id, bucket)
+    );
+
+    CREATE TABLE alarm_responses (
+      alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
+      helper_key integer NOT NULL REFERENCES members (key) ON DELETE CASCADE,
+      state text NOT NULL CHECK (state IN ('going', 'declined', 'arrived')),
+      is_confirmed_by_sender boolean NOT NULL DEFAULT false,
+      helper_code text,
+      distance_km double precision,
+      location jsonb,
+      going_at timestamptz,
+      arrived_at timestamptz,
+      updated_at timestamptz NOT NULL,
+      PRIMARY KEY (alarm_id, helper_key)
+    );
+    CREATE INDEX ON alarm_responses (helper_key);
+  `.execute(db);
 }

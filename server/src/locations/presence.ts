@@ -1,0 +1,93 @@
+import { MINUTE_MS, type Position } from '@bavn/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { getFreshnessCutoff } from './datePoint';
+
+const TRAVEL_WINDOW_MS = 15 * MINUTE_MS;
+const MAX_TRAVEL_M = 50_000;
+/** Counted when the radius was off since the last report, so that toggling it hides no travel. */
+const UNKNOWN_TRAVEL_M = 20_000;
+
+function getEpochMinute(time: Date): number {
+  return Math.floor(time.getTime() / MINUTE_MS);
+}
+
+function getTravelWindowStart(now: Date): Date {
+  return new Date(now.getTime() - TRAVEL_WINDOW_MS);
+}
+
+function selectRecentTravel(now: Date) {
+  return sql`
+    SELECT key::integer AS minute, value::float8 AS meters
+    FROM jsonb_each(presences.meters_by_minute)
+    WHERE key::integer >= ${getEpochMinute(getTravelWindowStart(now))}
+  `;
+}
+
+/** SQL condition on `presences`: the reports moved at most 50 km in the last 15 minutes. */
+export function isWithinTravelLimit(now: Date) {
+  return sql<boolean>`(
+    SELECT coalesce(sum(meters), 0) <= ${MAX_TRAVEL_M} FROM (${selectRecentTravel(now)}) AS travel
+  )`;
+}
+
+/** SQL subquery: the member's position as JSON, if it is fresh. */
+export function selectFreshPosition(memberKey: number, now: Date) {
+  return sql<Position | null>`(
+    SELECT jsonb_build_object(
+      'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
+      'at', to_char(located_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    )
+    FROM presences WHERE member_key = ${memberKey} AND located_at > ${getFreshnessCutoff(now)}
+  )`;
+}
+
+/** SQL statement that returns the new row, or none if the radius is off or `position` is older. */
+export function upsertPresence(
+  memberKey: number,
+  { lat, lng, accuracyM, at }: Position,
+  now: Date,
+) {
+  // The row lock orders this statement with a concurrent change of the radius.
+  return sql`
+    INSERT INTO presences (member_key, lat, lng, accuracy_m, located_at, radius_m, reported_at)
+    SELECT key, ${lat}, ${lng}, ${accuracyM}, ${at}, alert_radius_km * 1000, ${now}
+    FROM members WHERE key = ${memberKey} AND alert_radius_km IS NOT NULL FOR SHARE
+    ON CONFLICT (member_key) DO UPDATE SET
+      lat = excluded.lat,
+      lng = excluded.lng,
+      accuracy_m = excluded.accuracy_m,
+      located_at = excluded.located_at,
+      radius_m = excluded.radius_m,
+      reported_at = excluded.reported_at,
+      meters_by_minute = (
+        SELECT coalesce(jsonb_object_agg(minute, meters), '{}') FROM (
+          SELECT minute, round(sum(meters)) AS meters FROM (
+            ${selectRecentTravel(now)}
+            UNION ALL
+            SELECT ${getEpochMinute(now)}, coalesce(
+              get_distance_m(presences.lat, presences.lng, excluded.lat, excluded.lng),
+              ${UNKNOWN_TRAVEL_M}
+            )
+            WHERE presences.reported_at >= ${getTravelWindowStart(now)}
+          ) AS moves GROUP BY minute
+        ) AS totals
+      )
+    WHERE presences.located_at IS NULL OR presences.located_at <= excluded.located_at
+    RETURNING *
+  `;
+}
+
+/** Copies `members.alertRadiusKm` to the presence, and erases the position if it is `null`. */
+export async function syncPresenceRadius(
+  db: Database,
+  memberKey: number,
+): Promise<void> {
+  await sql`
+    UPDATE presences SET (radius_m, lat, lng, accuracy_m, located_at) = (
+      SELECT alert_radius_km * 1000, lat, lng, accuracy_m, located_at
+      FROM members WHERE key = member_key AND alert_radius_km IS NOT NULL
+    )
+    WHERE member_key = ${memberKey}
+  `.execute(db);
+}

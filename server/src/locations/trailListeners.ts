@@ -1,0 +1,14 @@
+import { handleSenderReport } from '../alarms/handleSenderReport';
+import type { ServerContext } from '../context';
+import type { TrailUpdate } from './appendToTrail';
+import type { ParentType } from './tables';
+
+type TrailListener = (
+  context: ServerContext,
+  update: TrailUpdate,
+) => Promise<void>;
+
+/** Called after each report to a running trail is committed, and before it is acknowledged. */
+export const trailListeners: Partial<Record<ParentType, TrailListener>> = {
+  alarm: handleSenderReport,
+};

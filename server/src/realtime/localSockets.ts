@@ -1,0 +1,87 @@
+import { type ServerFrame, SESSION_REVOKED_CLOSE_CODE } from '@bavn/protocol';
+import type { WebSocket } from 'ws';
+
+const MAX_BUFFERED_BYTES = 512 * 1024;
+const MAX_IDLE_HEARTBEATS = 2;
+const TEXT_FRAME = { binary: false };
+
+export interface Connection {
+  id: string;
+  memberKey: number;
+  sessionId: string;
+  socket: WebSocket;
+}
+
+/** Terminates a socket that does not drain. Its client reconnects and fetches. */
+function sendPayload(socket: WebSocket, payload: Buffer): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+    socket.terminate();
+  } else {
+    socket.send(payload, TEXT_FRAME);
+  }
+}
+
+function encodeFrame(frame: ServerFrame): Buffer {
+  return Buffer.from(JSON.stringify(frame));
+}
+
+export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
+  sendPayload(socket, encodeFrame(frame));
+}
+
+export function closeRevokedConnection({ socket }: Connection): void {
+  socket.close(SESSION_REVOKED_CLOSE_CODE, 'session revoked');
+}
+
+/** The sockets of this server process. */
+export class LocalSockets {
+  private readonly connectionsByMemberKey = new Map<number, Set<Connection>>();
+  private readonly idleHeartbeatCounts = new Map<Connection, number>();
+
+  add(connection: Connection): void {
+    const { memberKey, socket } = connection;
+    const connections = this.connectionsByMemberKey.get(memberKey) ?? new Set();
+    this.connectionsByMemberKey.set(memberKey, connections.add(connection));
+
+    const resetIdleCount = () => this.idleHeartbeatCounts.set(connection, 0);
+    resetIdleCount();
+    socket.on('message', resetIdleCount).on('pong', resetIdleCount);
+    socket.once('close', () => {
+      this.idleHeartbeatCounts.delete(connection);
+      connections.delete(connection);
+      if (connections.size === 0) {
+        this.connectionsByMemberKey.delete(memberKey);
+      }
+    });
+  }
+
+  listConnections(): Connection[] {
+    return [...this.idleHeartbeatCounts.keys()];
+  }
+
+  send(memberKeys: Iterable<number>, frame: ServerFrame): void {
+    const payload = encodeFrame(frame);
+    for (const memberKey of memberKeys) {
+      for (const { socket } of this.connectionsByMemberKey.get(memberKey) ??
+        []) {
+        sendPayload(socket, payload);
+      }
+    }
+  }
+
+  broadcast(frame: ServerFrame): void {
+    this.send(this.connectionsByMemberKey.keys(), frame);
+  }
+
+  /** Call once per heartbeat. Pings after one idle interval and terminates after two. */
+  checkHeartbeats(): void {
+    for (const [connection, idleCount] of this.idleHeartbeatCounts) {
+      this.idleHeartbeatCounts.set(connection, idleCount + 1);
+      if (idleCount >= MAX_IDLE_HEARTBEATS) {
+        connection.socket.terminate();
+      } else if (idleCount > 0) {
+        connection.socket.ping();
+      }
+    }
+  }
+}

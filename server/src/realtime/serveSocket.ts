@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type ClientFrame,
+  clientFrameSchema,
+  type ServerFrame,
+} from '@bavn/protocol';
+import type { WebSocket } from 'ws';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import type { Caller } from '../identity/sessions';
+import { reportLocation } from '../locations/reportLocation';
+import { sendFrame } from './localSockets';
+
+const MAX_PENDING_FRAMES = 256;
+
+const requestIdSchema = z.object({ requestId: z.int() });
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+async function handleFrame(
+  context: ServerContext,
+  caller: Caller,
+  frame: ClientFrame,
+): Promise<ServerFrame | null> {
+  switch (frame.type) {
+    case 'ping':
+      return { type: 'pong', now: context.clock.now().toISOString() };
+    case 'location':
+      await reportLocation(context, caller, frame);
+      return { type: 'location.ack', requestId: frame.requestId };
+    case 'alarm.ack':
+      return null;
+  }
+}
+
+/** Returns the reply, if the frame has one. Never rejects. */
+async function handleMessage(
+  context: ServerContext,
+  caller: Caller,
+  text: string,
+): Promise<ServerFrame | null> {
+  const json = parseJson(text);
+  const createErrorFrame = (
+    code: 'invalid_request' | 'internal',
+    message: string,
+  ): ServerFrame => ({
+    type: 'error',
+    requestId: requestIdSchema.safeParse(json).data?.requestId,
+    error: { code, message },
+  });
+  const frame = clientFrameSchema.safeParse(json);
+  if (!frame.success) {
+    return createErrorFrame('invalid_request', z.prettifyError(frame.error));
+  }
+  try {
+    return await handleFrame(context, caller, frame.data);
+  } catch (err) {
+    context.log.error({ err, frameType: frame.data.type }, 'frame failed');
+    return createErrorFrame('internal', 'Internal server error');
+  }
+}
+
+/** Handles a socket's frames one at a time, so that one client holds one database connection. */
+export function serveSocket(
+  context: ServerContext,
+  caller: Caller,
+  socket: WebSocket,
+): void {
+  const { memberKey, sessionId } = caller;
+  let pendingFrameCount = 0;
+  let queue = context.hub
+    .addConnection({ id: randomUUID(), memberKey, sessionId, socket })
+    .catch(() => socket.terminate());
+
+  socket.on('message', (data: Buffer) => {
+    if (pendingFrameCount >= MAX_PENDING_FRAMES) {
+      socket.terminate();
+      return;
+    }
+    pendingFrameCount += 1;
+    queue = queue.then(async () => {
+      if (socket.readyState === socket.OPEN) {
+        const reply = await handleMessage(context, caller, data.toString());
+        if (reply) {
+          sendFrame(socket, reply);
+        }
+      }
+      pendingFrameCount -= 1;
+    });
+  });
+}
