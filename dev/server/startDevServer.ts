@@ -1,0 +1,57 @@
+import type { Writable } from 'node:stream';
+import { buildServer } from '@bavn/server/src/buildServer';
+import type { Settings } from '@bavn/server/src/settings';
+import { scheduleSweeps } from '@bavn/server/src/sweeps';
+import websocket from '@fastify/websocket';
+import { mountBroker } from '../broker/mountBroker';
+import { PushRelay } from '../push/pushRelay';
+import { registerBrowserBridge, type WebMiddleware } from './browserBridge';
+import { seedTestMembers } from './devMembers';
+import { registerDevRoutes } from './devRoutes';
+import { createDevSettings } from './devSettings';
+import { OffsetClock } from './offsetClock';
+
+export const LOOPBACK_ADDRESS = '127.0.0.1';
+
+interface DevServerOptions {
+  port: number;
+  databaseUrl: string;
+  mediaDirectory: string;
+  logLevel: Settings['LOG_LEVEL'];
+  logStream: Writable;
+  /** Serves the simulator. Omitted: the API only. */
+  webMiddleware?: WebMiddleware;
+}
+
+/** Starts the release server with stand-ins for its dependencies, plus the dev API. */
+export async function startDevServer(options: DevServerOptions) {
+  const url = `http://localhost:${options.port}`;
+  const clock = new OffsetClock();
+  const pushRelay = new PushRelay();
+  const { server, context } = await buildServer({
+    settings: createDevSettings({
+      DATABASE_URL: options.databaseUrl,
+      MEDIA_DIRECTORY: options.mediaDirectory,
+      LOG_LEVEL: options.logLevel,
+      PUBLIC_URL: url,
+    }),
+    clock,
+    pushSender: pushRelay,
+    purchaseVerifier: null,
+    logStream: options.logStream,
+  });
+
+  if (!server.hasPlugin('@fastify/websocket')) {
+    await server.register(websocket);
+  }
+  await seedTestMembers(context);
+  mountBroker(server, context.settings);
+  pushRelay.registerRoute(server);
+  registerDevRoutes(server, context, clock);
+  if (options.webMiddleware) {
+    registerBrowserBridge(server, url, options.webMiddleware);
+  }
+  scheduleSweeps(server, context);
+  await server.listen({ host: LOOPBACK_ADDRESS, port: options.port });
+  return { server, context, url };
+}

@@ -1,0 +1,42 @@
+import { createApp } from '@bavn/app/src/createApp';
+import { createRoot } from 'react-dom/client';
+import { createDeviceState } from './device/deviceState';
+import { synchronizeClock } from './device/serverClock';
+import { SimulatedDevice } from './device/SimulatedDevice';
+import { startOperatingSystem } from './device/startOperatingSystem';
+import { createBrowserPorts } from './ports/createBrowserPorts';
+import { SystemUi } from './systemUi/SystemUi';
+
+/** Makes this document one phone: its OS, and the app unless that is closed. */
+export async function bootDevice(deviceId: string): Promise<void> {
+  const device = new SimulatedDevice(deviceId, createDeviceState());
+  await synchronizeClock(device);
+  const { installationId } = device.getState();
+  const system = startOperatingSystem(device);
+  const appElement = document.getElementById('app')!;
+  let isAppRunning = false;
+
+  function applyAppState() {
+    const state = device.getState();
+    const isClosed = state.appState === 'closed';
+    appElement.inert = state.appState !== 'foreground';
+    if (state.installationId !== installationId || (isClosed && isAppRunning)) {
+      // Only a reload ends the app's timers and sockets as a killed process does.
+      location.reload();
+    } else if (!isClosed && !isAppRunning) {
+      isAppRunning = true;
+      const App = createApp(createBrowserPorts(system));
+      createRoot(appElement).render(<App />);
+    }
+  }
+
+  window.simulatedDevice = device;
+  device.watchState(
+    state => [state.appState, state.installationId],
+    applyAppState,
+  );
+  applyAppState();
+  createRoot(document.getElementById('simulator')!).render(
+    <SystemUi system={system} />,
+  );
+}

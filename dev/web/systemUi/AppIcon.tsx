@@ -1,0 +1,3 @@
+export function AppIcon() {
+  return <span aria-hidden className="app-icon" />;
+}
