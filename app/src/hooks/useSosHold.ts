@@ -34,7 +34,6 @@ export function useSosHold(onCompleted: () => void) {
     }
     cancelHold();
     onCompleted();
-    haptics.vibrate('holdCompleted');
   }
 
   function startHold(source: HoldSource) {

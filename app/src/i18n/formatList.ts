@@ -10,3 +10,10 @@ export function formatList(t: TFunction, items: string[]): string {
     lastItem: items.at(-1),
   });
 }
+
+/** Joins the facts that are known into one line: "400 m away · 1 min ago". */
+export function formatFacts(
+  ...facts: (string | false | null | undefined)[]
+): string {
+  return facts.filter(Boolean).join(' · ');
+}

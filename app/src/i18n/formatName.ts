@@ -32,3 +32,15 @@ export function formatMonogram(displayName: string): string {
   const lastWord = otherWords.at(-1) ?? '';
   return (firstWord.charAt(0) + lastWord.charAt(0)).toUpperCase();
 }
+
+const MAX_SHORT_NAME_LENGTH = 20;
+
+/** The full name if it fits a card's title, or else the first name. */
+export function formatShortName(
+  t: TFunction,
+  displayName: string | null,
+): string {
+  return displayName !== null && displayName.length <= MAX_SHORT_NAME_LENGTH
+    ? displayName
+    : formatFirstName(t, displayName);
+}

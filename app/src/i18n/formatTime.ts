@@ -58,6 +58,13 @@ export function formatAge(t: TFunction, ageMs: number): string {
     : t('units.ago', { duration: formatDuration(t, ageMs) });
 }
 
+/** An age without seconds, for a line with little room. */
+export function formatShortAge(t: TFunction, ageMs: number): string {
+  return ageMs < MINUTE_MS
+    ? t('units.justNow')
+    : t('units.shortAgo', { duration: formatDuration(t, ageMs) });
+}
+
 /** "01:24", or "1:01:24" from one hour. */
 export function formatTimer(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationMs / SECOND_MS));

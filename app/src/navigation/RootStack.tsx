@@ -17,6 +17,7 @@ import { walkScreens } from './groups/walkScreens';
 import { Stack } from './routes';
 import { type AppPhase, selectAppPhase } from './selectAppPhase';
 import { Tabs } from './Tabs';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 /** Only the current phase's screens exist, so going back cannot leave an alarm. */
 const SCREENS_BY_PHASE: Record<AppPhase, ReactElement> = {
@@ -40,6 +41,7 @@ const SCREENS_BY_PHASE: Record<AppPhase, ReactElement> = {
 export function RootStack() {
   const phase = useAppSelector(selectAppPhase);
   const palette = usePalette();
+  const { navigationRef, handleReady } = useNotificationNavigation();
   const colors = {
     ...DefaultTheme.colors,
     primary: palette.action,
@@ -50,6 +52,8 @@ export function RootStack() {
   };
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={handleReady}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
     >

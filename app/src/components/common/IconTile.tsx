@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes } from '../../theme/metrics';
-import type { Tone } from '../../theme/palette';
+import { palettes, type Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
 import { Icon, type IconName } from './Icon';
 
@@ -9,10 +9,20 @@ interface Props {
   tone?: Tone;
   /** The large round form that heads a screen. */
   hero?: boolean;
+  /** A white tile, for use on a filled card. */
+  inverse?: boolean;
 }
 
-export function IconTile({ icon, tone = 'info', hero = false }: Props) {
-  const { tint, foreground } = usePalette()[tone];
+export function IconTile({
+  icon,
+  tone = 'info',
+  hero = false,
+  inverse = false,
+}: Props) {
+  const palette = usePalette();
+  const { tint, foreground } = inverse
+    ? { ...palettes.light[tone], tint: palettes.light.card }
+    : palette[tone];
   return (
     <View style={[styles.tile, hero && styles.hero, { backgroundColor: tint }]}>
       <Icon name={icon} color={foreground} size={hero ? 36 : 22} />

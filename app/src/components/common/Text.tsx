@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type TextVariant, typeScale } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
@@ -11,7 +12,9 @@ interface Props extends TextProps {
 }
 
 const QUIET_VARIANTS: TextVariant[] = ['detail', 'caption', 'overline'];
-const MAX_FONT_SCALE = 2;
+
+/** Regions of fixed height lower the limit, so that large text is not clipped. */
+export const MaxFontScaleContext = createContext(2);
 
 export function Text({
   variant = 'body',
@@ -22,12 +25,13 @@ export function Text({
   ...textProps
 }: Props) {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const defaultColor = QUIET_VARIANTS.includes(variant)
     ? palette.quietText
     : palette.text;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typeScale[variant],

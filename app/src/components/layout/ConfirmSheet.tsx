@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -8,30 +9,40 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => void;
   onClose: () => void;
   busy?: boolean;
   errorMessage?: string;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   onClose,
   busy,
   errorMessage,
+  children,
 }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onClose}>
       <Text>{message}</Text>
+      {children}
       {errorMessage !== undefined && (
         <Callout announced message={errorMessage} />
       )}
       <Button label={confirmLabel} busy={busy} onPress={onConfirm} />
-      <Button variant="outlined" label={t('common.cancel')} onPress={onClose} />
+      <Button
+        variant="outlined"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

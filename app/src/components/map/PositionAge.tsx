@@ -6,7 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDistance } from '../../i18n/formatDistance';
-import { formatAge } from '../../i18n/formatTime';
+import { formatAge, formatDuration } from '../../i18n/formatTime';
 import { usePalette } from '../../theme/usePalette';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -41,7 +41,7 @@ export function PositionAgePill({ position, mode }: Props) {
   const { t } = useTranslation();
   const ageMs = useServerTime() - Date.parse(position.at);
   return isPositionStale(ageMs, mode) ? (
-    <Pill tone="caution" icon="schedule" label={formatAge(t, ageMs)} />
+    <Pill tone="caution" icon="schedule" label={formatDuration(t, ageMs)} />
   ) : (
     <Pill tone="safe" icon="circle" label={t('map.live')} />
   );

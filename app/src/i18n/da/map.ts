@@ -6,6 +6,8 @@ export const map: typeof en.map = {
   openFailed: 'Der kunne ikke åbnes en kort-app.',
   noPosition: 'Ingen position endnu',
   veryClose: 'Helt tæt på dig',
+  nearPlace: 'Ved {{place}}',
+  distanceFromPlace: '{{distance}} fra {{place}}',
   live: 'Live',
   accuracyAndAge: 'Inden for {{accuracy}} · {{age}}',
   stalePosition: 'Seneste position {{age}}, inden for {{accuracy}}',

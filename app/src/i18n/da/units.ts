@@ -15,6 +15,7 @@ export const units: typeof en.units = {
   days_other: '{{count}} dage',
   justNow: 'lige nu',
   ago: 'for {{duration}} siden',
+  shortAgo: '{{duration}} siden',
   list: '{{leadingItems}} og {{lastItem}}',
   patterns: {
     clockTime: 'HH.mm',

@@ -13,6 +13,7 @@ export const units = {
   days_other: '{{count}} days',
   justNow: 'just now',
   ago: '{{duration}} ago',
+  shortAgo: '{{duration}} ago',
   list: '{{leadingItems}} and {{lastItem}}',
   patterns: {
     clockTime: 'HH:mm',

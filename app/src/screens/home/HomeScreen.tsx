@@ -1,5 +1,47 @@
-import { Screen } from '../../components/layout/Screen';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MaxFontScaleContext } from '../../components/common/Text';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { SLOT_CARD_HEIGHT } from '../../components/home/SlotCard';
+import { SosPanel } from '../../components/home/SosPanel';
+import { TopSlot } from '../../components/home/TopSlot';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import type { HoldSource } from '../../hooks/useSosHold';
+import { space } from '../../theme/metrics';
 
+/** Home does not scroll, so larger text would crowd out SOS. */
+const MAX_FONT_SCALE = 1.3;
+
+const REGULAR_HEIGHTS = { header: 64, bottomSlot: 130 };
+const COMPACT_HEIGHTS = { header: 48, bottomSlot: 66 };
+
+/** Both slots have fixed heights, so SOS keeps its position whatever they show. */
 export function HomeScreen() {
-  return <Screen>{null}</Screen>;
+  const heights = useIsCompactScreen() ? COMPACT_HEIGHTS : REGULAR_HEIGHTS;
+  const systemFontScale = useWindowDimensions().fontScale;
+  const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
+  const [holdSource, setHoldSource] = useState<HoldSource | null>(null);
+  const slotStyle = [styles.slot, holdSource !== null && styles.dimmed];
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={styles.screen}>
+        <HomeHeader height={heights.header} />
+        <View style={[slotStyle, { height: SLOT_CARD_HEIGHT * fontScale }]}>
+          <TopSlot />
+        </View>
+        <SosPanel
+          fontScale={fontScale}
+          holdSource={holdSource}
+          onHoldChange={setHoldSource}
+        />
+        <View style={[slotStyle, { height: heights.bottomSlot * fontScale }]} />
+      </View>
+    </MaxFontScaleContext>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, paddingHorizontal: space.lg, paddingBottom: space.md },
+  slot: { justifyContent: 'flex-end' },
+  dimmed: { opacity: 0.2, pointerEvents: 'none' },
+});

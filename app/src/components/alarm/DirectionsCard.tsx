@@ -1,0 +1,100 @@
+import {
+  getDistanceM,
+  MAX_ROUTED_DISTANCE_M,
+  SECOND_MS,
+  WALKING_SPEED_M_PER_S,
+} from '@bavn/protocol';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNearestPlace } from '../../hooks/useNearestPlace';
+import { useRouteToSender } from '../../hooks/useRouteToSender';
+import {
+  formatCoordinates,
+  formatDistanceAndDirection,
+} from '../../i18n/formatDistance';
+import { formatFacts } from '../../i18n/formatList';
+import { formatNearestPlace } from '../../i18n/formatPlace';
+import { formatEstimate } from '../../i18n/formatTime';
+import type { AlarmSummary } from '../../store/helperSelectors';
+import { space } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+import { Card } from '../common/Card';
+import { EmergencyCallButton } from '../common/EmergencyCallButton';
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Sheet } from '../layout/Sheet';
+import { OpenInMapsButton } from '../map/OpenInMapsButton';
+import { PositionAgeText } from '../map/PositionAge';
+import { EmergencyLocationCard } from './EmergencyLocationCard';
+
+/** The map's facts as text. Pressing it shows the position to read to 112. */
+export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { ownPosition, senderPosition, route } = useRouteToSender(alarm);
+  const place = useNearestPlace(senderPosition);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!senderPosition) {
+    return null;
+  }
+
+  function getTravelTime(distanceM: number) {
+    if (distanceM > MAX_ROUTED_DISTANCE_M) {
+      return null;
+    }
+    const durationS = route?.durationS ?? distanceM / WALKING_SPEED_M_PER_S;
+    const isRouted = route !== null && !route.estimated;
+    return t(`alarm.detail.${isRouted ? 'onFoot' : 'estimatedOnFoot'}`, {
+      duration: formatEstimate(t, durationS * SECOND_MS),
+    });
+  }
+
+  const location = place
+    ? formatNearestPlace(t, place)
+    : formatCoordinates(t, senderPosition);
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)}>
+        <Card style={styles.card}>
+          <IconTile icon="near-me" />
+          <View style={styles.texts}>
+            <Text variant="label">{location}</Text>
+            {ownPosition && (
+              <Text variant="detail" color={palette.text}>
+                {formatFacts(
+                  formatDistanceAndDirection(t, ownPosition, senderPosition),
+                  getTravelTime(getDistanceM(ownPosition, senderPosition)),
+                )}
+              </Text>
+            )}
+            <PositionAgeText position={senderPosition} mode="alarm" />
+          </View>
+          <Icon name="chevron-right" color={palette.quietText} />
+        </Card>
+      </Touchable>
+      {isSheetOpen && (
+        <Sheet
+          title={t('alarm.detail.position')}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <EmergencyLocationCard position={senderPosition} />
+          <OpenInMapsButton position={senderPosition} />
+          <EmergencyCallButton />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.md,
+    paddingRight: space.sm,
+  },
+  texts: { flex: 1 },
+});

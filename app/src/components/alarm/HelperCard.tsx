@@ -1,0 +1,111 @@
+import {
+  getDistanceM,
+  type Helper,
+  isPositionStale,
+  MAX_ROUTED_DISTANCE_M,
+  type Position,
+  SECOND_MS,
+  WALKING_SPEED_M_PER_S,
+} from '@bavn/protocol';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatDistance } from '../../i18n/formatDistance';
+import { formatFacts } from '../../i18n/formatList';
+import { formatName } from '../../i18n/formatName';
+import { formatAge, formatEstimate } from '../../i18n/formatTime';
+import { useAppSelector } from '../../store/hooks';
+import { selectSenderPosition } from '../../store/senderSelectors';
+import { space } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { VerifiedName } from '../common/VerifiedName';
+
+/** A stale position shows its age in place of a travel time. */
+function HelperDistance({ location }: { location: Position | null }) {
+  const { t } = useTranslation();
+  const senderPosition = useAppSelector(selectSenderPosition);
+  const nowMs = useServerTime();
+  if (!location || !senderPosition) {
+    return <Text variant="detail">{t('alarm.helper.noPosition')}</Text>;
+  }
+  const distanceM = getDistanceM(senderPosition, location);
+  const ageMs = nowMs - Date.parse(location.at);
+  const duration = formatEstimate(
+    t,
+    (distanceM / WALKING_SPEED_M_PER_S) * SECOND_MS,
+  );
+  const travelTime =
+    distanceM < MAX_ROUTED_DISTANCE_M &&
+    t('alarm.helper.travelTime', { duration });
+  return (
+    <Text variant="detail">
+      {formatFacts(
+        t('alarm.distanceAway', { distance: formatDistance(t, distanceM) }),
+        isPositionStale(ageMs, 'alarm') ? formatAge(t, ageMs) : travelTime,
+      )}
+    </Text>
+  );
+}
+
+interface Props {
+  helper: Helper;
+  isEmphasized: boolean;
+  onConfirm: () => void;
+}
+
+export function HelperCard({ helper, isEmphasized, onConfirm }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const name = formatName(t, helper.displayName);
+  const hasArrived = helper.state === 'arrived';
+  useAnnouncement(hasArrived ? `${name}. ${t('alarm.helper.arrived')}` : null);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Avatar displayName={helper.displayName} />
+        <View style={styles.texts}>
+          <VerifiedName displayName={helper.displayName} />
+          <HelperDistance location={helper.location} />
+          {hasArrived && (
+            <Text variant="detailStrong" color={palette.safe.foreground}>
+              {t('alarm.helper.arrived')}
+            </Text>
+          )}
+          {helper.helperCode !== null && (
+            <Text variant="detailStrong">
+              {t('alarm.helper.code', { code: helper.helperCode })}
+            </Text>
+          )}
+        </View>
+      </View>
+      {helper.isConfirmedBySender ? (
+        <Callout
+          announced
+          tone="info"
+          icon="hourglass-top"
+          message={t('alarm.helper.waiting')}
+        />
+      ) : (
+        <Button
+          size="small"
+          variant={isEmphasized ? 'safe' : 'outlined'}
+          label={t('alarm.helper.confirm')}
+          accessibilityLabel={`${t('alarm.helper.confirm')}: ${name}`}
+          onPress={onConfirm}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  texts: { flex: 1 },
+});

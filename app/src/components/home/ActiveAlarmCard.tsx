@@ -1,0 +1,43 @@
+import { getDistanceM, type ReceivedAlarm } from '@bavn/protocol';
+import { useTranslation } from 'react-i18next';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatDistance } from '../../i18n/formatDistance';
+import { formatFacts } from '../../i18n/formatList';
+import { formatShortName } from '../../i18n/formatName';
+import { formatShortAge } from '../../i18n/formatTime';
+import { useAppSelector } from '../../store/hooks';
+import { selectLatestFix } from '../../store/slices/ownPositionSlice';
+import { SlotCard, type SlotCardLayout } from './SlotCard';
+
+interface Props extends SlotCardLayout {
+  alarm: ReceivedAlarm;
+  onPress: () => void;
+}
+
+export function ActiveAlarmCard({ alarm, isNarrow, onPress }: Props) {
+  const { t } = useTranslation();
+  const fix = useAppSelector(selectLatestFix);
+  const ageMs = useServerTime() - Date.parse(alarm.startedAt);
+  const { lastLocation, goingCount } = alarm;
+  const isDeclined = alarm.response.state === 'declined';
+  const distance =
+    fix && lastLocation && formatDistance(t, getDistanceM(fix, lastLocation));
+  const facts = formatFacts(
+    distance && t('alarm.distanceAway', { distance }),
+    formatShortAge(t, ageMs),
+    goingCount > 0 && t('alarm.goingCount', { count: goingCount }),
+  );
+  return (
+    <SlotCard
+      icon="campaign"
+      tone={isDeclined ? 'neutral' : 'danger'}
+      title={t('home.alarmCard.title', {
+        name: formatShortName(t, alarm.sender.displayName),
+      })}
+      detail={isDeclined ? t('home.alarmCard.declined') : facts}
+      wrappingText="title"
+      isNarrow={isNarrow}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { HoldSource } from '../../hooks/useSosHold';
+import { raiseAlarm } from '../../services/alarm/sosCommands';
+import { useAppDispatch } from '../../store/hooks';
+import { space } from '../../theme/metrics';
+import { SosButton } from '../alarm/SosButton';
+import { Text } from '../common/Text';
+
+const MIN_DIAMETER = 96;
+const MAX_DIAMETER = 244;
+const CAPTION_HEIGHT = 56;
+
+interface Props {
+  fontScale: number;
+  holdSource: HoldSource | null;
+  onHoldChange: (source: HoldSource | null) => void;
+}
+
+/** SOS and its caption, sized to the space between Home's fixed slots. */
+export function SosPanel({ fontScale, holdSource, onHoldChange }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [panelHeight, setPanelHeight] = useState(Infinity);
+  const captionHeight = CAPTION_HEIGHT * fontScale;
+  const availableHeight = panelHeight - captionHeight - space.lg;
+  const holdState = holdSource ?? 'idle';
+  return (
+    <View
+      style={styles.panel}
+      // A hidden screen reports a height of 0.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setPanelHeight(previousHeight => layout.height || previousHeight)
+      }
+    >
+      <SosButton
+        diameter={Math.min(
+          Math.max(availableHeight, MIN_DIAMETER),
+          MAX_DIAMETER,
+        )}
+        onHoldChange={onHoldChange}
+        onHoldCompleted={() => dispatch(raiseAlarm())}
+      />
+      <View style={[styles.caption, { height: captionHeight }]}>
+        <Text variant="heading" centered numberOfLines={1}>
+          {t(`home.hold.${holdState}.title`)}
+        </Text>
+        <Text variant="detail" centered numberOfLines={1} adjustsFontSizeToFit>
+          {t(`home.hold.${holdState}.detail`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  caption: { alignSelf: 'stretch', justifyContent: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { QueryStatus } from '../../components/common/QueryStatus';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { useCommand } from '../../hooks/useCommand';
+import type { ScreenProps } from '../../navigation/routes';
+import { fetchAlarm } from '../../services/alarm/alarmCommands';
+import { selectEndedAlarm } from '../../store/alarmSelectors';
+import { selectAlarmSummary } from '../../store/helperSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { EndedAlarmView } from './EndedAlarmView';
+import { ReceivedAlarmView } from './ReceivedAlarmView';
+
+export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
+  const { alarmId } = route.params;
+  const { t } = useTranslation();
+  const alarm = useAppSelector(
+    state => selectAlarmSummary(state, alarmId),
+    shallowEqual,
+  );
+  const endedAlarm = useAppSelector(state => selectEndedAlarm(state, alarmId));
+  const { runCommand, isPending, failure } = useCommand();
+  const [wasLoaded, setWasLoaded] = useState(false);
+  const refetch = useCallback(
+    () => runCommand(fetchAlarm(alarmId), () => setWasLoaded(true)),
+    [alarmId, runCommand],
+  );
+  useEffect(refetch, [refetch]);
+
+  if (endedAlarm) {
+    return <EndedAlarmView alarm={endedAlarm} />;
+  }
+  if (alarm) {
+    return <ReceivedAlarmView alarm={alarm} />;
+  }
+  return (
+    <Screen header={<TitleBar title={t('alarm.detail.title')} />}>
+      {failure?.code === 'not_found' || wasLoaded ? (
+        <StatusMessage
+          icon="notifications-off"
+          tone="neutral"
+          title={t('alarm.detail.unavailableTitle')}
+          message={t('alarm.detail.unavailableMessage')}
+        />
+      ) : (
+        <QueryStatus
+          query={{ error: failure, isFetching: isPending, refetch }}
+        />
+      )}
+    </Screen>
+  );
+}

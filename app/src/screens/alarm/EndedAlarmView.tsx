@@ -1,0 +1,51 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { formatSubjectName } from '../../i18n/formatName';
+import { formatClockTime } from '../../i18n/formatTime';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type EndedAlarm, endNoticeRead } from '../../store/slices/alarmsSlice';
+import { ExpiredAlarmView } from './ExpiredAlarmView';
+
+export function EndedAlarmView({ alarm }: { alarm: EndedAlarm }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isVisible = useIsFocused() && isForeground;
+  const message = t(`alarm.end.messages.${alarm.state}`, {
+    name: formatSubjectName(t, alarm.sender.displayName),
+    time: formatClockTime(t, alarm.endedAt),
+  });
+  useAnnouncement(message);
+
+  useEffect(() => {
+    if (isVisible && alarm.noticeStatus !== 'read') {
+      dispatch(endNoticeRead(alarm.id));
+    }
+  }, [alarm.id, alarm.noticeStatus, dispatch, isVisible]);
+
+  if (alarm.state === 'expired') {
+    return <ExpiredAlarmView alarm={alarm} message={message} />;
+  }
+  return (
+    <Screen
+      header={<TitleBar />}
+      footer={
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      }
+    >
+      <StatusMessage
+        icon="check"
+        tone="safe"
+        title={t('alarm.end.title')}
+        message={message}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SenderLocationCard } from '../../components/alarm/EmergencyLocationCard';
+import { UnsentHeadline } from '../../components/alarm/UnsentHeadline';
+import { Button } from '../../components/common/Button';
+import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
+import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
+import { Screen } from '../../components/layout/Screen';
+import { stopTrying } from '../../services/alarm/sosCommands';
+import { useAppDispatch } from '../../store/hooks';
+
+export function NotSentView() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
+  const retryStatus = t('alarm.notSent.retrying');
+  return (
+    <Screen
+      footer={
+        <>
+          <EmergencyCallButton size="large" />
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('alarm.notSent.stop')}
+            onPress={() => setIsStopSheetOpen(true)}
+          />
+        </>
+      }
+    >
+      <UnsentHeadline
+        icon="signal-cellular-off"
+        title={t('alarm.notSent.title')}
+        message={`${t('alarm.notSent.warning')}\n${retryStatus}`}
+      />
+      <SenderLocationCard />
+      {isStopSheetOpen && (
+        <ConfirmSheet
+          title={t('alarm.notSent.stopTitle')}
+          message={t('alarm.notSent.stopMessage')}
+          confirmLabel={t('alarm.notSent.stopConfirm')}
+          cancelLabel={t('alarm.notSent.keepTrying')}
+          onConfirm={() => dispatch(stopTrying())}
+          onClose={() => setIsStopSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

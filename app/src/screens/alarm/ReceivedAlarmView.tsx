@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DirectionsCard } from '../../components/alarm/DirectionsCard';
+import { HelperMap } from '../../components/alarm/HelperMap';
+import { ResponseActions } from '../../components/alarm/ResponseActions';
+import { SenderRow } from '../../components/alarm/SenderRow';
+import { Callout } from '../../components/common/Callout';
+import { Icon } from '../../components/common/Icon';
+import { OfflineCallout } from '../../components/common/OfflineCallout';
+import { Text } from '../../components/common/Text';
+import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { formatFirstName } from '../../i18n/formatName';
+import type { AlarmSummary } from '../../store/helperSelectors';
+import { space } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+
+const APPEARANCE_BY_STATUS = {
+  going: { tone: 'info', icon: 'directions-run' },
+  confirmedBySender: { tone: 'safe', icon: 'check-circle' },
+  arrived: { tone: 'info', icon: 'hourglass-top' },
+  declined: { tone: 'neutral', icon: 'info' },
+} as const;
+
+function ResponseStatus({
+  alarm: { response, sender },
+}: {
+  alarm: AlarmSummary;
+}) {
+  const { t } = useTranslation();
+  if (response.state === 'notified') {
+    return null;
+  }
+  const status = response.isConfirmedBySender
+    ? 'confirmedBySender'
+    : response.state;
+  return (
+    <>
+      <Callout
+        announced
+        {...APPEARANCE_BY_STATUS[status]}
+        message={t(`alarm.detail.response.${status}`, {
+          name: formatFirstName(t, sender.displayName),
+        })}
+      />
+      {response.helperCode !== null && status !== 'declined' && (
+        <Callout
+          tone="info"
+          icon="password"
+          title={t('alarm.detail.codeTitle', { code: response.helperCode })}
+          message={t('alarm.detail.codeMessage')}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const responseState = alarm.response.state;
+  return (
+    <MapSheetScreen
+      header={<TitleBar title={t(`alarm.detail.titles.${alarm.role}`)} />}
+      map={<HelperMap alarm={alarm} />}
+      footer={
+        // The key clears a failure from the previous state.
+        <ResponseActions
+          key={responseState}
+          alarmId={alarm.id}
+          responseState={responseState}
+        />
+      }
+    >
+      <SenderRow alarm={alarm} />
+      <OfflineCallout message={t('alarm.detail.offline')} />
+      <ResponseStatus alarm={alarm} />
+      <DirectionsCard alarm={alarm} />
+      <View style={styles.advice}>
+        <Icon name="info" color={palette.quietText} size={20} />
+        <Text variant="detail" style={styles.adviceText}>
+          {t('alarm.detail.safetyAdvice')}
+        </Text>
+      </View>
+    </MapSheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  advice: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  adviceText: { flex: 1 },
+});
