@@ -1,5 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../context';
+import { createToken, hashToken } from './tokens';
 
 /** The authenticated member and session behind a request or a socket. */
 export interface Caller {
@@ -9,18 +9,12 @@ export interface Caller {
   isUploadOnly: boolean;
 }
 
-const TOKEN_LENGTH_BYTES = 32;
-
-function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
-}
-
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
   { db, clock }: ServerContext,
   memberKey: number,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_LENGTH_BYTES).toString('base64url');
+  const token = createToken();
   await db
     .insertInto('sessions')
     .values({ memberKey, tokenHash: hashToken(token), createdAt: clock.now() })

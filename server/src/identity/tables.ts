@@ -1,3 +1,4 @@
+import type { Language } from '@bavn/protocol';
 import type { Generated } from 'kysely';
 
 export interface IdentityTables {
@@ -7,6 +8,18 @@ export interface IdentityTables {
     tokenHash: Buffer;
     /** A replaced session that may only upload to the alarms that it raised. */
     isUploadOnly: Generated<boolean>;
+    /** Until when the session may replace the member's PIN. */
+    pinGrantExpiresAt: Date | null;
     createdAt: Date;
+  };
+  /** A verified identity, between the broker's callback and the app's exchange. */
+  assertions: {
+    id: Generated<string>;
+    instanceSecretHash: Buffer;
+    issuer: string;
+    pseudonymId: string;
+    displayName: string | null;
+    language: Language;
+    expiresAt: Date;
   };
 }

@@ -1,12 +1,16 @@
 import {
   memberSchema,
   memberUpdateSchema,
+  pinGrantRequestSchema,
+  pinGrantSchema,
+  pinRequestSchema,
   pushTokenRequestSchema,
 } from '@bavn/protocol';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
 import { getMember } from './getMember';
+import { createPinGrant, setPin } from './setPin';
 import { setPushToken } from './setPushToken';
 import { updateMember } from './updateMember';
 
@@ -50,5 +54,29 @@ export function registerMemberRoutes(
       await setPushToken(context, caller.memberKey, body.pushToken);
       return reply.status(204).send();
     },
+  );
+
+  server.put(
+    '/me/pin',
+    {
+      schema: {
+        summary: 'Set the first PIN, or replace the PIN under a grant',
+        body: pinRequestSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    ({ caller, body }) => setPin(context, caller, body.pin),
+  );
+
+  server.post(
+    '/me/pin/grant',
+    {
+      schema: {
+        summary: 'Allow one PIN change, by the current PIN or a new sign-in',
+        body: pinGrantRequestSchema,
+        response: { 200: pinGrantSchema },
+      },
+    },
+    ({ caller, body }) => createPinGrant(context, caller, body),
   );
 }

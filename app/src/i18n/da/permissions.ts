@@ -1,3 +1,43 @@
 import type { en } from '../en';
 
-export const permissions: typeof en.permissions = {};
+export const permissions: typeof en.permissions = {
+  title: 'Tilladelser',
+  setupTitle: 'Giv Bavn lov til at hjælpe',
+  recordingNote: 'Kun du kan åbne dine optagelser.\nDe slettes efter 48 timer.',
+  checkFailed: 'Bavn kunne ikke læse sine tilladelser.',
+  allow: 'Tillad',
+  openSettings: 'Åbn telefonens indstillinger',
+  granted: 'Tilladt',
+  limited: 'Delvis',
+  denied: 'Fra',
+  titles: {
+    location: 'Placering',
+    notifications: 'Notifikationer',
+    microphone: 'Mikrofon',
+    camera: 'Kamera',
+    unrestrictedBattery: 'Batteri',
+  },
+  details: {
+    location: 'Bliv fundet, og få alarmer tæt på',
+    preciseLocation: 'Kun omtrentlig',
+    backgroundLocation: 'Kun mens du bruger appen',
+    notifications: 'Hør, når nogen har brug for dig',
+    microphone: 'Optag lyd under din alarm',
+    camera: 'Optag video under din alarm',
+    unrestrictedBattery: 'Lad Bavn køre i lommen',
+  },
+  limits: {
+    location:
+      'SOS giver stadig din kreds besked, men ingen kan se, hvor du er, og du får ikke alarmer i nærheden.',
+    preciseLocation:
+      'Uden din nøjagtige placering kan hjælpere blive sendt flere kilometer forkert.',
+    backgroundLocation:
+      'Uden “Altid” får du ikke alarmer i nærheden, og din kreds kan ikke følge din tur, når appen er lukket.',
+    notifications:
+      'Du opdager først en alarm eller en forsinket tur, når du åbner Bavn.',
+    microphone: 'Din alarm virker stadig, men der optages ingen lyd.',
+    camera: 'Din alarm virker stadig, men der optages ingen video.',
+    unrestrictedBattery:
+      'Telefonen kan lukke Bavn for at spare strøm, så alarmer kommer for sent eller slet ikke.',
+  },
+};

@@ -1,1 +1,42 @@
-export const permissions = {};
+export const permissions = {
+  title: 'Permissions',
+  setupTitle: 'Let Bavn do its job',
+  recordingNote:
+    'Only you can open your recordings.\nThey are deleted after 48 hours.',
+  checkFailed: 'Bavn could not read its permissions.',
+  allow: 'Allow',
+  openSettings: 'Open phone settings',
+  granted: 'Allowed',
+  limited: 'Limited',
+  denied: 'Off',
+  titles: {
+    location: 'Location',
+    notifications: 'Notifications',
+    microphone: 'Microphone',
+    camera: 'Camera',
+    unrestrictedBattery: 'Battery',
+  },
+  details: {
+    location: 'Be found, and get alarms nearby',
+    preciseLocation: 'Approximate only',
+    backgroundLocation: 'Only while using the app',
+    notifications: 'Hear when someone needs you',
+    microphone: 'Record sound in your alarm',
+    camera: 'Record video in your alarm',
+    unrestrictedBattery: 'Keep running in your pocket',
+  },
+  limits: {
+    location:
+      'SOS still tells your circle, but nobody can see where you are, and you miss alarms nearby.',
+    preciseLocation:
+      'Without your precise location, helpers may be sent kilometres from where you are.',
+    backgroundLocation:
+      'Without “Always”, you miss alarms nearby and your circle loses sight of your walk when the app is closed.',
+    notifications:
+      'You only find out about an alarm or an overdue walk when you open Bavn.',
+    microphone: 'Your alarm still works, but no sound is recorded.',
+    camera: 'Your alarm still works, but no video is recorded.',
+    unrestrictedBattery:
+      'The phone may stop Bavn to save power, so alarms can reach you late or not at all.',
+  },
+};

@@ -1,7 +1,9 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type {
   PermissionName,
   PermissionStatuses,
 } from '../../ports/permissions';
+import type { RootState } from '../../store/rootReducer';
 
 export type PermissionGroup = Exclude<
   PermissionName,
@@ -14,6 +16,7 @@ export interface PermissionItem {
   /** The permission to obtain next. It equals `group` unless `state` is `limited`. */
   name: PermissionName;
   isRequestable: boolean;
+  wasDenied: boolean;
 }
 
 const GROUPS: PermissionGroup[] = [
@@ -34,34 +37,37 @@ const LOCATION_NAMES: PermissionName[] = [
 function getItem(
   group: PermissionGroup,
   statuses: PermissionStatuses,
-  requestedNames: PermissionName[],
+  deniedNames: PermissionName[],
 ): PermissionItem {
   const names = group === 'location' ? LOCATION_NAMES : [group];
   const name = names.find(candidate => statuses[candidate] !== 'granted');
   if (!name) {
-    return { group, name: group, isRequestable: false, state: 'granted' };
+    return {
+      group,
+      name: group,
+      isRequestable: false,
+      wasDenied: false,
+      state: 'granted',
+    };
   }
   const isRequestable = statuses[name] === 'requestable';
-  if (name !== group) {
-    return { group, name, isRequestable, state: 'limited' };
-  }
   // Android still reports `requestable` after a first denial.
-  const isDenied = !isRequestable || requestedNames.includes(name);
-  return {
-    group,
-    name,
-    isRequestable,
-    state: isDenied ? 'denied' : 'unrequested',
-  };
+  const wasDenied = !isRequestable || deniedNames.includes(name);
+  const item = { group, name, isRequestable, wasDenied };
+  if (name !== group) {
+    return { ...item, state: 'limited' };
+  }
+  return { ...item, state: wasDenied ? 'denied' : 'unrequested' };
 }
 
-/** The battery exemption is listed only while it is missing, which is never on iOS. */
-export function getPermissionItems(
-  statuses: PermissionStatuses,
-  requestedNames: PermissionName[],
-): PermissionItem[] {
-  return GROUPS.map(group => getItem(group, statuses, requestedNames)).filter(
-    ({ group, state }) =>
-      group !== 'unrestrictedBattery' || state !== 'granted',
-  );
-}
+/** Location comes first. The battery exemption is listed only while it is missing. */
+export const selectPermissionItems = createSelector(
+  (state: RootState) => state.permissions,
+  ({ statuses, deniedNames }) =>
+    statuses
+      ? GROUPS.map(group => getItem(group, statuses, deniedNames)).filter(
+          ({ group, state }) =>
+            group !== 'unrestrictedBattery' || state !== 'granted',
+        )
+      : [],
+);

@@ -1,0 +1,100 @@
+import type {
+  AssertionRequest,
+  Member,
+  PinGrant,
+  PinGrantRequest,
+} from '@bavn/protocol';
+import { addMinutes } from 'date-fns';
+import type { ServerContext } from '../context';
+import { RequestError } from '../http/RequestError';
+import { redeemAssertion } from '../identity/assertions';
+import type { Caller } from '../identity/sessions';
+import { getMember } from './getMember';
+import { hashPin } from './pinHash';
+import { verifyPin } from './verifyPin';
+
+const PIN_GRANT_TTL_MINUTES = 5;
+
+async function verifyIdentity(
+  context: ServerContext,
+  memberKey: number,
+  request: AssertionRequest,
+): Promise<void> {
+  const { identity } = await redeemAssertion(context, request);
+  await context.db
+    .selectFrom('members')
+    .select('key')
+    .where('key', '=', memberKey)
+    .where('issuer', '=', identity.issuer)
+    .where('pseudonymId', '=', identity.pseudonymId)
+    .executeTakeFirstOrThrow(
+      () =>
+        new RequestError(
+          'identity_mismatch',
+          'assertion identifies another person',
+        ),
+    );
+}
+
+export async function createPinGrant(
+  context: ServerContext,
+  caller: Caller,
+  proof: PinGrantRequest,
+): Promise<PinGrant> {
+  if ('pin' in proof) {
+    await verifyPin(context, caller.memberKey, proof.pin);
+  } else {
+    await verifyIdentity(context, caller.memberKey, proof);
+  }
+  const expiresAt = addMinutes(context.clock.now(), PIN_GRANT_TTL_MINUTES);
+  await context.db
+    .updateTable('sessions')
+    .set({ pinGrantExpiresAt: expiresAt })
+    .where('id', '=', caller.sessionId)
+    .execute();
+  return { expiresAt: expiresAt.toISOString() };
+}
+
+/** Spends the session's grant. Resolves `false` when the member has a PIN and there is no grant. */
+function storePinHash(
+  { db, clock }: ServerContext,
+  caller: Caller,
+  pinHash: string,
+): Promise<boolean> {
+  return db.transaction().execute(async transaction => {
+    const grant = await transaction
+      .updateTable('sessions')
+      .set({ pinGrantExpiresAt: null })
+      .where('id', '=', caller.sessionId)
+      .where('pinGrantExpiresAt', '>', clock.now())
+      .returning('id')
+      .executeTakeFirst();
+    const { numUpdatedRows } = await transaction
+      .updateTable('members')
+      .set({ pinHash, pinAttemptCount: 0, pinLockedUntil: null })
+      .where('key', '=', caller.memberKey)
+      .$if(!grant, query => query.where('pinHash', 'is', null))
+      .executeTakeFirstOrThrow();
+    return numUpdatedRows > 0;
+  });
+}
+
+export async function setPin(
+  context: ServerContext,
+  caller: Caller,
+  pin: string,
+): Promise<Member> {
+  const pinHash = await hashPin(context.keys, pin);
+  if (!(await storePinHash(context, caller, pinHash))) {
+    // A retry after a lost response succeeds. Any other PIN counts towards the lockout.
+    await verifyPin(context, caller.memberKey, pin).catch((error: unknown) => {
+      throw error instanceof RequestError
+        ? new RequestError(
+            'pin_already_set',
+            'Replacing the PIN requires POST /me/pin/grant',
+          )
+        : error;
+    });
+  }
+  return getMember(context, caller.memberKey);
+}
