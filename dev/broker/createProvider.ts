@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { SIGN_IN_CALLBACK_PATH } from '@bavn/protocol';
 import type { Settings } from '@bavn/server/src/settings';
 import Provider from 'oidc-provider';
+import { createMemoryAdapter } from './createMemoryAdapter';
 import { renderErrorPage } from './pages';
 import {
   LOW_ASSURANCE,
@@ -19,6 +20,7 @@ export function createProvider(
 ): Provider {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   return new Provider(settings.OIDC_ISSUER, {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: settings.OIDC_CLIENT_ID,

@@ -11,6 +11,7 @@ export function deriveKeys(serverSecret: string) {
   return {
     pin: deriveKey('pin'),
     assertion: deriveKey('assertion'),
+    signInState: deriveKey('sign-in-state'),
     media: deriveKey('media'),
   };
 }

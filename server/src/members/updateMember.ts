@@ -1,5 +1,6 @@
 import type { Member, MemberUpdate } from '@bavn/protocol';
 import type { ServerContext } from '../context';
+import { applyRadiusChange } from '../locations/applyRadiusChange';
 import { getMember } from './getMember';
 
 export async function updateMember(
@@ -13,6 +14,9 @@ export async function updateMember(
       .set(update)
       .where('key', '=', memberKey)
       .execute();
+  }
+  if (update.alertRadiusKm !== undefined) {
+    await applyRadiusChange(context, memberKey);
   }
   return getMember(context, memberKey);
 }

@@ -34,16 +34,16 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
   const title = t(`permissions.titles.${group}`);
   const isRestricted = state === 'limited' || state === 'denied';
 
-  const renderButton = (label: string, onPress: () => Promise<void>) => (
+  const renderButton = (label: string, onPress: () => void) => (
     <Button
       variant="tonal"
       size="small"
       label={label}
       accessibilityLabel={`${label}: ${title}`}
-      onPress={() => void onPress()}
+      onPress={onPress}
     />
   );
-  const requestPermission = () => dispatch(requestPermissions([name]));
+  const requestPermission = () => void dispatch(requestPermissions([name]));
 
   const trailingByState = {
     granted: (

@@ -1,6 +1,10 @@
 import type { PermissionName } from '../../ports/permissions';
 import type { AppThunk } from '../../store/createRuntime';
-import { permissionsChecked } from '../../store/slices/permissionsSlice';
+import {
+  permissionDenied,
+  permissionsChecked,
+} from '../../store/slices/permissionsSlice';
+import { callPort } from '../callPort';
 
 export function checkPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
@@ -18,19 +22,18 @@ export function requestPermissions(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
     for (const name of names) {
-      await ports.permissions
+      const status = await ports.permissions
         .request(name)
         .catch((error: unknown) => ports.crashReporter.reportError(error));
+      if (status !== 'granted') {
+        dispatch(permissionDenied(name));
+      }
       await dispatch(checkPermissions());
     }
   };
 }
 
-export function openPermissionSettings(
-  name: PermissionName,
-): AppThunk<Promise<void>> {
+export function openPermissionSettings(name: PermissionName): AppThunk {
   return (_dispatch, _getState, { ports }) =>
-    ports.permissions
-      .openSettings(name)
-      .catch((error: unknown) => ports.crashReporter.reportError(error));
+    callPort(ports, () => ports.permissions.openSettings(name));
 }

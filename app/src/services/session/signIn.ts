@@ -1,9 +1,9 @@
 import { parseSignInLink } from '@bavn/protocol';
-import { memberApi } from '../../api/memberApi';
 import {
   type RequestFailure,
   toRequestFailure,
 } from '../../api/requestFailure';
+import { sendRequest } from '../../api/sendRequest';
 import { signInApi } from '../../api/signInApi';
 import { getLanguageForLocale } from '../../i18n/createI18n';
 import { sessionStarted } from '../../store/actions';
@@ -17,12 +17,9 @@ import {
   type SignInPurpose,
   signInStarted,
 } from '../../store/slices/signInSlice';
+import { requestPinGrant } from '../pin/savePin';
 
 const { beginSignIn, createSession } = signInApi.endpoints;
-const { createPinGrant } = memberApi.endpoints;
-
-/** Keeps the token and the instance secret out of the RTK Query cache. */
-const UNTRACKED = { track: false };
 
 const FAILURE_BY_ERROR_CODE: Partial<
   Record<RequestFailure['code'], SignInFailure>
@@ -48,11 +45,11 @@ function redeemLink(
     }
     const body = { assertion: result.assertion, instanceSecret };
     if (purpose === 'session') {
-      const request = dispatch(createSession.initiate(body, UNTRACKED));
-      dispatch(sessionStarted(await request.unwrap()));
+      const session = await dispatch(sendRequest(createSession, body));
+      dispatch(sessionStarted(session));
     } else {
-      const request = dispatch(createPinGrant.initiate(body, UNTRACKED));
-      dispatch(resetGrantChanged(await request.unwrap()));
+      const grant = await dispatch(requestPinGrant(body));
+      dispatch(resetGrantChanged(grant));
     }
     return null;
   };
@@ -79,8 +76,8 @@ export function signInWithBroker(
       trackSignIn(async () => {
         const language = getLanguageForLocale(i18n.language);
         const { authorizationUrl, instanceSecret } = await dispatch(
-          beginSignIn.initiate({ language }, UNTRACKED),
-        ).unwrap();
+          sendRequest(beginSignIn, { language }),
+        );
         const pending = { purpose, instanceSecret };
         dispatch(browserOpened(pending));
         await flushState();

@@ -1,3 +1,4 @@
+import { sendRequest } from '../../api/sendRequest';
 import { signInApi } from '../../api/signInApi';
 import { sessionEnded } from '../../store/actions';
 import type { AppThunk } from '../../store/createRuntime';
@@ -8,7 +9,7 @@ import type { AppThunk } from '../../store/createRuntime';
  */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(signInApi.endpoints.deleteSession.initiate()).unwrap();
+    await dispatch(sendRequest(signInApi.endpoints.deleteSession, undefined));
     dispatch(sessionEnded('signedOut'));
   };
 }

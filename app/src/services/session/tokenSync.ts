@@ -2,30 +2,15 @@ import { SECOND_MS } from '@bavn/protocol';
 import type { Unsubscribe } from '../../ports/common';
 import { sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
 import { tokenLoaded } from '../../store/slices/credentialsSlice';
+import { retryUntilResolved } from '../retry';
 import { combineUnsubscribes, watchState } from '../subscriptions';
 
-const KEYCHAIN_RETRY_DELAY_MS = SECOND_MS;
+const KEYCHAIN_BACKOFF = { initialDelayMs: 250, maxDelayMs: 2 * SECOND_MS };
 
-/** Repeats `operation` until it resolves or is cancelled. Only the first failure is reported. */
-function retryKeychainOperation(
-  { ports }: Runtime,
-  operation: (signal: AbortSignal) => Promise<void>,
-): Unsubscribe {
-  const controller = new AbortController();
-  function runAttempt(attemptIndex: number): void {
-    if (controller.signal.aborted) {
-      return;
-    }
-    operation(controller.signal).catch((error: unknown) => {
-      if (attemptIndex === 0) {
-        ports.crashReporter.reportError(error);
-      }
-      setTimeout(() => runAttempt(attemptIndex + 1), KEYCHAIN_RETRY_DELAY_MS);
-    });
-  }
-  runAttempt(0);
-  return () => controller.abort();
+function selectIsTokenMissing({ session, credentials }: RootState): boolean {
+  return session.member !== null && credentials.token === null;
 }
 
 /** Keeps the keychain and the credentials slice equal. */
@@ -33,9 +18,12 @@ export function startTokenSync(runtime: Runtime): Unsubscribe {
   const { store, ports } = runtime;
   let loadedToken: string | null = null;
 
-  async function loadToken(signal: AbortSignal): Promise<void> {
+  const retryOperation = (operation: () => Promise<void>) =>
+    retryUntilResolved(runtime, KEYCHAIN_BACKOFF, operation);
+
+  async function loadToken(): Promise<void> {
     loadedToken = await ports.tokenStore.readToken();
-    if (!signal.aborted) {
+    if (selectIsTokenMissing(store.getState())) {
       store.dispatch(
         loadedToken ? tokenLoaded(loadedToken) : sessionEnded('revoked'),
       );
@@ -49,23 +37,18 @@ export function startTokenSync(runtime: Runtime): Unsubscribe {
       state => state.session.member === null,
       isSignedOut =>
         isSignedOut
-          ? retryKeychainOperation(runtime, () => ports.tokenStore.clearToken())
+          ? retryOperation(() => ports.tokenStore.clearToken())
           : undefined,
     ),
-    watchState(
-      runtime,
-      state => state.session.member !== null && !state.credentials.token,
-      isTokenMissing =>
-        isTokenMissing ? retryKeychainOperation(runtime, loadToken) : undefined,
+    watchState(runtime, selectIsTokenMissing, isTokenMissing =>
+      isTokenMissing ? retryOperation(loadToken) : undefined,
     ),
     watchState(
       runtime,
       state => state.credentials.token,
       token =>
         token && token !== loadedToken
-          ? retryKeychainOperation(runtime, () =>
-              ports.tokenStore.writeToken(token),
-            )
+          ? retryOperation(() => ports.tokenStore.writeToken(token))
           : undefined,
     ),
   );

@@ -1,0 +1,95 @@
+import type { AssertionRequest, Session } from '@bavn/protocol';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { assertNoAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
+import { getMember } from '../members/getMember';
+import { upsertMember } from '../members/upsertMember';
+import { redeemAssertion } from './assertions';
+import { type Caller, createSession } from './sessions';
+import { hasOpenUploads } from './uploadSessions';
+
+/** The token addresses the device whose session ends. */
+async function clearPushToken(db: Database, memberKey: number) {
+  await db
+    .updateTable('members')
+    .set({ pushToken: null })
+    .where('key', '=', memberKey)
+    .execute();
+}
+
+/** A signed-out member must not count as alerted. The row stays for its travel limit. */
+async function clearPosition(db: Database, memberKey: number) {
+  await db
+    .updateTable('presences')
+    .set({
+      lat: null,
+      lng: null,
+      accuracyM: null,
+      locatedAt: null,
+      radiusM: null,
+    })
+    .where('memberKey', '=', memberKey)
+    .execute();
+}
+
+/** Returns the ids of the sessions whose sockets must close. */
+async function revokeSessions(
+  { db, clock }: ServerContext,
+  memberKey: number,
+): Promise<string[]> {
+  const sessions = await db
+    .updateTable('sessions')
+    .set({ isUploadOnly: true })
+    .where('memberKey', '=', memberKey)
+    .returning('id')
+    .execute();
+  await db
+    .deleteFrom('sessions')
+    .where('memberKey', '=', memberKey)
+    .where(({ not }) => not(hasOpenUploads(clock.now())))
+    .execute();
+  return sessions.map(({ id }) => id);
+}
+
+export async function startSession(
+  context: ServerContext,
+  request: AssertionRequest,
+): Promise<Session> {
+  const { revokedIds, ...session } = await context.db
+    .transaction()
+    .execute(async db => {
+      const transactionContext = { ...context, db };
+      const { identity, language } = await redeemAssertion(
+        transactionContext,
+        request,
+      );
+      // The upsert locks the member's row, which serializes concurrent sign-ins.
+      const { key } = await upsertMember(
+        transactionContext,
+        identity,
+        language,
+      );
+      await clearPushToken(db, key);
+      return {
+        revokedIds: await revokeSessions(transactionContext, key),
+        token: await createSession(transactionContext, key),
+        member: await getMember(transactionContext, key),
+      };
+    });
+  context.hub.closeSessions(revokedIds);
+  return session;
+}
+
+export async function endSession(
+  context: ServerContext,
+  { memberKey, sessionId }: Caller,
+): Promise<void> {
+  await context.db.transaction().execute(async db => {
+    await clearPushToken(db, memberKey);
+    await clearPosition(db, memberKey);
+    await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    // Checked last: the delete waits for an alarm that this session is inserting.
+    await assertNoAlarmOrWalk(db, memberKey);
+  });
+  context.hub.closeSessions([sessionId]);
+}
