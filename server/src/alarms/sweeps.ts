@@ -1,1 +1,32 @@
-export const alarmSweeps = {};
+import type { ServerContext } from '../context';
+import { redeliverAlarms } from './deliverAlarm';
+import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
+import { lockActiveAlarm } from './lockActiveAlarm';
+
+async function expireAlarms(context: ServerContext): Promise<void> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const dueAlarms = await db
+    .selectFrom('alarms')
+    .select('id')
+    .where('state', '=', 'active')
+    .where('expiresAt', '<=', now)
+    .execute();
+  for (const { id } of dueAlarms) {
+    const events = await db.transaction().execute(async transaction => {
+      // The sender may have reported since the query above.
+      const alarm = await lockActiveAlarm(transaction, id);
+      if (!alarm || alarm.expiresAt > now) {
+        return null;
+      }
+      return storeAlarmEnd(transaction, {
+        alarmId: id,
+        state: 'expired',
+        endedAt: now,
+      });
+    });
+    await publishAlarmEnd(context, events);
+  }
+}
+
+export const alarmSweeps = { expireAlarms, redeliverAlarms };

@@ -11,6 +11,8 @@ export interface AlarmTables {
     state: Generated<AlarmState>;
     /** The recipients who were alerted as circle contacts. */
     circleKeys: Generated<number[]>;
+    /** Responses in state `going` or `arrived`. Counting them per read would be quadratic. */
+    goingCount: Generated<number>;
     startedAt: Date;
     expiresAt: Date;
     endedAt: Date | null;
@@ -23,7 +25,7 @@ export interface AlarmTables {
     memberKeys: number[];
     /** Members whose device acknowledged the alarm. */
     reachedKeys: Generated<number[]>;
-    /** Members for whom the push sender accepted the alarm. */
+    /** Members whose push was accepted, or who turned out to have no push token. */
     pushedKeys: Generated<number[]>;
     redeliverAt: Date | null;
   };

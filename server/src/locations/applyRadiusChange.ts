@@ -1,10 +1,15 @@
+import { writePresenceAndRematch } from '../alarms/rematch';
 import type { ServerContext } from '../context';
-import { syncPresenceRadius } from './presence';
+import { updatePresenceRadius } from './presence';
 
 /** Call it after a change of `members.alertRadiusKm` is committed. */
 export async function applyRadiusChange(
   context: ServerContext,
   memberKey: number,
 ): Promise<void> {
-  await syncPresenceRadius(context.db, memberKey);
+  await writePresenceAndRematch(
+    context,
+    memberKey,
+    updatePresenceRadius(memberKey),
+  );
 }

@@ -1,6 +1,5 @@
 import { MINUTE_MS, type Position } from '@bavn/protocol';
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
 import { getFreshnessCutoff } from './datePoint';
 
 const TRAVEL_WINDOW_MS = 15 * MINUTE_MS;
@@ -78,16 +77,14 @@ export function upsertPresence(
   `;
 }
 
-/** Copies `members.alertRadiusKm` to the presence, and erases the position if it is `null`. */
-export async function syncPresenceRadius(
-  db: Database,
-  memberKey: number,
-): Promise<void> {
-  await sql`
+/** SQL statement that copies `members.alert_radius_km`, and erases the position if it is null. */
+export function updatePresenceRadius(memberKey: number) {
+  return sql`
     UPDATE presences SET (radius_m, lat, lng, accuracy_m, located_at) = (
       SELECT alert_radius_km * 1000, lat, lng, accuracy_m, located_at
       FROM members WHERE key = member_key AND alert_radius_km IS NOT NULL
     )
     WHERE member_key = ${memberKey}
-  `.execute(db);
+    RETURNING *
+  `;
 }

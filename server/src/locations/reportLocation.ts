@@ -1,4 +1,6 @@
 import type { LocationReceipt, LocationReport } from '@bavn/protocol';
+import { handleHelperReport } from '../alarms/helperLocation';
+import { writePresenceAndRematch } from '../alarms/rematch';
 import type { ServerContext } from '../context';
 import type { Caller } from '../identity/sessions';
 import { appendToTrail } from './appendToTrail';
@@ -18,7 +20,10 @@ export async function reportLocation(
   const points = report.points
     .map(point => datePoint(point, report.sentAt, now))
     .sort((first, second) => first.deviceTimeMs - second.deviceTimeMs);
-  const { trails } = await findReportTargets(locationDb, caller);
+  const { trails, helpedAlarmIds } = await findReportTargets(
+    locationDb,
+    caller,
+  );
 
   let hasOutlier = false;
   for (const trail of trails) {
@@ -37,7 +42,19 @@ export async function reportLocation(
 
   const position = points.at(-1)?.position;
   if (position && !hasOutlier && !caller.isUploadOnly) {
-    await upsertPresence(caller.memberKey, position, now).execute(locationDb);
+    const { memberKey } = caller;
+    await writePresenceAndRematch(
+      context,
+      memberKey,
+      upsertPresence(memberKey, position, now),
+    );
+    for (const alarmId of helpedAlarmIds) {
+      await handleHelperReport(
+        context,
+        { alarmId, helperKey: memberKey },
+        position,
+      );
+    }
   }
   return {
     isAlarmActive: trails.some(

@@ -6,6 +6,7 @@ import {
 } from '@bavn/protocol';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
+import { enqueueReceipt } from '../alarms/receipts';
 import type { ServerContext } from '../context';
 import type { Caller } from '../identity/sessions';
 import { reportLocation } from '../locations/reportLocation';
@@ -35,6 +36,7 @@ async function handleFrame(
       await reportLocation(context, caller, frame);
       return { type: 'location.ack', requestId: frame.requestId };
     case 'alarm.ack':
+      enqueueReceipt(context, caller, frame.alarmId);
       return null;
   }
 }

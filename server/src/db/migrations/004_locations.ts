@@ -9,6 +9,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1) / 2) ^ 2
     )));
 
+    CREATE FUNCTION get_distance_m(position1 jsonb, position2 jsonb)
+    RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN get_distance_m(
+      (position1 -> 'lat')::float8, (position1 -> 'lng')::float8,
+      (position2 -> 'lat')::float8, (position2 -> 'lng')::float8
+    );
+
     -- Contains the circle. Snapped outwards to 0.01 degrees, so most moves leave the index as is.
     CREATE FUNCTION get_bounding_box(lat float8, lng float8, radius_m float8)
     RETURNS box LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$

@@ -9,6 +9,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       state text NOT NULL DEFAULT 'active'
         CHECK (state IN ('active', 'resolved_pin', 'resolved_contact', 'expired')),
       circle_keys integer[] NOT NULL DEFAULT '{}',
+      going_count integer NOT NULL DEFAULT 0,
       started_at timestamptz NOT NULL,
       expires_at timestamptz NOT NULL,
       ended_at timestamptz,

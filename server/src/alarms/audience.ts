@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+
+/** The recipients who may still read an alarm. A removed contact is in none of the lists. */
+interface Audience {
+  circleKeys: number[];
+  nearbyKeys: number[];
+  /** In state `going` or `arrived`. */
+  helperKeys: number[];
+  /** The circle, and the nearby members who have not declined. */
+  livePositionKeys: number[];
+}
+
+/** SQL expression on `alarms`: those of `circle_keys` whose link still exists. */
+export const linkedCircleKeys = sql<number[]>`ARRAY(
+  SELECT contact_key FROM circle_links
+  WHERE owner_key = alarms.sender_key AND status = 'accepted' AND contact_key = ANY(alarms.circle_keys)
+)`;
+
+export async function readAudience(
+  db: Database,
+  alarmId: string,
+): Promise<Audience> {
+  // JSON arrays parse faster than PostgreSQL arrays.
+  const row = await db
+    .selectFrom('alarms')
+    .select([
+      'circleKeys',
+      linkedCircleKeys.as('linkedKeys'),
+      sql<number[][]>`(
+        SELECT coalesce(json_agg(member_keys), '[]') FROM alarm_recipients WHERE alarm_id = alarms.id
+      )`.as('buckets'),
+      sql<Record<number, string>>`(
+        SELECT coalesce(json_object_agg(helper_key, state), '{}')
+        FROM alarm_responses WHERE alarm_id = alarms.id
+      )`.as('statesByKey'),
+    ])
+    .where('id', '=', alarmId)
+    .executeTakeFirstOrThrow();
+
+  const { linkedKeys: circleKeys, statesByKey } = row;
+  const nearbyKeys = row.buckets
+    .flat()
+    .filter(key => !row.circleKeys.includes(key));
+  const hasNotDeclined = (key: number) => statesByKey[key] !== 'declined';
+  return {
+    circleKeys,
+    nearbyKeys,
+    helperKeys: [...circleKeys, ...nearbyKeys].filter(
+      key => key in statesByKey && hasNotDeclined(key),
+    ),
+    livePositionKeys: [...circleKeys, ...nearbyKeys.filter(hasNotDeclined)],
+  };
+}

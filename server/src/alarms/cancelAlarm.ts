@@ -1,0 +1,32 @@
+import type { Alarm } from '@bavn/protocol';
+import type { ServerContext } from '../context';
+import { RequestError } from '../http/RequestError';
+import type { Caller } from '../identity/sessions';
+import { verifyPin } from '../members/verifyPin';
+import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
+import { getAlarm } from './readAlarms';
+
+/** An alarm that has already ended is returned as it is, and `pin` is not checked. */
+export async function cancelAlarm(
+  context: ServerContext,
+  caller: Caller,
+  alarmId: string,
+  pin: string,
+): Promise<Alarm> {
+  const alarm = await getAlarm(context, caller, alarmId);
+  if (alarm.role !== 'sender') {
+    throw new RequestError('forbidden', 'Only the sender can cancel an alarm');
+  }
+  if (alarm.state !== 'active') {
+    return alarm;
+  }
+  await verifyPin(context, caller.memberKey, pin);
+  const endedAt = context.clock.now();
+  const events = await context.db
+    .transaction()
+    .execute(transaction =>
+      storeAlarmEnd(transaction, { alarmId, state: 'resolved_pin', endedAt }),
+    );
+  await publishAlarmEnd(context, events);
+  return getAlarm(context, caller, alarmId);
+}

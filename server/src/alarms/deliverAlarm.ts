@@ -1,0 +1,106 @@
+import type { ReceivedAlarm, ServerEvent } from '@bavn/protocol';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Delivery } from '../realtime/hub';
+import { getRedeliveryTime, pushEvent } from '../realtime/push';
+import { type AlarmSnapshot, readActiveSnapshot } from './alarmSnapshot';
+import { readAudience } from './audience';
+import { markRecipients, selectLockedAlarmId } from './recipients';
+
+export interface Recipients {
+  circleKeys: number[];
+  nearbyKeys: number[];
+}
+
+function createDeliveries(
+  snapshot: AlarmSnapshot,
+  { circleKeys, nearbyKeys }: Recipients,
+): Delivery<ServerEvent>[] {
+  const createEvent = (role: ReceivedAlarm['role']): ServerEvent => ({
+    type: 'alarm.new',
+    alarm: {
+      ...snapshot,
+      role,
+      response: {
+        state: 'notified',
+        helperCode: null,
+        isConfirmedBySender: false,
+      },
+    },
+  });
+  return [
+    { memberKeys: circleKeys, event: createEvent('circle') },
+    { memberKeys: nearbyKeys, event: createEvent('nearby') },
+  ];
+}
+
+/** Sends `alarm.new` to committed recipients: by socket now, and by push where there is none. */
+export function deliverAlarm(
+  context: ServerContext,
+  snapshot: AlarmSnapshot,
+  recipients: Recipients,
+): void {
+  const deliveries = createDeliveries(snapshot, recipients);
+  context.hub.publishAll(deliveries);
+  for (const delivery of deliveries) {
+    context.backgroundTasks.start(async () => {
+      const pushedKeys = await pushEvent(context, delivery, 'disconnected');
+      await markRecipients(context.db, snapshot.id, 'pushedKeys', pushedKeys);
+    });
+  }
+}
+
+/** Postponing `redeliver_at` leases the due buckets to this server. */
+async function leaseUnreachedKeys(
+  { db, clock }: ServerContext,
+  alarmId: string,
+): Promise<number[]> {
+  const now = clock.now();
+  const { rows } = await sql<{ keys: number[] }>`
+    UPDATE alarm_recipients SET redeliver_at = CASE
+      WHEN NOT member_keys <@ (reached_keys || pushed_keys) THEN ${getRedeliveryTime(now)}::timestamptz
+    END
+    WHERE alarm_id = ${selectLockedAlarmId(alarmId)} AND redeliver_at <= ${now}
+    RETURNING ARRAY(SELECT unnest(member_keys) EXCEPT SELECT unnest(reached_keys || pushed_keys)) AS keys
+  `.execute(db);
+  return rows.flatMap(({ keys }) => keys);
+}
+
+async function redeliverAlarm(
+  context: ServerContext,
+  alarmId: string,
+): Promise<void> {
+  const unreachedKeys = new Set(await leaseUnreachedKeys(context, alarmId));
+  const snapshot = await readActiveSnapshot(context, alarmId);
+  if (!snapshot || unreachedKeys.size === 0) {
+    return;
+  }
+  const audience = await readAudience(context.db, alarmId);
+  const circleKeys = audience.circleKeys.filter(key => unreachedKeys.has(key));
+  const nearbyKeys = audience.nearbyKeys.filter(key => unreachedKeys.has(key));
+  context.hub.publish([...circleKeys, ...nearbyKeys], { type: 'resync' });
+  for (const delivery of createDeliveries(snapshot, {
+    circleKeys,
+    nearbyKeys,
+  })) {
+    await pushEvent(context, delivery, 'all');
+  }
+  await markRecipients(context.db, alarmId, 'pushedKeys', [...unreachedKeys]);
+}
+
+/** Covers a half-open socket, a failed push, and a crash between the commit and the send. */
+export async function redeliverAlarms(context: ServerContext): Promise<void> {
+  const alarms = await context.db
+    .selectFrom('alarms')
+    .innerJoin('alarmRecipients', 'alarmId', 'id')
+    .select('id')
+    .distinct()
+    .where('state', '=', 'active')
+    .where('redeliverAt', '<=', context.clock.now())
+    .execute();
+  for (const { id } of alarms) {
+    await redeliverAlarm(context, id).catch((err: unknown) =>
+      context.log.error({ err }, 'alarm redelivery failed'),
+    );
+  }
+}

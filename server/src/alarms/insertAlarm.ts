@@ -1,0 +1,71 @@
+import type { Position } from '@bavn/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import type { Caller } from '../identity/sessions';
+import type { DatedPoint } from '../locations/datePoint';
+import { selectFreshPosition } from '../locations/presence';
+import { isNearOrigin, selectContactKeys } from './matching';
+import { getExpiryTime } from './postponeAlarmExpiry';
+import { insertRecipients } from './recipients';
+
+interface InsertResult {
+  hasAccess: boolean;
+  /** `false` without access, with an active alarm, or if the id is in use. */
+  isInserted: boolean;
+  displayName: string | null;
+  location: Position | null;
+  circleKeys: number[];
+  recipientBuckets: number[][];
+}
+
+/** Checks access, matches, and stores the alarm, its trail and its recipients in one statement. */
+export async function insertAlarm(
+  db: Database,
+  { memberKey, sessionId }: Caller,
+  { id, point, now }: { id: string; point: DatedPoint | null; now: Date },
+): Promise<InsertResult | undefined> {
+  const deviceTimeMs = point?.deviceTimeMs ?? null;
+  const recipients = sql`
+    SELECT id, unnest(circle_keys) FROM alarm
+    UNION ALL
+    SELECT alarm.id, presences.member_key FROM alarm, origin, presences
+    WHERE ${isNearOrigin(now)} AND presences.member_key <> ALL(alarm.circle_keys)
+  `;
+  const { rows } = await sql<InsertResult>`
+    WITH sender AS (
+      SELECT key, display_name,
+        access_ends_at > ${now}
+          OR EXISTS (SELECT FROM walks WHERE walker_key = key AND ended_at IS NULL) AS has_access,
+        coalesce(${point?.position ?? null}::jsonb, ${selectFreshPosition(memberKey, now)}) AS location,
+        ARRAY(${selectContactKeys(memberKey)}) AS circle_keys
+      FROM members WHERE key = ${memberKey}
+    ), origin AS MATERIALIZED (
+      SELECT key AS sender_key, (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
+      FROM sender
+    ), alarm AS (
+      INSERT INTO alarms (id, sender_key, session_id, circle_keys, started_at, expires_at)
+      SELECT ${id}, key, (SELECT id FROM sessions WHERE id = ${sessionId} FOR KEY SHARE),
+        circle_keys, ${now}, ${getExpiryTime(now)}
+      FROM sender
+      WHERE has_access AND NOT EXISTS (SELECT FROM trails WHERE parent_id = ${id})
+      ON CONFLICT DO NOTHING
+      RETURNING id, circle_keys
+    ), trail AS (
+      INSERT INTO trails (parent_id, parent_type, member_key, last_location, started_at)
+      SELECT id, 'alarm', key, location, ${now} FROM alarm, sender
+    ), first_point AS (
+      INSERT INTO location_points (parent_id, device_time_ms, lat, lng, accuracy_m, at)
+      SELECT id, coalesce(${deviceTimeMs}::float8, 0), point.*
+      FROM alarm, sender,
+        jsonb_to_record(location) AS point (lat float8, lng float8, "accuracyM" float8, at timestamptz)
+      WHERE location IS NOT NULL
+    ), buckets AS (
+      ${insertRecipients(recipients, now)} RETURNING member_keys
+    )
+    SELECT has_access, display_name, location, circle_keys,
+      EXISTS (SELECT FROM alarm) AS is_inserted,
+      (SELECT coalesce(json_agg(member_keys), '[]') FROM buckets) AS recipient_buckets
+    FROM sender
+  `.execute(db);
+  return rows[0];
+}

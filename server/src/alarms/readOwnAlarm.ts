@@ -1,0 +1,56 @@
+import type { Helper, OwnAlarm } from '@bavn/protocol';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import { selectSnapshots, toSnapshot } from './alarmSnapshot';
+
+const MAX_LISTED_HELPERS = 20;
+
+function countRecipients(column: 'memberKeys' | 'reachedKeys') {
+  return sql<number>`(
+    SELECT coalesce(sum(cardinality(${sql.ref(column)})), 0)::integer
+    FROM alarm_recipients WHERE alarm_id = alarms.id
+  )`;
+}
+
+/** Half-confirmed pairings come first, so that the limit never hides one; then the nearest. */
+const listedHelpers = sql<Helper[]>`to_json(ARRAY(
+  SELECT json_build_object(
+    'id', helper.id, 'displayName', helper.display_name, 'state', response.state,
+    'helperCode', helper_code, 'isConfirmedBySender', is_confirmed_by_sender, 'location', location
+  )
+  FROM alarm_responses AS response JOIN members AS helper ON helper.key = helper_key
+  WHERE alarm_id = alarms.id AND response.state <> 'declined'
+  ORDER BY
+    response.state = 'arrived' DESC,
+    is_confirmed_by_sender DESC,
+    get_distance_m(location, trails.last_location),
+    helper_key
+  LIMIT ${MAX_LISTED_HELPERS}
+))`;
+
+/** The alarm as its sender reads it. The caller checks access. */
+export async function readOwnAlarm(
+  { db, clock }: ServerContext,
+  alarmId: string,
+): Promise<OwnAlarm | undefined> {
+  const now = clock.now();
+  const row = await selectSnapshots(db, now)
+    .select([
+      countRecipients('memberKeys').as('alertedCount'),
+      countRecipients('reachedKeys').as('reachedCount'),
+      listedHelpers.as('helpers'),
+    ])
+    .where('alarms.id', '=', alarmId)
+    .executeTakeFirst();
+  if (!row) {
+    return undefined;
+  }
+  const { alertedCount, reachedCount, helpers } = row;
+  return {
+    ...toSnapshot(row, now),
+    role: 'sender',
+    alertedCount,
+    reachedCount,
+    helpers,
+  };
+}

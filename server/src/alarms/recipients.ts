@@ -1,0 +1,75 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../db/database';
+import { getRedeliveryTime } from '../realtime/push';
+
+/** Stored rows depend on this value. An alarm writes at most this many; a lookup reads one. */
+const BUCKET_COUNT = sql.lit(32);
+
+/** SQL condition: the member was alerted to the alarm in `alarmIdColumn`. */
+export function wasAlerted(memberKey: number, alarmIdColumn = 'alarms.id') {
+  return sql<boolean>`coalesce((
+    SELECT ${memberKey} = ANY(member_keys) FROM alarm_recipients
+    WHERE alarm_id = ${sql.ref(alarmIdColumn)} AND bucket = ${memberKey} % ${BUCKET_COUNT}
+  ), false)`;
+}
+
+/** SQL statement that appends the `(alarm_id, key)` rows of `source`, which must be new. */
+export function insertRecipients(source: RawBuilder<unknown>, now: Date) {
+  return sql`
+    INSERT INTO alarm_recipients AS stored (alarm_id, bucket, member_keys, redeliver_at)
+    SELECT alarm_id, key % ${BUCKET_COUNT}, array_agg(key), ${getRedeliveryTime(now)}
+    FROM (${source}) AS source (alarm_id, key)
+    GROUP BY 1, 2
+    ON CONFLICT (alarm_id, bucket) DO UPDATE SET
+      member_keys = stored.member_keys || excluded.member_keys,
+      redeliver_at = least(stored.redeliver_at, excluded.redeliver_at)
+  `;
+}
+
+/** SQL subquery: the alarm's id, with its row locked. Writers of several buckets cannot deadlock. */
+export function selectLockedAlarmId(alarmId: string) {
+  return sql`(SELECT id FROM alarms WHERE id = ${alarmId} FOR NO KEY UPDATE)`;
+}
+
+/** Adds those of `memberKeys` that are recipients to `column`. Idempotent. */
+export async function markRecipients(
+  db: Database,
+  alarmId: string,
+  column: 'reachedKeys' | 'pushedKeys',
+  memberKeys: readonly number[],
+): Promise<void> {
+  if (memberKeys.length === 0) {
+    return;
+  }
+  await sql`
+    UPDATE alarm_recipients SET ${sql.ref(column)} = ARRAY(
+      SELECT unnest(${sql.ref(column)})
+      UNION (SELECT unnest(batch.keys) INTERSECT SELECT unnest(member_keys))
+    )
+    FROM (
+      SELECT key % ${BUCKET_COUNT} AS bucket, array_agg(key) AS keys
+      FROM unnest(${memberKeys}::integer[]) AS key GROUP BY 1
+    ) AS batch
+    WHERE alarm_id = ${selectLockedAlarmId(alarmId)} AND alarm_recipients.bucket = batch.bucket
+  `.execute(db);
+}
+
+/** Removes `memberKey` from the recipients of every alarm. */
+export async function eraseRecipientKey(
+  db: Database,
+  memberKey: number,
+): Promise<void> {
+  await sql`
+    WITH alerted_alarms AS (
+      UPDATE alarms SET circle_keys = array_remove(circle_keys, ${memberKey})
+      WHERE ${wasAlerted(memberKey)}
+      RETURNING id
+    )
+    UPDATE alarm_recipients SET
+      member_keys = array_remove(member_keys, ${memberKey}),
+      reached_keys = array_remove(reached_keys, ${memberKey}),
+      pushed_keys = array_remove(pushed_keys, ${memberKey})
+    FROM alerted_alarms
+    WHERE alarm_id = alerted_alarms.id AND bucket = ${memberKey} % ${BUCKET_COUNT}
+  `.execute(db);
+}

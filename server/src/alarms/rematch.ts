@@ -1,0 +1,104 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { isWithinTravelLimit } from '../locations/presence';
+import { readActiveSnapshot } from './alarmSnapshot';
+import { deliverAlarm, type Recipients } from './deliverAlarm';
+import { lockActiveAlarm } from './lockActiveAlarm';
+import {
+  isNearOrigin,
+  selectActiveOrigins,
+  selectContactKeys,
+} from './matching';
+import { insertRecipients, wasAlerted } from './recipients';
+import { scheduleSenderUpdate } from './scheduleUpdates';
+
+/** Stores and returns the members who match now and were not alerted before. */
+async function insertNewRecipients(
+  transaction: Database,
+  {
+    alarmId,
+    memberKey,
+    now,
+  }: { alarmId: string; memberKey?: number; now: Date },
+): Promise<Recipients | undefined> {
+  // The lock precedes the statement, so its snapshot holds every earlier recipient.
+  const alarm = await lockActiveAlarm(transaction, alarmId);
+  if (!alarm) {
+    return undefined;
+  }
+  const isCandidate =
+    memberKey === undefined ? sql`true` : sql`member_key = ${memberKey}`;
+  const newRecipients = sql`
+    SELECT ${alarmId}::uuid, key FROM (TABLE new_circle UNION ALL TABLE new_nearby) AS new_keys
+  `;
+  const { rows } = await sql<Recipients>`
+    WITH origin AS MATERIALIZED (${selectActiveOrigins} AND id = ${alarmId}),
+    alerted (key) AS (SELECT unnest(member_keys) FROM alarm_recipients WHERE alarm_id = ${alarmId}),
+    contacts (key) AS (${selectContactKeys(alarm.senderKey)}),
+    new_circle AS (TABLE contacts EXCEPT TABLE alerted),
+    new_nearby (key) AS (
+      SELECT member_key FROM presences
+      WHERE ${isWithinTravelLimit(now)} AND member_key = ANY(ARRAY(
+        SELECT member_key FROM origin, presences WHERE ${isCandidate} AND ${isNearOrigin(now)}
+        EXCEPT (TABLE alerted UNION ALL TABLE contacts)
+      ))
+    ),
+    circle_update AS (
+      UPDATE alarms SET circle_keys = ARRAY(SELECT unnest(circle_keys) UNION TABLE contacts)
+      WHERE id = ${alarmId} AND NOT circle_keys @> ARRAY(TABLE contacts)
+    ),
+    buckets AS (${insertRecipients(newRecipients, now)})
+    SELECT ARRAY(TABLE new_circle) AS circle_keys, to_json(ARRAY(TABLE new_nearby)) AS nearby_keys
+  `.execute(transaction);
+  return rows[0];
+}
+
+/** Alerts new contacts and new nearby members, once each. `memberKey` limits the nearby search. */
+export async function rematchAlarm(
+  context: ServerContext,
+  alarmId: string,
+  memberKey?: number,
+): Promise<void> {
+  const now = context.clock.now();
+  const recipients = await context.locationDb
+    .transaction()
+    .execute(transaction =>
+      insertNewRecipients(transaction, { alarmId, memberKey, now }),
+    );
+  if (
+    !recipients ||
+    recipients.circleKeys.length + recipients.nearbyKeys.length === 0
+  ) {
+    return;
+  }
+  const snapshot = await readActiveSnapshot(context, alarmId);
+  if (snapshot) {
+    deliverAlarm(context, snapshot, recipients);
+    scheduleSenderUpdate(context, alarmId);
+  }
+}
+
+/**
+ * Runs `presenceWrite`, a statement that returns the member's row of `presences`,
+ * and alerts her to the active alarms that now match. With none, it is one round trip.
+ */
+export async function writePresenceAndRematch(
+  context: ServerContext,
+  memberKey: number,
+  presenceWrite: RawBuilder<unknown>,
+): Promise<void> {
+  const now = context.clock.now();
+  const { rows } = await sql<{ id: string }>`
+    WITH written AS (${presenceWrite})
+    SELECT origin.id
+    FROM written AS presences, (${selectActiveOrigins}) AS origin
+    -- CASE fixes the order: the recipient lookup runs only for alarms within the radius.
+    WHERE CASE WHEN ${isNearOrigin(now)}
+      THEN NOT ${wasAlerted(memberKey, 'origin.id')} AND ${isWithinTravelLimit(now)}
+    END
+  `.execute(context.locationDb);
+  for (const { id } of rows) {
+    await rematchAlarm(context, id, memberKey);
+  }
+}
