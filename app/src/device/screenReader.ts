@@ -1,0 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+import type { ScreenReader } from '../ports/feedback';
+
+export const screenReader: ScreenReader = {
+  isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  announce: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+      queue: true,
+    }),
+};
