@@ -30,3 +30,12 @@ export function sendRequest<Argument, Result>(
     return result;
   };
 }
+
+/** For requests that the next resync repeats. Resolves with `undefined` on any failure. */
+export function trySendRequest<Argument, Result>(
+  endpoint: MutationEndpoint<Argument, Result>,
+  argument: NoInfer<Argument>,
+): AppThunk<Promise<Result | undefined>> {
+  return dispatch =>
+    dispatch(sendRequest(endpoint, argument)).catch(() => undefined);
+}

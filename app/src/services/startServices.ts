@@ -29,14 +29,24 @@ const services = [
   startBillingServices,
 ];
 
+/** A service that throws at start is reported, and stops no other. */
+function startEachService(runtime: Runtime): Unsubscribe {
+  const unsubscribes: Unsubscribe[] = [];
+  for (const startService of services) {
+    try {
+      unsubscribes.push(startService(runtime));
+    } catch (error) {
+      runtime.ports.crashReporter.reportError(error);
+    }
+  }
+  return combineUnsubscribes(...unsubscribes);
+}
+
 /** Starts everything that outlives a screen, once the persisted state is loaded. */
 export function startServices(runtime: Runtime): Unsubscribe {
   return watchState(
     runtime,
     () => runtime.store.getState()._persist.rehydrated,
-    isRehydrated =>
-      isRehydrated
-        ? combineUnsubscribes(...services.map(start => start(runtime)))
-        : undefined,
+    isRehydrated => (isRehydrated ? startEachService(runtime) : undefined),
   );
 }

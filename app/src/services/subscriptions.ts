@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../ports/common';
 import type { Runtime } from '../store/createRuntime';
 import type { RootState } from '../store/rootReducer';
+import { foregroundChanged } from '../store/slices/deviceSlice';
 
 export function combineUnsubscribes(
   ...unsubscribes: Unsubscribe[]
@@ -8,26 +9,59 @@ export function combineUnsubscribes(
   return () => unsubscribes.forEach(unsubscribe => unsubscribe());
 }
 
+/** `setTimeout` in the form of a subscription. */
+export function startTimer(delayMs: number, handler: () => void): Unsubscribe {
+  const timer = setTimeout(handler, delayMs);
+  return () => clearTimeout(timer);
+}
+
+/** Calls `handler` each time the app returns to the foreground. */
+export function watchForegroundReturn(
+  { startListening }: Runtime,
+  handler: () => void,
+): Unsubscribe {
+  return startListening({
+    predicate: action => foregroundChanged.match(action) && action.payload,
+    effect: () => handler(),
+  });
+}
+
 /**
- * Runs `effect` now and whenever the selected value changes identity. Like a React
- * effect, it may return a cleanup. An error in it is reported, never thrown at the dispatcher.
+ * Runs `effect` now and whenever the selected value changes by `isEqual`. Like a React
+ * effect, it may return a cleanup. An error in either is reported, never thrown at the dispatcher.
  */
 export function watchState<Value>(
   { store, ports }: Runtime,
   select: (state: RootState) => Value,
   effect: (value: Value) => Unsubscribe | void,
+  isEqual: (first: Value, second: Value) => boolean = Object.is,
 ): Unsubscribe {
-  let applied: { value: Value; cleanup?: Unsubscribe | void } | undefined;
+  let applied: { value: Value } | undefined;
+  let cleanup: Unsubscribe | void;
   let isApplying = false;
+  let isStopped = false;
 
-  function applyValue(value: Value): void {
-    const previous = applied;
-    applied = { value };
+  function runReportingErrors(callback: () => void): void {
     try {
-      previous?.cleanup?.();
-      applied.cleanup = effect(value);
+      callback();
     } catch (error) {
       ports.crashReporter.reportError(error);
+    }
+  }
+
+  function runCleanup(): void {
+    const pendingCleanup = cleanup;
+    cleanup = undefined;
+    runReportingErrors(() => pendingCleanup?.());
+  }
+
+  function applyValue(value: Value): void {
+    applied = { value };
+    runCleanup();
+    runReportingErrors(() => (cleanup = effect(value)));
+    // A dispatch inside the effect may have stopped this watcher.
+    if (isStopped) {
+      runCleanup();
     }
   }
 
@@ -38,7 +72,8 @@ export function watchState<Value>(
     }
     isApplying = true;
     let value = select(store.getState());
-    while (!applied || !Object.is(value, applied.value)) {
+    // Redux still notifies a subscriber that was removed during the current dispatch.
+    while (!isStopped && (!applied || !isEqual(value, applied.value))) {
       const stateBefore = store.getState();
       applyValue(value);
       if (store.getState() !== stateBefore) {
@@ -50,5 +85,9 @@ export function watchState<Value>(
 
   const unsubscribe = store.subscribe(handleChange);
   handleChange();
-  return combineUnsubscribes(unsubscribe, () => applied?.cleanup?.());
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    runCleanup();
+  };
 }

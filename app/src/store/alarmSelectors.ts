@@ -49,3 +49,8 @@ export function selectIsHelping(state: RootState): boolean {
       response.state === 'going' || response.state === 'arrived',
   );
 }
+
+export function selectOpenAlarmIds({ alarms, sos }: RootState): string[] {
+  const receivedIds = Object.keys(alarms.activeById);
+  return sos.alarm ? [sos.alarm.id, ...receivedIds] : receivedIds;
+}

@@ -1,11 +1,11 @@
 import type { Alarm, ResponseRequest } from '@bavn/protocol';
 import { alarmsApi } from '../../api/alarmsApi';
 import { toRequestFailure } from '../../api/requestFailure';
-import { sendRequest } from '../../api/sendRequest';
+import { sendRequest, trySendRequest } from '../../api/sendRequest';
 import { serverEventReceived } from '../../store/actions';
 import { alarmFetched, alarmRemoved } from '../../store/alarmActions';
+import { selectOpenAlarmIds } from '../../store/alarmSelectors';
 import type { AppThunk } from '../../store/createRuntime';
-import type { RootState } from '../../store/rootReducer';
 
 const { endpoints } = alarmsApi;
 
@@ -66,17 +66,12 @@ export function confirmContact(
   );
 }
 
-export function selectOpenAlarmIds({ alarms, sos }: RootState): string[] {
-  const receivedIds = Object.keys(alarms.activeById);
-  return sos.alarm ? [sos.alarm.id, ...receivedIds] : receivedIds;
-}
-
 /** Never rejects: after a failure, the next resync fetches again. */
 export function fetchOpenAlarms(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const list = await dispatch(
-      sendRequest(endpoints.listOpenAlarms, undefined),
-    ).catch(() => null);
+      trySendRequest(endpoints.listOpenAlarms, undefined),
+    );
     if (!list) {
       return;
     }

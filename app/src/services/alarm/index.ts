@@ -1,7 +1,16 @@
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
+import { sosRestored } from '../../store/slices/sosSlice';
 import { combineUnsubscribes } from '../subscriptions';
+import { startAlarmSync } from './alarmSync';
+import { startSosFeedback } from './sosFeedback';
+import { startSosSender } from './sosSender';
 
 export function startAlarmServices(runtime: Runtime): Unsubscribe {
-  return combineUnsubscribes();
+  runtime.store.dispatch(sosRestored({ nowMs: runtime.ports.clock.now() }));
+  return combineUnsubscribes(
+    startSosSender(runtime),
+    startAlarmSync(runtime),
+    startSosFeedback(runtime),
+  );
 }

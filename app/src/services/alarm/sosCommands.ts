@@ -27,9 +27,13 @@ export function confirmOldAttempt(): AppThunk {
 
 /** Discards an unsent or old attempt. If it did reach the server, a fetch restores it with `wasStopped`. */
 export function stopTrying(): AppThunk {
-  return dispatch => {
-    dispatch(sosStopped());
-    void dispatch(fetchOpenAlarms());
+  return (dispatch, getState) => {
+    const attempt = selectSosAttempt(getState());
+    // Only the PIN or a helper ends an acknowledged alarm.
+    if (attempt && attempt.phase !== 'active') {
+      dispatch(sosStopped(attempt));
+      void dispatch(fetchOpenAlarms());
+    }
   };
 }
 

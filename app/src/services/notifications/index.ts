@@ -1,7 +1,22 @@
 import type { Unsubscribe } from '../../ports/common';
+import { sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
+import { notificationOpened } from '../../store/slices/noticesSlice';
 import { combineUnsubscribes } from '../subscriptions';
+import { startAlarmNotificationCleanup } from './alarmNotifications';
+import { startAnnouncer } from './announcer';
+import { startPushClient } from './pushClient';
 
 export function startNotificationServices(runtime: Runtime): Unsubscribe {
-  return combineUnsubscribes();
+  const { ports, store } = runtime;
+  return combineUnsubscribes(
+    startAnnouncer(runtime),
+    startAlarmNotificationCleanup(runtime),
+    startPushClient(runtime),
+    runtime.startListening({
+      actionCreator: sessionEnded,
+      effect: () => ports.notifier.cancelAll(),
+    }),
+    ports.notifier.onOpen(target => store.dispatch(notificationOpened(target))),
+  );
 }

@@ -1,7 +1,16 @@
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
-import { combineUnsubscribes } from '../subscriptions';
+import { combineUnsubscribes, watchState } from '../subscriptions';
+import { startFallbackPolling, startResync } from './resync';
+import { selectReadToken } from './selectReadToken';
+import { startSocketClient } from './socketClient';
 
 export function startRealtimeServices(runtime: Runtime): Unsubscribe {
-  return combineUnsubscribes();
+  return combineUnsubscribes(
+    startResync(runtime),
+    startFallbackPolling(runtime),
+    watchState(runtime, selectReadToken, token =>
+      token ? startSocketClient(runtime, token) : undefined,
+    ),
+  );
 }

@@ -3,18 +3,26 @@ import { emergencyCallStarted } from '../actions';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { isForeground: true, hasDialerFailed: false },
+  initialState: {
+    isForeground: true,
+    /** From a tap on 112 until the app returns to the foreground. */
+    isDialerOpen: false,
+    hasDialerFailed: false,
+  },
   reducers: {
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;
+      state.isDialerOpen &&= !state.isForeground;
       state.hasDialerFailed = false;
     },
     dialerFailed(state) {
+      state.isDialerOpen = false;
       state.hasDialerFailed = true;
     },
   },
   extraReducers: builder => {
     builder.addCase(emergencyCallStarted, state => {
+      state.isDialerOpen = true;
       state.hasDialerFailed = false;
     });
   },

@@ -9,6 +9,7 @@ import {
   applySnapshot,
   initialSosState,
   isUnsentPhase,
+  type SosAttempt,
 } from './sosState';
 
 const MAX_UNCONFIRMED_ATTEMPT_AGE_MS = 15 * MINUTE_MS;
@@ -55,12 +56,9 @@ export const sosSlice = createSlice({
         attempt.phase = 'sending';
       }
     },
-    /** An acknowledged alarm is unaffected: only the PIN or a helper ends it. */
-    sosStopped(state) {
-      if (state.attempt && state.attempt.phase !== 'active') {
-        state.stoppedAttempt = { ...state.attempt, wasStopped: true };
-        state.attempt = null;
-      }
+    sosStopped(state, { payload: attempt }: PayloadAction<SosAttempt>) {
+      state.stoppedAttempt = { ...attempt, wasStopped: true };
+      state.attempt = null;
     },
     /** The server answered `subscription_expired` for this `localId`. */
     sosRefused(state, { payload }: PayloadAction<{ localId: string }>) {

@@ -1,6 +1,7 @@
 import type { ReportedPoint } from '@bavn/protocol';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { sosAcknowledged } from '../alarmActions';
+import { sosRefused, sosStopped } from './sosSlice';
 
 /** Over 5 hours at the alarm rate; keeps the persisted state far below Android's 2 MB row limit. */
 export const MAX_QUEUED_POINT_COUNT = 4000;
@@ -58,13 +59,19 @@ export const trackingSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(sosAcknowledged, (state, { payload }) => {
-      for (const point of state.queue) {
-        if (point.parentId === payload.localId) {
-          point.parentId = payload.alarm.id;
+    builder
+      .addCase(sosAcknowledged, (state, { payload }) => {
+        for (const point of state.queue) {
+          if (point.parentId === payload.localId) {
+            point.parentId = payload.alarm.id;
+          }
         }
-      }
-    });
+      })
+      .addMatcher(isAnyOf(sosStopped, sosRefused), (state, { payload }) => {
+        state.queue = state.queue.filter(
+          point => point.parentId !== payload.localId,
+        );
+      });
   },
   selectors: {
     selectIsNewestPointPending: state =>

@@ -1,0 +1,83 @@
+import type { Helper, OwnAlarm } from '@bavn/protocol';
+import type { TFunction } from 'i18next';
+import { formatSubjectName } from '../../i18n/formatName';
+import type { HapticPattern } from '../../ports/feedback';
+import type { SosState } from '../../store/slices/sosState';
+
+/** Later helpers are only listed, so that speech does not run through the whole alarm. */
+const MAX_ANNOUNCED_HELPER_COUNT = 3;
+
+interface FeedbackCue {
+  haptic: HapticPattern;
+  prompt?: string;
+}
+
+function getPhaseCues(
+  t: TFunction,
+  previous: SosState,
+  { attempt, alarm, result }: SosState,
+): FeedbackCue[] {
+  const previousPhase = previous.attempt?.phase;
+  if (attempt?.phase === previousPhase) {
+    return [];
+  }
+  if (attempt?.phase === 'notSent') {
+    return [{ haptic: 'notSent', prompt: t('prompts.notSent') }];
+  }
+  if (attempt?.phase === 'active' && attempt.isRaisedHere) {
+    const sentences = [
+      t(previousPhase === 'sending' ? 'prompts.sent' : 'prompts.sentLate'),
+      ...(alarm?.alertedCount === 0 ? [t('prompts.nobodyAlerted')] : []),
+    ];
+    return [{ haptic: 'sent', prompt: sentences.join(' ') }];
+  }
+  if (!attempt && result) {
+    const key = result.state === 'expired' ? 'expired' : 'ended';
+    return [{ haptic: 'ended', prompt: t(`prompts.${key}`) }];
+  }
+  return [];
+}
+
+function getHelperCues(
+  t: TFunction,
+  previous: OwnAlarm | null,
+  { helpers }: OwnAlarm,
+): FeedbackCue[] {
+  const getPreviousState = (helper: Helper) =>
+    previous?.helpers.find(({ id }) => id === helper.id)?.state;
+  const createCue = (
+    key: 'helperComing' | 'helperAsksToConfirm',
+    { displayName }: Helper,
+  ): FeedbackCue => ({
+    haptic: 'helperComing',
+    prompt: t(`prompts.${key}`, { name: formatSubjectName(t, displayName) }),
+  });
+
+  const remainingCount = Math.max(
+    0,
+    MAX_ANNOUNCED_HELPER_COUNT - (previous?.goingCount ?? 0),
+  );
+  const newHelpers = helpers
+    .filter(helper => helper.state === 'going' && !getPreviousState(helper))
+    .slice(0, remainingCount);
+  const arrivedHelpers = helpers.filter(
+    helper =>
+      helper.state === 'arrived' && getPreviousState(helper) !== 'arrived',
+  );
+  return [
+    ...newHelpers.map(helper => createCue('helperComing', helper)),
+    ...arrivedHelpers.map(helper => createCue('helperAsksToConfirm', helper)),
+  ];
+}
+
+/** The vibrations and spoken prompts for one change of the sender's state. */
+export function getFeedbackCues(
+  t: TFunction,
+  previous: SosState,
+  current: SosState,
+): FeedbackCue[] {
+  return [
+    ...getPhaseCues(t, previous, current),
+    ...(current.alarm ? getHelperCues(t, previous.alarm, current.alarm) : []),
+  ];
+}

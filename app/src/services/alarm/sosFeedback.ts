@@ -1,0 +1,48 @@
+import type { Unsubscribe } from '../../ports/common';
+import { getLanguageForLocale } from '../../i18n/createI18n';
+import type { Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
+import { callPort } from '../callPort';
+import { combineUnsubscribes, watchState } from '../subscriptions';
+import { getFeedbackCues } from './getFeedbackCues';
+
+function selectIsSpeechSuppressed({ sos, device }: RootState): boolean {
+  return sos.isMuted || device.isDialerOpen;
+}
+
+async function speakPrompt(
+  { ports, store, i18n }: Runtime,
+  prompt: string,
+): Promise<void> {
+  // With a screen reader on, the screens announce the same changes through it.
+  const isScreenReaderEnabled = await ports.screenReader.isEnabled();
+  if (!isScreenReaderEnabled && !selectIsSpeechSuppressed(store.getState())) {
+    await ports.speech.speak(prompt, getLanguageForLocale(i18n.language));
+  }
+}
+
+export function startSosFeedback(runtime: Runtime): Unsubscribe {
+  const { ports, store, i18n } = runtime;
+  let previousSos = store.getState().sos;
+  return combineUnsubscribes(
+    watchState(
+      runtime,
+      state => state.sos,
+      sos => {
+        const cues = getFeedbackCues(i18n.t, previousSos, sos);
+        previousSos = sos;
+        for (const { haptic, prompt } of cues) {
+          callPort(ports, () => ports.haptics.vibrate(haptic));
+          if (prompt) {
+            callPort(ports, () => speakPrompt(runtime, prompt));
+          }
+        }
+      },
+    ),
+    watchState(runtime, selectIsSpeechSuppressed, isSuppressed => {
+      if (isSuppressed) {
+        callPort(ports, () => ports.speech.stop());
+      }
+    }),
+  );
+}

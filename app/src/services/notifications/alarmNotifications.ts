@@ -1,0 +1,105 @@
+import { getDistanceM, type ReceivedAlarm, SECOND_MS } from '@bavn/protocol';
+import { formatDistance } from '../../i18n/formatDistance';
+import { formatSubjectName } from '../../i18n/formatName';
+import type { Unsubscribe } from '../../ports/common';
+import { selectReceivedAlarm } from '../../store/alarmSelectors';
+import type { AppThunk, Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
+import { selectLatestFix } from '../../store/slices/ownPositionSlice';
+import { fetchAlarm } from '../alarm/alarmCommands';
+import { callPort } from '../callPort';
+import { waitUntilSettled } from '../waitUntilSettled';
+import type { DescriptionContext, EventDescribers } from './eventDescription';
+
+const MAX_UNVERIFIED_EVENT_AGE_MS = 30 * SECOND_MS;
+const VERIFICATION_TIMEOUT_MS = 3 * SECOND_MS;
+
+function getNotificationId(alarmId: string): string {
+  return `alarm.new/${alarmId}`;
+}
+
+/** Gives a distance at most: the text shows on the lock screen. */
+function formatAlarmBody(
+  alarm: ReceivedAlarm,
+  { t, state }: DescriptionContext,
+): string {
+  if (alarm.role === 'circle') {
+    return t('notifications.alarm.circleBody');
+  }
+  const fix = selectLatestFix(state);
+  if (!fix || !alarm.lastLocation) {
+    return t('notifications.alarm.nearbyBody');
+  }
+  return t('notifications.alarm.distanceBody', {
+    distance: formatDistance(t, getDistanceM(fix, alarm.lastLocation)),
+  });
+}
+
+export const alarmDescribers: EventDescribers = {
+  'alarm.new': ({ alarm }, context) => ({
+    id: getNotificationId(alarm.id),
+    channel: 'urgent',
+    title: context.t('notifications.alarm.title', {
+      name: formatSubjectName(context.t, alarm.sender.displayName),
+    }),
+    body: formatAlarmBody(alarm, context),
+    target: { kind: 'alarm', id: alarm.id },
+  }),
+  'alarm.ended': (event, { t, state }) => {
+    if (!event.noticeId || event.sender.id === state.session.member?.id) {
+      return null;
+    }
+    const name = formatSubjectName(t, event.sender.displayName);
+    return {
+      id: `alarm.ended/${event.alarmId}`,
+      channel: event.state === 'expired' ? 'urgent' : 'update',
+      title: t(`notifications.alarmEnded.${event.state}.title`, { name }),
+      body: t(`notifications.alarmEnded.${event.state}.body`),
+      target: { kind: 'alarm', id: event.alarmId },
+    };
+  },
+};
+
+function selectIsUnanswered(state: RootState, alarmId: string): boolean {
+  return selectReceivedAlarm(state, alarmId)?.response.state === 'notified';
+}
+
+/** A delayed push may describe an ended alarm, so the server is asked. Without an answer it rings. */
+export function checkShouldRing(
+  alarm: ReceivedAlarm,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { ports }) => {
+    const serverTimeMs = ports.clock.now() + getState().serverClock.offsetMs;
+    if (serverTimeMs - Date.parse(alarm.readAt) > MAX_UNVERIFIED_EVENT_AGE_MS) {
+      await waitUntilSettled(
+        dispatch(fetchAlarm(alarm.id)),
+        VERIFICATION_TIMEOUT_MS,
+      );
+    }
+    return selectIsUnanswered(getState(), alarm.id);
+  };
+}
+
+/** Removes an alarm's notification when the alarm ends or the member answers it. */
+export function startAlarmNotificationCleanup({
+  ports,
+  startListening,
+}: Runtime): Unsubscribe {
+  return startListening({
+    predicate: (_action, state, previousState) =>
+      state.alarms.activeById !== previousState.alarms.activeById,
+    effect(_action, { getState, getOriginalState }) {
+      const previousState = getOriginalState();
+      for (const alarmId of Object.keys(previousState.alarms.activeById)) {
+        if (
+          selectIsUnanswered(previousState, alarmId) &&
+          !selectIsUnanswered(getState(), alarmId)
+        ) {
+          callPort(ports, () =>
+            ports.notifier.cancel(getNotificationId(alarmId)),
+          );
+        }
+      }
+    },
+  });
+}

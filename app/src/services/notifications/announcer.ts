@@ -1,0 +1,56 @@
+import type { ServerEvent } from '@bavn/protocol';
+import { noticesApi } from '../../api/noticesApi';
+import { trySendRequest } from '../../api/sendRequest';
+import type { Unsubscribe } from '../../ports/common';
+import { resyncRequested, serverEventReceived } from '../../store/actions';
+import type { AppThunk, Runtime } from '../../store/createRuntime';
+import { notificationAnnounced } from '../../store/slices/noticesSlice';
+import { callPort } from '../callPort';
+import { combineUnsubscribes } from '../subscriptions';
+import { checkShouldRing } from './alarmNotifications';
+import { describeEvent } from './describeEvent';
+
+const { acknowledgeNotice, listNotices } = noticesApi.endpoints;
+
+function announceEvent(event: ServerEvent): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { ports, i18n: { t } }) => {
+    if (
+      event.type === 'alarm.new' &&
+      !(await dispatch(checkShouldRing(event.alarm)))
+    ) {
+      return;
+    }
+    const state = getState();
+    const description = describeEvent(event, { t, state });
+    if (!description || state.notices.announcedIds.includes(description.id)) {
+      return;
+    }
+    dispatch(notificationAnnounced(description.id));
+    const channelName = t(`notifications.channels.${description.channel}`);
+    callPort(ports, () => ports.notifier.show({ ...description, channelName }));
+  };
+}
+
+/** Announces each event once, whether it came by socket, push or fetch. */
+export function startAnnouncer(runtime: Runtime): Unsubscribe {
+  return combineUnsubscribes(
+    runtime.startListening({
+      actionCreator: serverEventReceived,
+      async effect({ payload: event }, { dispatch }) {
+        await dispatch(announceEvent(event));
+        if ('noticeId' in event && event.noticeId) {
+          // The server deletes an acknowledged notice, and repeats it after a failed request.
+          await runtime.flushState();
+          await dispatch(trySendRequest(acknowledgeNotice, event.noticeId));
+        }
+      },
+    }),
+    runtime.startListening({
+      actionCreator: resyncRequested,
+      async effect(_action, { dispatch }) {
+        const list = await dispatch(trySendRequest(listNotices, undefined));
+        list?.notices.forEach(event => dispatch(serverEventReceived(event)));
+      },
+    }),
+  );
+}

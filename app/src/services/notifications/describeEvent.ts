@@ -1,0 +1,19 @@
+import type { ServerEvent, ServerEventOf } from '@bavn/protocol';
+import { alarmDescribers } from './alarmNotifications';
+import type {
+  DescriptionContext,
+  EventDescribers,
+  EventDescription,
+} from './eventDescription';
+
+const DESCRIBERS_BY_EVENT_TYPE: EventDescribers = {
+  ...alarmDescribers,
+};
+
+export function describeEvent<Type extends ServerEvent['type']>(
+  event: ServerEventOf<Type> & { type: Type },
+  context: DescriptionContext,
+): EventDescription | null {
+  const type: Type = event.type;
+  return DESCRIBERS_BY_EVENT_TYPE[type]?.(event, context) ?? null;
+}

@@ -1,0 +1,34 @@
+import type { TrackingMode } from '@bavn/protocol';
+import { selectIsHelping } from '../../store/alarmSelectors';
+import type { RootState } from '../../store/rootReducer';
+
+export interface TrackingPlan {
+  /** Selects the text of Android's foreground-service notification. */
+  purpose: 'alarm' | 'helping' | 'walk' | 'presence';
+  mode: TrackingMode;
+  /** The alarm or walk whose trail the points belong to. */
+  parentId?: string;
+}
+
+export function selectIsRadiusOn({ session }: RootState): boolean {
+  return typeof session.member?.alertRadiusKm === 'number';
+}
+
+/**
+ * Decides what the device reports; `null` is nothing. The location watch, the point queue
+ * and the background task all follow this selector. The first matching case wins.
+ */
+export function selectTrackingPlan(state: RootState): TrackingPlan | null {
+  const { attempt } = state.sos;
+  if (attempt && attempt.phase !== 'needsConfirmation') {
+    const parentId = attempt.alarmId ?? attempt.localId;
+    return { purpose: 'alarm', mode: 'alarm', parentId };
+  }
+  if (selectIsHelping(state)) {
+    return { purpose: 'helping', mode: 'alarm' };
+  }
+  if (selectIsRadiusOn(state)) {
+    return { purpose: 'presence', mode: 'idle' };
+  }
+  return null;
+}
