@@ -45,7 +45,8 @@ export function registerDevRoutes(
     '/dev/clock',
     { config, schema: { hide: true, body: clockRequestSchema } },
     async ({ body }) => {
-      clock.offsetMs += Math.round(body.advanceSeconds * SECOND_MS);
+      const durationMs = Math.round(body.advanceSeconds * SECOND_MS);
+      await clock.advanceTime(context.db, durationMs);
       await runSweeps(context);
       return readClock();
     },

@@ -2,7 +2,6 @@ import type { Writable } from 'node:stream';
 import { buildServer } from '@bavn/server/src/buildServer';
 import type { Settings } from '@bavn/server/src/settings';
 import { scheduleSweeps } from '@bavn/server/src/sweeps';
-import websocket from '@fastify/websocket';
 import { mountBroker } from '../broker/mountBroker';
 import { PushRelay } from '../push/pushRelay';
 import { registerBrowserBridge, type WebMiddleware } from './browserBridge';
@@ -41,9 +40,7 @@ export async function startDevServer(options: DevServerOptions) {
     logStream: options.logStream,
   });
 
-  if (!server.hasPlugin('@fastify/websocket')) {
-    await server.register(websocket);
-  }
+  await clock.loadOffset(context.db);
   await seedTestMembers(context);
   mountBroker(server, context.settings);
   pushRelay.registerRoute(server);

@@ -5,6 +5,7 @@ import {
 import { SECOND_MS } from '@bavn/protocol';
 import { test as base } from '@playwright/test';
 import sirv from 'sirv';
+import { createApiClient } from './apiClient';
 import { BrowserMonitor } from './BrowserMonitor';
 import { createMember, type MemberOptions, type TestMember } from './members';
 import { Phone } from './Phone';
@@ -13,7 +14,10 @@ import {
   DEVICE_ID,
   type PhoneOptions,
 } from './phoneContext';
-import { startTestServer, type TestServer } from './testServer';
+import {
+  startTemporaryDevServer,
+  type TemporaryDevServer,
+} from '@bavn/dev/test/support/temporaryDevServer';
 
 export { DISTRICT_CENTER } from '@bavn/dev/web/device/deviceState';
 export { expect } from '@playwright/test';
@@ -22,7 +26,7 @@ interface Fixtures {
   /** Fails the test on a console error or warning, page error or outside request. */
   browserMonitor: BrowserMonitor;
   /** A dev server, database and clock that belong to this test alone. */
-  server: TestServer;
+  server: TemporaryDevServer;
   /** Every phone that the test has opened. */
   phones: Phone[];
   launchPhone: (
@@ -59,7 +63,7 @@ export const test = base.extend<Fixtures>({
   server: async ({}, use) => {
     const { E2E_TEMPLATE_URL, E2E_BUILD_DIRECTORY } = process.env;
     const databaseUrl = await createTemporaryDatabase(E2E_TEMPLATE_URL);
-    const server = await startTestServer(
+    const server = await startTemporaryDevServer(
       databaseUrl,
       sirv(E2E_BUILD_DIRECTORY),
     );
@@ -100,11 +104,9 @@ export const test = base.extend<Fixtures>({
 
   advanceClock: ({ server, phones }, use) =>
     use(async durationMs => {
-      const { offsetMs } = await server.request<{ offsetMs: number }>(
-        'POST',
-        '/dev/clock',
-        { advanceSeconds: durationMs / SECOND_MS },
-      );
+      const { offsetMs } = await createApiClient(server.url)<{
+        offsetMs: number;
+      }>('POST', '/dev/clock', { advanceSeconds: durationMs / SECOND_MS });
       await Promise.all(
         phones.map(phone => phone.updateDevice({ clockOffsetMs: offsetMs })),
       );

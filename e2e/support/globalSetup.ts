@@ -12,7 +12,7 @@ import {
 import { viteConfig } from '@bavn/dev/web/viteConfig';
 import { build, mergeConfig } from 'vite';
 import { findChromium } from './chromium';
-import { startTestServer } from './testServer';
+import { startTemporaryDevServer } from '@bavn/dev/test/support/temporaryDevServer';
 
 async function buildSimulator(outDir: string): Promise<void> {
   // React logs its warnings, which fail a test, only in a development build.
@@ -28,7 +28,7 @@ async function buildSimulator(outDir: string): Promise<void> {
 
 /** A first start migrates and loads the map. Each server seeds its own members. */
 async function prepareTemplateDatabase(templateUrl: string): Promise<void> {
-  const server = await startTestServer(templateUrl);
+  const server = await startTemporaryDevServer(templateUrl);
   await server.context.db.deleteFrom('members').execute();
   await server.stop();
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DISTRICT_CENTER } from '@bavn/dev/web/device/deviceState';
 import type { Coordinates, Member, MemberUpdate } from '@bavn/protocol';
 import { createApiClient } from './apiClient';
-import type { TestServer } from './testServer';
+import type { TemporaryDevServer } from '@bavn/dev/test/support/temporaryDevServer';
 
 export interface MemberOptions extends MemberUpdate {
   /** `null` creates a member with name protection. */
@@ -12,7 +12,7 @@ export interface MemberOptions extends MemberUpdate {
 
 /** Creates a member who acts through the API, which is far cheaper than a phone. */
 export async function createMember(
-  server: TestServer,
+  server: TemporaryDevServer,
   {
     name = 'Freja Lund',
     pin = '1234',
@@ -20,11 +20,10 @@ export async function createMember(
     alertRadiusKm,
   }: MemberOptions = {},
 ) {
-  const { id, token } = await server.request<{ id: string; token: string }>(
-    'POST',
-    '/dev/members',
-    { name, pin },
-  );
+  const { id, token } = await createApiClient(server.url)<{
+    id: string;
+    token: string;
+  }>('POST', '/dev/members', { name, pin });
   const request = createApiClient(server.url, token);
   const profile = await request<Member>('PATCH', '/me', {
     language,

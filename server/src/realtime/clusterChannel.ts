@@ -22,7 +22,7 @@ export class ClusterChannel<Message> {
   private readonly outbox: Message[] = [];
   private hasUnsentMessages = false;
   private pendingFlush: Promise<void> | null = null;
-  private probeTimer: NodeJS.Timeout | undefined;
+  private probeTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(private readonly options: ChannelOptions<Message>) {}

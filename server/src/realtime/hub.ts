@@ -31,7 +31,7 @@ export class Hub {
   readonly sockets = new LocalSockets();
   private readonly serverId = `bavn-hub-${randomUUID()}`;
   private readonly channel: ClusterChannel<HubMessage>;
-  private heartbeatTimer: NodeJS.Timeout | undefined;
+  private heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
   constructor(

@@ -2,20 +2,19 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
-import type { WebMiddleware } from '@bavn/dev/server/browserBridge';
-import { startDevServer } from '@bavn/dev/server/startDevServer';
-import getPort from 'get-port';
-import { createApiClient } from './apiClient';
+import type { WebMiddleware } from '../../server/browserBridge';
+import { startDevServer } from '../../server/startDevServer';
+import { findFreePort } from './freePort';
 
 /** Runs the dev server in this process, on a free port. */
-export async function startTestServer(
+export async function startTemporaryDevServer(
   databaseUrl: string,
   webMiddleware?: WebMiddleware,
 ) {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'bavn-media-'));
   const logLines: string[] = [];
   const { server, context, url } = await startDevServer({
-    port: await getPort({ host: '127.0.0.1' }),
+    port: await findFreePort(),
     databaseUrl,
     mediaDirectory,
     logLevel: 'debug',
@@ -28,7 +27,7 @@ export async function startTestServer(
     url,
     context,
     logLines,
-    request: createApiClient(url),
+    addresses: server.addresses(),
     async stop() {
       server.server.closeAllConnections();
       await server.close();
@@ -37,4 +36,6 @@ export async function startTestServer(
   };
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TemporaryDevServer = Awaited<
+  ReturnType<typeof startTemporaryDevServer>
+>;
