@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@bavn/protocol';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { callPort } from '../services/callPort';
 import { usePorts } from './usePorts';
 
 const HOLD_SECOND_COUNT = 3;
@@ -15,7 +16,8 @@ interface Hold {
 
 /** The SOS countdown and its haptics. Leaving the foreground cancels it. */
 export function useSosHold(onCompleted: () => void) {
-  const { haptics, lifecycle } = usePorts();
+  const ports = usePorts();
+  const { haptics, lifecycle } = ports;
   const [hold, setHold] = useState<Hold | null>(null);
   // Gesture events can arrive before a render, so the timer marks a running hold.
   const tickTimer = useRef<ReturnType<typeof setInterval> | null>(null);
@@ -34,6 +36,7 @@ export function useSosHold(onCompleted: () => void) {
     }
     cancelHold();
     onCompleted();
+    callPort(ports, () => haptics.vibrate('holdCompleted'));
   }
 
   function startHold(source: HoldSource) {
@@ -42,7 +45,7 @@ export function useSosHold(onCompleted: () => void) {
     function advanceCountdown() {
       if (secondsLeft > 0) {
         setHold({ source, secondsLeft });
-        haptics.vibrate('tick');
+        callPort(ports, () => haptics.vibrate('tick'));
         secondsLeft -= 1;
       } else if (source === 'assistive') {
         completeHold();
