@@ -23,6 +23,9 @@ export function createFakeHttpServer() {
   const handlers = new Map();
   const requests: { route: string; body: unknown }[] = [];
   return {
+    /** Every request so far, oldest first. */
+    requests,
+    clearRequests: () => void requests.splice(0),
     /** `handler` receives the parsed request body and returns a JSON body or a `Response`. */
     setHandler: (route: string, handler) => void handlers.set(route, handler),
     getRequestBodies: (route: string) =>

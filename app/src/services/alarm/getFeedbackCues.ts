@@ -15,13 +15,19 @@ interface FeedbackCue {
 function getPhaseCues(
   t: TFunction,
   previous: SosState,
-  { attempt, alarm, result }: SosState,
+  { attempt, stoppedAttempt, alarm, result }: SosState,
 ): FeedbackCue[] {
   const previousPhase = previous.attempt?.phase;
   if (attempt?.phase === previousPhase) {
     return [];
   }
-  if (attempt?.phase === 'notSent') {
+  // The server refused the subscription or the session.
+  const wasRefused =
+    previousPhase === 'sending' &&
+    !attempt &&
+    !result &&
+    stoppedAttempt?.localId !== previous.attempt?.localId;
+  if (attempt?.phase === 'notSent' || wasRefused) {
     return [{ haptic: 'notSent', prompt: t('prompts.notSent') }];
   }
   if (attempt?.phase === 'active' && attempt.isRaisedHere) {

@@ -10,13 +10,19 @@ import {
 } from '../../store/slices/sosSlice';
 import { fetchOpenAlarms, updateAlarm } from './alarmCommands';
 
+export function startAttempt(): AppThunk {
+  return (dispatch, _getState, { ports }) => {
+    dispatch(
+      sosStarted({ localId: generateUuid(), startedAtMs: ports.clock.now() }),
+    );
+  };
+}
+
 /** Call when the hold completes. It only changes state; `sosSender` sends the alarm. */
 export function raiseAlarm(): AppThunk {
-  return (dispatch, getState, { ports }) => {
+  return (dispatch, getState) => {
     if (!selectSosAttempt(getState())) {
-      dispatch(
-        sosStarted({ localId: generateUuid(), startedAtMs: ports.clock.now() }),
-      );
+      dispatch(startAttempt());
     }
   };
 }

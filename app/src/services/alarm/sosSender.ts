@@ -18,7 +18,7 @@ import { getBackoffDelayMs, scheduleRetry } from '../retry';
 import { combineUnsubscribes, startTimer, watchState } from '../subscriptions';
 import { toPosition } from '../tracking/toPosition';
 import { waitUntilSettled } from '../waitUntilSettled';
-import { raiseAlarm } from './sosCommands';
+import { startAttempt } from './sosCommands';
 
 const NOT_SENT_TIMEOUT_MS = 10 * SECOND_MS;
 const STORAGE_TIMEOUT_MS = 250;
@@ -46,11 +46,13 @@ function postAlarm(localId: string): AppThunk<Promise<void>> {
           location: isFixRecent ? toPosition(fix) : null,
         }),
       );
-      const wasUnsent = selectUnsentId(getState()) === localId;
-      dispatch(sosAcknowledged({ localId, alarm }));
       // An earlier request got through, and its alarm expired while she was still trying.
-      if (wasUnsent && alarm.state === 'expired') {
-        dispatch(raiseAlarm());
+      const needsNewId =
+        alarm.state === 'expired' && selectUnsentId(getState()) === localId;
+      if (needsNewId) {
+        dispatch(startAttempt());
+      } else {
+        dispatch(sosAcknowledged({ localId, alarm }));
       }
     } catch (error) {
       // Every other failure is retried.

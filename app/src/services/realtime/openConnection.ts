@@ -24,7 +24,7 @@ interface ConnectionHandlers {
 
 export interface Connection {
   send(frame: ClientFrame): void;
-  /** Shortens the current timeout. A suspended app's socket dies without a close event. */
+  /** Pings with a short timeout. A suspended app's socket dies without a close event. */
   probe(): void;
   close(): void;
 }
@@ -61,7 +61,7 @@ export function openConnection(
   }
 
   function probe(): void {
-    if (status !== 'closed') {
+    if (status === 'open') {
       restartTimeout(PROBE_TIMEOUT_MS);
       send({ type: 'ping' });
     }

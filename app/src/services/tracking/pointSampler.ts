@@ -69,7 +69,10 @@ function samplePoints(
     }
     const delayMs = getDelayMs(fix);
     if (delayMs > 0) {
-      return startTimer(delayMs, () => queuePoint(fix));
+      // After a longer delay this fix would not be fresh, so the next one is queued instead.
+      return delayMs < FRESH_FIX_MAX_AGE_MS
+        ? startTimer(delayMs, () => queuePoint(fix))
+        : undefined;
     }
     queuePoint(fix);
   }

@@ -1,0 +1,208 @@
+import { MINUTE_MS, SECOND_MS } from '@bavn/protocol';
+import { createEmitter } from '../../../../dev/inMemory/createEmitter';
+import { resyncRequested, sessionEnded } from '../../../src/store/actions';
+import {
+  selectReceivedAlarms,
+  selectUnreadEndNotices,
+} from '../../../src/store/alarmSelectors';
+import { endNoticeRead } from '../../../src/store/slices/alarmsSlice';
+import { selectPendingTarget } from '../../../src/store/slices/noticesSlice';
+import {
+  createEndEvent,
+  createId,
+  createPosition,
+  createReceivedAlarm,
+  createTimestamp,
+  launchScenario,
+  RECEIVED_ALARM_ID,
+} from '../../support/alarmScenario';
+import { advanceTime } from '../../support/testDevice';
+
+const NOTICE_ID = createId(300);
+const ALARM_TARGET = { kind: 'alarm', id: RECEIVED_ALARM_ID };
+
+let scenario;
+let pushMessages;
+let pushTaps;
+const getNotifications = () =>
+  scenario.spies.showNotification.mock.calls.flat();
+const createAlarmEvent = overrides => ({
+  type: 'alarm.new',
+  alarm: createReceivedAlarm(overrides),
+});
+
+beforeEach(async () => {
+  pushMessages = createEmitter();
+  pushTaps = createEmitter();
+  const pushChannel = {
+    register: () => Promise.resolve('push-token'),
+    onMessage: pushMessages.subscribe,
+    onOpen: pushTaps.subscribe,
+  };
+  scenario = await launchScenario({ ports: { pushChannel } });
+});
+
+describe('a new alarm', () => {
+  test('is announced with the name and the distance', async () => {
+    await scenario.deliverFix();
+
+    await scenario.receiveEvent(
+      createAlarmEvent({ lastLocation: createPosition({ northM: 400 }) }),
+    );
+
+    expect(getNotifications()).toMatchObject([
+      {
+        channel: 'urgent',
+        title: 'Sofie Holm needs help',
+        body: expect.stringMatching(/400\sm from you/),
+        target: ALARM_TARGET,
+      },
+    ]);
+  });
+
+  test('rings once across socket, push, fetch and restart', async () => {
+    const event = createAlarmEvent();
+    const connection = await scenario.openSocket();
+    scenario.http.setHandler('GET /alarms', () => ({ alarms: [event.alarm] }));
+
+    connection.emitFrame(event);
+    connection.emitFrame(event);
+    pushMessages.emit(event);
+    await scenario.dispatch(resyncRequested());
+    await scenario.restartApp();
+
+    expect(getNotifications()).toHaveLength(1);
+    expect(selectReceivedAlarms(scenario.getState())).toHaveLength(1);
+  });
+
+  test('rings when a fetch is its first delivery', async () => {
+    scenario.http.setHandler('GET /alarms', () => ({
+      alarms: [createReceivedAlarm()],
+    }));
+
+    await scenario.dispatch(resyncRequested());
+
+    expect(getNotifications()).toHaveLength(1);
+  });
+
+  test('neither rings nor shows after its end, also after a restart', async () => {
+    await scenario.receiveEvent(createEndEvent());
+    await scenario.restartApp();
+
+    await scenario.receiveEvent(createAlarmEvent());
+
+    expect(getNotifications()).toEqual([]);
+    expect(selectReceivedAlarms(scenario.getState())).toEqual([]);
+  });
+
+  test.each([
+    [
+      'stays silent if the alarm has ended',
+      () => createReceivedAlarm({ state: 'resolved_pin' }),
+      0,
+    ],
+    ['rings if the alarm is active', () => createReceivedAlarm(), 1],
+    [
+      'rings if the server does not answer',
+      () => new Promise(() => undefined),
+      1,
+    ],
+  ])('a delayed push %s', async (_name, handler, expectedCount) => {
+    scenario.http.setHandler(`GET /alarms/${RECEIVED_ALARM_ID}`, handler);
+
+    pushMessages.emit(
+      createAlarmEvent({ readAt: createTimestamp(-MINUTE_MS) }),
+    );
+    await advanceTime(3 * SECOND_MS);
+
+    expect(getNotifications()).toHaveLength(expectedCount);
+  });
+});
+
+describe('the end of an alarm', () => {
+  test('removes the notification quietly when no notice is owed', async () => {
+    await scenario.receiveEvent(createAlarmEvent());
+
+    await scenario.receiveEvent(createEndEvent());
+
+    expect(getNotifications()).toHaveLength(1);
+    expect(scenario.spies.cancelNotification).toHaveBeenCalledWith(
+      getNotifications()[0].id,
+    );
+    expect(selectUnreadEndNotices(scenario.getState())).toEqual([]);
+  });
+
+  test('an expiry reads "not confirmed safe"', async () => {
+    await scenario.receiveEvent(
+      createEndEvent({ noticeId: NOTICE_ID, state: 'expired' }),
+    );
+
+    expect(getNotifications()[0].body).toContain(
+      'No contact for 2 hours, not confirmed safe',
+    );
+  });
+
+  test('a missed notice is announced once, and acknowledged until that succeeds', async () => {
+    const notices = [createEndEvent({ noticeId: NOTICE_ID })];
+    scenario.http.setHandler('GET /notices', () => ({ notices }));
+
+    await scenario.dispatch(resyncRequested());
+    await scenario.restartApp();
+
+    expect(getNotifications()).toMatchObject([
+      { title: 'Sofie Holm has ended the alarm' },
+    ]);
+    expect(
+      scenario.http.getRequestBodies(`DELETE /notices/${NOTICE_ID}`),
+    ).toHaveLength(2);
+  });
+
+  test('a read notice stays read when it is repeated', async () => {
+    const event = createEndEvent({ noticeId: NOTICE_ID });
+    await scenario.receiveEvent(event);
+    expect(selectUnreadEndNotices(scenario.getState())).toHaveLength(1);
+
+    await scenario.dispatch(endNoticeRead(RECEIVED_ALARM_ID));
+    await scenario.receiveEvent(event);
+
+    expect(selectUnreadEndNotices(scenario.getState())).toEqual([]);
+  });
+});
+
+describe('taps', () => {
+  test('a tapped notification becomes the pending target', () => {
+    scenario.tapNotification(ALARM_TARGET);
+
+    expect(selectPendingTarget(scenario.getState())).toEqual(ALARM_TARGET);
+  });
+
+  test('a tapped push opens its alarm without ringing again', async () => {
+    pushTaps.emit(createAlarmEvent());
+    await advanceTime();
+
+    expect(selectPendingTarget(scenario.getState())).toEqual(ALARM_TARGET);
+    expect(getNotifications()).toEqual([]);
+  });
+});
+
+describe('the push channel', () => {
+  test('registration is retried until the server has the token', async () => {
+    scenario.http.clearRequests();
+    scenario.http.setHandler('PUT /me/push-token', () => null);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(scenario.http.getRequestBodies('PUT /me/push-token')).toEqual([
+      { pushToken: 'push-token' },
+    ]);
+  });
+
+  test('a push after sign-out is ignored', async () => {
+    await scenario.dispatch(sessionEnded('signedOut'));
+
+    pushMessages.emit(createAlarmEvent());
+    await advanceTime();
+
+    expect(getNotifications()).toEqual([]);
+  });
+});
