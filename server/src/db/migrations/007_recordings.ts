@@ -1,5 +1,21 @@
 import { type Kysely, sql } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await sql``.execute(db);
+  await sql`
+    CREATE TABLE recordings (
+      alarm_id uuid NOT NULL REFERENCES alarms (id) ON DELETE CASCADE,
+      seq integer NOT NULL,
+      kind text NOT NULL CHECK (kind IN ('audio', 'video')),
+      mime_type text NOT NULL,
+      storage_key text NOT NULL,
+      size_bytes integer NOT NULL,
+      sha256 text NOT NULL,
+      started_at timestamptz NOT NULL,
+      duration_ms integer NOT NULL,
+      uploaded_at timestamptz NOT NULL,
+      delete_at timestamptz NOT NULL,
+      PRIMARY KEY (alarm_id, seq)
+    );
+    CREATE INDEX ON recordings (delete_at);
+  `.execute(db);
 }
