@@ -1,0 +1,139 @@
+import { MEDIA_KINDS, SECOND_MS } from '@bavn/protocol';
+import { createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
+import type { Unsubscribe } from '../../ports/common';
+import { retryRequested, sessionEnded } from '../../store/actions';
+import type { AppDispatch, Runtime } from '../../store/createRuntime';
+import {
+  selectHasPendingUploads,
+  selectOwnRecordings,
+} from '../../store/recordingSelectors';
+import type { RootState } from '../../store/rootReducer';
+import { selectIsSosUnsent } from '../../store/slices/sosSlice';
+import { selectIsNewestPointPending } from '../../store/slices/trackingSlice';
+import { chunkRefused, chunkStored } from '../../store/slices/uploadsSlice';
+import { callPort } from '../callPort';
+import { getBackoffDelayMs } from '../retry';
+import { type PendingUpload, sendChunk } from './sendChunk';
+
+const UPLOAD_BACKOFF = {
+  initialDelayMs: 2 * SECOND_MS,
+  maxDelayMs: 30 * SECOND_MS,
+};
+/** A position that cannot be delivered must not block the queue. */
+const POSITION_PRIORITY_TIMEOUT_MS = 3 * SECOND_MS;
+
+type Listener = ListenerEffectAPI<RootState, AppDispatch>;
+
+const uploaderStarted = createAction('uploads/uploaderStarted');
+
+/** An unsent alarm gets the whole uplink. */
+function selectCanUpload(state: RootState): boolean {
+  return (
+    state.credentials.token !== null &&
+    !selectIsSosUnsent(state) &&
+    selectHasPendingUploads(state)
+  );
+}
+
+/** In upload order: all audio before any video, and the newest alarm first. */
+function listPendingUploads(state: RootState): PendingUpload[] {
+  const uploads = selectOwnRecordings(state).flatMap(
+    ({ localId, target, queue }) =>
+      target ? queue.map(chunk => ({ localId, target, chunk })) : [],
+  );
+  return MEDIA_KINDS.flatMap(kind =>
+    uploads.filter(({ chunk }) => chunk.kind === kind),
+  );
+}
+
+async function waitUntil(
+  listener: Listener,
+  predicate: (state: RootState) => boolean,
+  timeoutMs?: number,
+): Promise<void> {
+  if (!predicate(listener.getState())) {
+    await listener.condition((_action, state) => predicate(state), timeoutMs);
+  }
+}
+
+/** Resolves whether the chunk has left the queue. */
+async function processUpload(
+  { store, ports, flushState }: Runtime,
+  token: string,
+  upload: PendingUpload,
+): Promise<boolean> {
+  const { localId, chunk } = upload;
+  // The chunk's number must be on disk first, or a restart could reuse it for other bytes.
+  await flushState();
+  const result = await sendChunk(ports, token, upload);
+  if (
+    result.type === 'unauthenticated' &&
+    token === store.getState().credentials.token
+  ) {
+    store.dispatch(sessionEnded('revoked'));
+  }
+  if (result.type === 'unauthenticated' || result.type === 'failed') {
+    return false;
+  }
+  store.dispatch(
+    result.type === 'stored'
+      ? chunkStored({ localId, chunk, receipt: result.receipt })
+      : chunkRefused({ localId, chunk }),
+  );
+  await flushState();
+  callPort(ports, () => ports.files.remove(chunk.path));
+  return true;
+}
+
+async function runUploadLoop(
+  runtime: Runtime,
+  listener: Listener,
+): Promise<void> {
+  // Skipped until another chunk succeeds, so that one unreadable file blocks no other.
+  const failedPaths = new Set<string>();
+  let failureCount = 0;
+
+  while (!listener.signal.aborted) {
+    await waitUntil(listener, selectCanUpload);
+    await waitUntil(
+      listener,
+      state => !selectIsNewestPointPending(state),
+      POSITION_PRIORITY_TIMEOUT_MS,
+    );
+
+    const { token } = listener.getState().credentials;
+    const upload = listPendingUploads(listener.getState()).find(
+      ({ chunk }) => !failedPaths.has(chunk.path),
+    );
+    if (!upload || !token) {
+      failedPaths.clear();
+      continue;
+    }
+    if (await processUpload(runtime, token, upload)) {
+      failedPaths.clear();
+      failureCount = 0;
+      continue;
+    }
+
+    failedPaths.add(upload.chunk.path);
+    failureCount += 1;
+    const delayMs = getBackoffDelayMs(failureCount, UPLOAD_BACKOFF);
+    const isNetworkRestored = await listener.condition(
+      retryRequested.match,
+      delayMs,
+    );
+    if (isNetworkRestored) {
+      failedPaths.clear();
+    }
+  }
+}
+
+/** Uploads one chunk at a time, for as long as the app runs. */
+export function startUploader(runtime: Runtime): Unsubscribe {
+  const stopListening = runtime.startListening({
+    actionCreator: uploaderStarted,
+    effect: (_action, listener) => runUploadLoop(runtime, listener),
+  });
+  runtime.store.dispatch(uploaderStarted());
+  return () => stopListening({ cancelActive: true });
+}
