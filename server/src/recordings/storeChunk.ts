@@ -10,6 +10,7 @@ import {
 } from '@bavn/protocol';
 import { addMilliseconds, clamp, subMilliseconds } from 'date-fns';
 import { sql } from 'kysely';
+import { postponeAlarmExpiry } from '../alarms/postponeAlarmExpiry';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
@@ -163,5 +164,6 @@ export async function storeChunk(
     uploadedAt,
     deleteAt,
   });
+  await postponeAlarmExpiry(context, alarmId);
   return { ...toStoredChunk(row), isAlarmActive: alarm.state === 'active' };
 }

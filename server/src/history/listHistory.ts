@@ -1,0 +1,19 @@
+import type { HistoryPage } from '@bavn/protocol';
+import type { ServerContext } from '../context';
+import type { Caller } from '../identity/sessions';
+import { listAlarmEntries } from './alarmEntries';
+import { createPage } from './paging';
+
+/** One function per kind of entry. */
+const ENTRY_SOURCES = [listAlarmEntries];
+
+export async function listHistory(
+  context: ServerContext,
+  caller: Caller,
+  cursor: string | undefined,
+): Promise<HistoryPage> {
+  const entries = await Promise.all(
+    ENTRY_SOURCES.map(listEntries => listEntries(context, caller, cursor)),
+  );
+  return createPage(entries.flat());
+}
