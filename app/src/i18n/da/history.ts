@@ -1,3 +1,47 @@
 import type { en } from '../en';
 
-export const history: typeof en.history = {};
+export const history: typeof en.history = {
+  empty: {
+    title: 'Her er ikke noget endnu',
+    message:
+      'Når en af dine alarmer er slut, kan du se her, hvad der skete. Optagelsen gemmes i 48 timer, og kun du kan afspille den.',
+  },
+  showOlder: 'Vis ældre',
+  alarmTitle: 'Alarm, {{time}}',
+  alarm: 'Alarm',
+  notSent: 'Ikke sendt',
+  onlyOnPhone: 'Kun på denne telefon',
+  recordingLeft: 'Optagelsen slettes om {{duration}}',
+  unavailable: {
+    title: 'Alarmen er ikke i din historik',
+    message:
+      'En alarm vises her, når den er slut, og kun for den, der slog alarm.',
+  },
+  whatHappened: 'Det skete der',
+  events: {
+    raised: 'Du slog alarm',
+    alerted: '{{count}} fik besked',
+    nobodyAlerted: 'ingen fik besked',
+    going: '{{name}} tog af sted',
+    distance: '{{distance}} væk',
+    arrived: '{{name}} bekræftede kontakt',
+  },
+  outcomes: {
+    resolved_pin: { title: 'Afsluttet med PIN', detail: 'efter {{duration}}' },
+    resolved_contact: {
+      title: 'I sikkerhed hos en hjælper',
+      detail: 'bekræftet af jer begge',
+    },
+    expired: {
+      title: 'Ikke bekræftet i sikkerhed',
+      detail: 'ingen kontakt i 2 timer',
+    },
+  },
+  safeWith: 'I sikkerhed hos {{name}}',
+  trail: {
+    title: 'Her var du',
+    summary_one: '1 position kl. {{endTime}}: {{coordinates}}.',
+    summary_other:
+      '{{count}} positioner fra {{startTime}} til {{endTime}}. Den sidste var {{coordinates}}.',
+  },
+};

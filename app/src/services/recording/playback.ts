@@ -1,5 +1,5 @@
 import { MEDIA_KINDS, type MediaKind } from '@bavn/protocol';
-import type { Segment, Timeline } from './timeline';
+import { MAX_CHUNK_SPACING_MS, type Segment, type Timeline } from './timeline';
 
 export interface PlaybackState {
   isPlaying: boolean;
@@ -14,8 +14,9 @@ export interface PlaybackState {
 }
 
 export type PlaybackAction =
-  | { type: 'toggled' }
+  | { type: 'played' | 'paused' }
   | { type: 'seeked'; positionMs: number }
+  | { type: 'stepped'; deltaMs: number }
   | { type: 'progressed'; segment: Segment; offsetMs: number }
   | { type: 'ended' | 'failed'; segment: Segment };
 
@@ -31,6 +32,17 @@ export function getLoadedSegments(
       endMs > state.positionMs && !state.endedSeqs.includes(seq),
   );
   return index === -1 ? [] : track.slice(index, index + 2);
+}
+
+/** The segment to present. It bridges the spacing between chunks, so that nothing flickers there. */
+export function getPresentSegment(
+  timeline: Timeline,
+  state: PlaybackState,
+  kind: MediaKind,
+): Segment | undefined {
+  return getLoadedSegments(timeline, state, kind).find(
+    ({ startMs }) => startMs - state.positionMs <= MAX_CHUNK_SPACING_MS,
+  );
 }
 
 function getNextSegments(timeline: Timeline, state: PlaybackState): Segment[] {
@@ -71,6 +83,19 @@ function seekTo(
   });
 }
 
+/** A step back into a gap continues before it, since a seek into a gap moves forwards. */
+function getStepTarget(
+  timeline: Timeline,
+  positionMs: number,
+  deltaMs: number,
+): number {
+  const targetMs = positionMs + deltaMs;
+  const gap = timeline.gaps.find(
+    ({ startMs, endMs }) => startMs <= targetMs && targetMs < endMs,
+  );
+  return gap && deltaMs < 0 ? gap.startMs + deltaMs : targetMs;
+}
+
 export function createPlaybackState(positionMs: number): PlaybackState {
   return {
     isPlaying: false,
@@ -88,14 +113,22 @@ export function reducePlayback(
   action: PlaybackAction,
 ): PlaybackState {
   switch (action.type) {
-    case 'toggled': {
-      const toggledState = { ...state, isPlaying: !state.isPlaying };
+    case 'paused':
+      return { ...state, isPlaying: false };
+    case 'played': {
+      const playingState = { ...state, isPlaying: true };
       return state.positionMs >= timeline.endMs
-        ? seekTo(timeline, toggledState, timeline.startMs)
-        : skipToMedia(timeline, toggledState);
+        ? seekTo(timeline, playingState, timeline.startMs)
+        : skipToMedia(timeline, playingState);
     }
     case 'seeked':
       return seekTo(timeline, state, action.positionMs);
+    case 'stepped':
+      return seekTo(
+        timeline,
+        state,
+        getStepTarget(timeline, state.positionMs, action.deltaMs),
+      );
     case 'progressed': {
       const { segment, offsetMs } = action;
       if (getActiveSegments(timeline, state)[0]?.seq !== segment.seq) {
