@@ -46,6 +46,8 @@ export interface DeviceState {
   locale: string;
   isScreenReaderEnabled: boolean;
   isMuted: boolean;
+  /** True: records from the computer's camera and microphone. False: a generated picture and tone. */
+  usesRealCamera: boolean;
   clockOffsetMs: number;
   /** False: permission requests resolve with `promptAnswer`, and only sign-in covers the app. */
   hasSystemDialogs: boolean;
@@ -87,6 +89,7 @@ export function createDeviceState(
     locale: 'en-DK',
     isScreenReaderEnabled: false,
     isMuted: false,
+    usesRealCamera: false,
     clockOffsetMs: 0,
     hasSystemDialogs: true,
     promptAnswer: 'granted',

@@ -3,6 +3,7 @@ import type { Ports } from '@bavn/app/src/ports';
 import { createInMemoryPorts } from '../../inMemory/createInMemoryPorts';
 import { isAppFocused } from '../device/deviceState';
 import type { OperatingSystem } from '../device/startOperatingSystem';
+import { createMediaPorts } from '../media/createMediaPorts';
 import { createLocationProvider } from './location';
 import { createNetwork } from './network';
 import { createNotifier, createPushChannel } from './notifications';
@@ -25,6 +26,7 @@ export function createBrowserPorts(system: OperatingSystem): Ports {
 
   return {
     ...createInMemoryPorts().ports,
+    ...createMediaPorts(device, { network, externalApps }),
     clock,
     network,
     storage,

@@ -9,6 +9,7 @@ import { space } from '../../theme/metrics';
 import { brandColors } from '../../theme/palette';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { RecordingIndicator } from '../recording/RecordingIndicator';
 
 function ElapsedTime({ startedAt }: { startedAt: string }) {
   return ` · ${formatTimer(useServerTime() - Date.parse(startedAt))}`;
@@ -33,6 +34,7 @@ export function AlarmHeader() {
           {title}
           {startedAt && <ElapsedTime startedAt={startedAt} />}
         </Text>
+        <RecordingIndicator />
       </View>
       <IconButton
         icon={isMuted ? 'volume-off' : 'volume-up'}

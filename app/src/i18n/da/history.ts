@@ -20,8 +20,8 @@ export const history: typeof en.history = {
   whatHappened: 'Det skete der',
   events: {
     raised: 'Du slog alarm',
-    alerted: '{{count}} fik besked',
-    nobodyAlerted: 'ingen fik besked',
+    alerted: '{{count}} alarmeret',
+    nobodyAlerted: 'ingen alarmeret',
     going: '{{name}} tog af sted',
     distance: '{{distance}} væk',
     arrived: '{{name}} bekræftede kontakt',

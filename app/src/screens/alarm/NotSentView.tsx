@@ -6,14 +6,20 @@ import { Button } from '../../components/common/Button';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { Screen } from '../../components/layout/Screen';
+import { UnsentRecordingOffer } from '../../components/recording/UnsentRecordingOffer';
 import { stopTrying } from '../../services/alarm/sosCommands';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsRecording } from '../../store/slices/captureSlice';
 
 export function NotSentView() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
-  const retryStatus = t('alarm.notSent.retrying');
+  const localId = useAppSelector(state => state.sos.attempt?.localId);
+  const isRecording = useAppSelector(selectIsRecording);
+  const retryStatus = t(
+    `alarm.notSent.${isRecording ? 'retryingAndRecording' : 'retrying'}`,
+  );
   return (
     <Screen
       footer={
@@ -42,7 +48,11 @@ export function NotSentView() {
           cancelLabel={t('alarm.notSent.keepTrying')}
           onConfirm={() => dispatch(stopTrying())}
           onClose={() => setIsStopSheetOpen(false)}
-        />
+        >
+          {localId && (
+            <UnsentRecordingOffer localId={localId} variant="tonal" />
+          )}
+        </ConfirmSheet>
       )}
     </Screen>
   );
