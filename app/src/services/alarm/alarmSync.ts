@@ -4,11 +4,12 @@ import type { Unsubscribe } from '../../ports/common';
 import { resyncRequested, serverEventReceived } from '../../store/actions';
 import { selectOpenAlarmIds } from '../../store/alarmSelectors';
 import type { Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
 import { selectIsSocketOpen } from '../../store/slices/connectionSlice';
 import { pointsAcknowledged } from '../../store/slices/trackingSlice';
 import { frameSendRequested } from '../realtime/socketActions';
-import { combineUnsubscribes } from '../subscriptions';
-import { fetchOpenAlarms } from './alarmCommands';
+import { combineUnsubscribes, watchState } from '../subscriptions';
+import { fetchAlarm, fetchOpenAlarms } from './alarmCommands';
 
 /** Tells the sender that this device has the alarm. Each resync repeats a receipt that may be lost. */
 function startAlarmReceipts({ startListening }: Runtime): Unsubscribe {
@@ -34,9 +35,24 @@ function startAlarmReceipts({ startListening }: Runtime): Unsubscribe {
   });
 }
 
+/** `alarm.ended` does not name the helper of a safe contact; the alarm does. */
+function selectResultIdWithoutHelper({
+  sos: { result },
+}: RootState): string | null {
+  return result?.state === 'resolved_contact' && !result.helper
+    ? result.alarmId
+    : null;
+}
+
 export function startAlarmSync(runtime: Runtime): Unsubscribe {
   return combineUnsubscribes(
     startAlarmReceipts(runtime),
+    watchState(runtime, selectResultIdWithoutHelper, alarmId => {
+      if (alarmId) {
+        // After a failure the result is shown without the name.
+        runtime.store.dispatch(fetchAlarm(alarmId)).catch(() => undefined);
+      }
+    }),
     runtime.startListening({
       actionCreator: resyncRequested,
       effect: (_action, { dispatch }) => dispatch(fetchOpenAlarms()),

@@ -6,8 +6,12 @@ import { callPort } from '../callPort';
 import { combineUnsubscribes, watchState } from '../subscriptions';
 import { getFeedbackCues } from './getFeedbackCues';
 
-function selectIsSpeechSuppressed({ sos, device }: RootState): boolean {
-  return sos.isMuted || device.isDialerOpen;
+function selectIsSpeechSuppressed({
+  sos,
+  device,
+  capture,
+}: RootState): boolean {
+  return sos.isMuted || device.isDialerOpen || capture.isAudioInterrupted;
 }
 
 async function speakPrompt(

@@ -13,6 +13,7 @@ import {
 import type { RootState } from '../../store/rootReducer';
 import {
   callPauseTimedOut,
+  captureInterrupted,
   capturePaused,
   captureStarted,
 } from '../../store/slices/captureSlice';
@@ -73,6 +74,7 @@ async function runCaptureSession(
     store.dispatch(captureStarted(kind));
     await sessionEnd;
     if (!signal.aborted) {
+      store.dispatch(captureInterrupted(kind));
       throw new Error(`The ${kind} capture was interrupted`);
     }
     await session.stop();

@@ -8,12 +8,15 @@ export type CaptureStatus = 'starting' | 'recording' | 'paused';
 
 interface CaptureState extends Record<MediaKind, CaptureStatus> {
   isPausedForCall: boolean;
+  /** From losing the microphone until regaining it. The only sign of an incoming call. */
+  isAudioInterrupted: boolean;
 }
 
 const initialState: CaptureState = {
   audio: 'starting',
   video: 'starting',
   isPausedForCall: false,
+  isAudioInterrupted: false,
 };
 
 export const captureSlice = createSlice({
@@ -22,6 +25,14 @@ export const captureSlice = createSlice({
   reducers: {
     captureStarted(state, { payload: kind }: PayloadAction<MediaKind>) {
       state[kind] = 'recording';
+      if (kind === 'audio') {
+        state.isAudioInterrupted = false;
+      }
+    },
+    captureInterrupted(state, { payload: kind }: PayloadAction<MediaKind>) {
+      if (kind === 'audio') {
+        state.isAudioInterrupted = true;
+      }
     },
     capturePaused(state, { payload: kind }: PayloadAction<MediaKind>) {
       state[kind] = 'paused';
@@ -35,6 +46,7 @@ export const captureSlice = createSlice({
       .addCase(recordingStarted, () => initialState)
       .addCase(emergencyCallStarted, state => {
         state.isPausedForCall = true;
+        state.isAudioInterrupted ||= state.audio === 'recording';
       })
       .addCase(dialerFailed, state => {
         state.isPausedForCall = false;
@@ -51,6 +63,10 @@ export const captureSlice = createSlice({
   },
 });
 
-export const { captureStarted, capturePaused, callPauseTimedOut } =
-  captureSlice.actions;
+export const {
+  captureStarted,
+  captureInterrupted,
+  capturePaused,
+  callPauseTimedOut,
+} = captureSlice.actions;
 export const { selectIsRecording } = captureSlice.selectors;

@@ -12,7 +12,9 @@ export const deviceSlice = createSlice({
   reducers: {
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;
-      state.isDialerOpen &&= !state.isForeground;
+      if (state.isForeground) {
+        state.isDialerOpen = false;
+      }
       state.hasDialerFailed = false;
     },
     dialerFailed(state) {

@@ -84,6 +84,24 @@ describe('the sender', () => {
       'Mikkel Berg',
     );
   });
+
+  test('the result names the helper also when the helper confirms last', async () => {
+    const id = await scenario.raiseActiveAlarm();
+    const helper = createHelper();
+    const state = 'resolved_contact';
+    scenario.http.setHandler(`GET /alarms/${id}`, () =>
+      createOwnAlarm({
+        id,
+        state,
+        resolvedByHelperId: helper.id,
+        helpers: [helper],
+      }),
+    );
+
+    await scenario.receiveEvent(createEndEvent({ alarmId: id, state }));
+
+    expect(scenario.getState().sos.result.helper.id).toBe(helper.id);
+  });
 });
 
 describe('a recipient', () => {

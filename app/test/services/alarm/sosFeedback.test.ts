@@ -141,3 +141,21 @@ test('is silent from a tap on 112 until she returns', async () => {
 
   expect(getPrompts()).toEqual(['Alarm sent.', 'The alarm has ended.']);
 });
+
+test('is silent while a call holds the microphone', async () => {
+  const captureSession = { stop: () => Promise.resolve() };
+  const startCapture = jest
+    .spyOn(scenario.ports.audioCapture, 'start')
+    .mockResolvedValue(captureSession);
+  const alarmId = await scenario.raiseActiveAlarm();
+
+  startCapture.mockRejectedValue(new Error('Microphone busy'));
+  startCapture.mock.lastCall[0].onInterrupted();
+  await advanceTime(10 * SECOND_MS);
+  await updateHelpers(alarmId, [createHelper()]);
+  startCapture.mockResolvedValue(captureSession);
+  await advanceTime(10 * SECOND_MS);
+  await scenario.receiveEvent(createEndEvent({ alarmId }));
+
+  expect(getPrompts()).toEqual(['Alarm sent.', 'The alarm has ended.']);
+});
