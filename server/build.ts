@@ -3,7 +3,11 @@ import manifest from './package.json' with { type: 'json' };
 
 // @bavn/protocol is TypeScript source, so it is bundled; other packages stay external.
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: {
+    main: 'src/main.ts',
+    importMap: 'src/importMap.ts',
+    routingWorker: 'src/places/routing/routingTask.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -41,6 +41,8 @@ type ErrorListener = (error: Error) => void;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 const RESERVED_QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 const RESERVED_POOL_SIZE = 4;
+const LIMITED_STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
+const LIMITED_POOL_SIZE = 2;
 
 function createPool(
   config: pg.PoolConfig,
@@ -89,4 +91,18 @@ export function connectReservedDatabase(
   return createDatabase(
     createPreparedPool(createPool(config, onConnectionError)),
   );
+}
+
+/** A small separate pool for low-priority queries, so that they never take a connection from an alarm. */
+export function connectLimitedDatabase(
+  databaseUrl: string,
+  onConnectionError: ErrorListener,
+): Database {
+  const config: pg.PoolConfig = {
+    connectionString: databaseUrl,
+    max: LIMITED_POOL_SIZE,
+    statement_timeout: LIMITED_STATEMENT_TIMEOUT_MS,
+    options: '-c jit=off',
+  };
+  return createDatabase(createPool(config, onConnectionError));
 }

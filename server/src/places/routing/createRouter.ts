@@ -1,0 +1,37 @@
+import {
+  MINUTE_MS,
+  type WalkingRoute,
+  type WalkingRouteRequest,
+} from '@bavn/protocol';
+import { Piscina } from 'piscina';
+import { RequestError } from '../../http/RequestError';
+
+const MAX_THREAD_COUNT = 2;
+const MAX_QUEUE_LENGTH = 100;
+const THREAD_IDLE_TIMEOUT_MS = 60 * MINUTE_MS;
+
+/** Plans routes in worker threads, so that building a graph never blocks the event loop that sends alarms. */
+export function createRouter(databaseUrl: string) {
+  const threadPool = new Piscina<WalkingRouteRequest, WalkingRoute>({
+    filename: new URL('./routingWorker.js', import.meta.url).href,
+    workerData: databaseUrl,
+    minThreads: 0,
+    maxThreads: MAX_THREAD_COUNT,
+    idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+    // An idle worker must keep its event loop running to notice a closed connection.
+    atomics: 'disabled',
+  });
+
+  return {
+    planRoute(request: WalkingRouteRequest): Promise<WalkingRoute> {
+      if (threadPool.queueSize >= MAX_QUEUE_LENGTH) {
+        throw new RequestError(
+          'unavailable',
+          `The routing queue holds its maximum of ${MAX_QUEUE_LENGTH} requests`,
+        );
+      }
+      return threadPool.run(request);
+    },
+    close: () => threadPool.destroy(),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Database } from '../../db/database';
+import { insertRows } from '../insertRows';
+import type { NamedPlace } from '../namedPlace';
+import { splitWords, toSearchKey } from './searchKey';
+
+const MIN_WORD_TERM_LENGTH = 3;
+/** Last words that too many names share to identify one. */
+const GENERIC_TERMS = new Set(['alle', 'gade', 'plads', 'straede', 'vej']);
+
+export interface SearchablePlace extends NamedPlace {
+  aliases: string[];
+}
+
+function getNames({ kind, name, aliases }: SearchablePlace): string[] {
+  // OpenStreetMap has "Nørreport" and "København H" where people also type the full word.
+  const stationNames = [
+    `${name.replace(/ (station|st\.?)$/i, '')} station`,
+    name.replace(/ H$/, ' Hovedbanegård'),
+    name.replace(/s? Hovedbanegård$/, ' H'),
+  ];
+  return [name, ...aliases, ...(kind === 'station' ? stationNames : [])];
+}
+
+/** The keys that start at a later word, so that "Andersens" finds "H.C. Andersens Boulevard". */
+function getWordTerms(words: string[]): string[] {
+  return words
+    .map((_word, index) => toSearchKey(words.slice(index + 1)))
+    .filter(
+      term => term.length >= MIN_WORD_TERM_LENGTH && !GENERIC_TERMS.has(term),
+    );
+}
+
+function createTermRows(place: SearchablePlace): object[] {
+  const names = getNames(place).map(splitWords);
+  const wholeNameTerms = names.map(toSearchKey);
+  const terms = new Set([...wholeNameTerms, ...names.flatMap(getWordTerms)]);
+  const townKey = toSearchKey(splitWords(place.town));
+  return [...terms].map(term => ({
+    ...place,
+    term,
+    is_whole_name: wholeNameTerms.includes(term),
+    town_key: townKey,
+  }));
+}
+
+export function insertSearchTerms(
+  db: Database,
+  schema: string,
+  places: SearchablePlace[],
+): Promise<void> {
+  return insertRows(
+    db,
+    `${schema}.search_terms`,
+    places.flatMap(createTermRows),
+  );
+}
