@@ -31,6 +31,7 @@ export async function runDevServer(
     databaseUrl,
     // Sweeps delete files that have no row, so databases must not share a directory.
     mediaDirectory: join(MEDIA_ROOT, new URL(databaseUrl).pathname),
+    mapExtractPath: process.env.MAP_EXTRACT,
     logLevel: 'warn',
     logStream: process.stdout,
     webMiddleware: await createWebMiddleware?.(port),

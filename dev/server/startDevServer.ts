@@ -3,6 +3,7 @@ import { buildServer } from '@bavn/server/src/buildServer';
 import type { Settings } from '@bavn/server/src/settings';
 import { scheduleSweeps } from '@bavn/server/src/sweeps';
 import { mountBroker } from '../broker/mountBroker';
+import { installDevMap } from '../maps/installDevMap';
 import { PushRelay } from '../push/pushRelay';
 import { registerBrowserBridge, type WebMiddleware } from './browserBridge';
 import { seedTestMembers } from './devMembers';
@@ -16,6 +17,8 @@ interface DevServerOptions {
   port: number;
   databaseUrl: string;
   mediaDirectory: string;
+  /** An .osm.pbf file. Omitted: the sample district. */
+  mapExtractPath?: string;
   logLevel: Settings['LOG_LEVEL'];
   logStream: Writable;
   /** Serves the simulator. Omitted: the API only. */
@@ -42,6 +45,7 @@ export async function startDevServer(options: DevServerOptions) {
 
   await clock.loadOffset(context.db);
   await seedTestMembers(context);
+  await installDevMap(server, context, options.mapExtractPath);
   mountBroker(server, context.settings);
   pushRelay.registerRoute(server);
   registerDevRoutes(server, context, clock);

@@ -1,3 +1,4 @@
+import { MapImportError } from '@bavn/server/src/places/osm/elements';
 import { getDevDatabaseUrl } from './databaseAdmin';
 
 /** A missing prerequisite. The message is one line that says what to do. */
@@ -5,7 +6,7 @@ export class PrerequisiteError extends Error {}
 
 /** Returns one line for a missing prerequisite, or `undefined` for any other error. */
 export function describeStartupError(error: unknown): string | undefined {
-  if (error instanceof PrerequisiteError) {
+  if (error instanceof PrerequisiteError || error instanceof MapImportError) {
     return error.message;
   }
   if (!URL.canParse(getDevDatabaseUrl())) {

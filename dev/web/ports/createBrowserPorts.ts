@@ -1,9 +1,9 @@
 import appManifest from '@bavn/app/package.json';
 import type { Ports } from '@bavn/app/src/ports';
-import { createInMemoryPorts } from '../../inMemory/createInMemoryPorts';
 import { isAppFocused } from '../device/deviceState';
 import type { OperatingSystem } from '../device/startOperatingSystem';
 import { createMediaPorts } from '../media/createMediaPorts';
+import { createMapView } from '../map/createMapView';
 import { createLocationProvider } from './location';
 import { createNetwork } from './network';
 import { createNotifier, createPushChannel } from './notifications';
@@ -25,7 +25,6 @@ export function createBrowserPorts(system: OperatingSystem): Ports {
   const externalApps = createExternalApps(device);
 
   return {
-    ...createInMemoryPorts().ports,
     ...createMediaPorts(device, { network, externalApps }),
     clock,
     network,
@@ -39,6 +38,7 @@ export function createBrowserPorts(system: OperatingSystem): Ports {
     notifier: createNotifier(system),
     location: createLocationProvider(device),
     permissions: createPermissionsPort(device),
+    MapView: createMapView(network.serverUrl),
     speech: createSpeech(device),
     haptics: { vibrate: pattern => device.recordOutput('vibration', pattern) },
     screenReader: {

@@ -1,0 +1,67 @@
+import { bounds, type Map as LeafletMap, type Point } from 'leaflet';
+import { drawLabels } from './drawLabels';
+import { AREA_LAYERS, LINE_STYLES, type MapColors } from './mapStyle';
+import {
+  METERS_PER_SHAPE_UNIT,
+  type Shape,
+  SHAPE_ZOOM,
+} from './projectBasemap';
+
+const MIN_BUILDING_ZOOM = 13.5;
+
+/** Draws the part of `shapes` that is in the viewport of `map`. */
+export function drawBasemap(
+  canvas: HTMLCanvasElement,
+  map: LeafletMap,
+  shapes: Shape[],
+  colors: MapColors,
+): void {
+  const size = map.getSize();
+  const scale = map.getZoomScale(map.getZoom(), SHAPE_ZOOM);
+  const topLeft = map.project(map.containerPointToLatLng([0, 0]), SHAPE_ZOOM);
+  const viewport = bounds(topLeft, topLeft.add(size.divideBy(scale)));
+  const toPixel = (point: Point) => point.subtract(topLeft).multiplyBy(scale);
+  const hasBuildings = map.getZoom() >= MIN_BUILDING_ZOOM;
+  const visibleShapes = shapes.filter(
+    shape =>
+      (hasBuildings || shape.layer !== 'building') &&
+      viewport.intersects(shape.bounds),
+  );
+
+  canvas.width = size.x * devicePixelRatio;
+  canvas.height = size.y * devicePixelRatio;
+  const context = canvas.getContext('2d')!;
+  context.scale(devicePixelRatio, devicePixelRatio);
+  context.lineCap = 'round';
+  context.lineJoin = 'round';
+
+  const drawLayer = (layer: Shape['layer'], paint: () => void) => {
+    for (const shape of visibleShapes.filter(other => other.layer === layer)) {
+      context.beginPath();
+      for (const path of shape.paths) {
+        path
+          .map(toPixel)
+          .forEach(({ x, y }, index) =>
+            index === 0 ? context.moveTo(x, y) : context.lineTo(x, y),
+          );
+      }
+      paint();
+    }
+  };
+
+  for (const layer of AREA_LAYERS) {
+    context.fillStyle = colors[layer];
+    drawLayer(layer, () => context.fill('evenodd'));
+  }
+  for (const { layer, widthM, minWidthPx } of LINE_STYLES) {
+    const widthPx = (widthM / METERS_PER_SHAPE_UNIT) * scale;
+    context.strokeStyle = colors[layer];
+    context.lineWidth = Math.max(minWidthPx, widthPx);
+    drawLayer(layer, () => context.stroke());
+  }
+  drawLabels(context, visibleShapes, colors, {
+    size,
+    zoom: map.getZoom(),
+    toPixel,
+  });
+}
