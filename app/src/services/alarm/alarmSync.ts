@@ -12,16 +12,16 @@ import { combineUnsubscribes, watchState } from '../subscriptions';
 import { fetchAlarm, fetchOpenAlarms } from './alarmCommands';
 
 /** Tells the sender that this device has the alarm. Each resync repeats a receipt that may be lost. */
-function startAlarmReceipts({ startListening }: Runtime): Unsubscribe {
+function startAlarmReceipts({ store, startListening }: Runtime): Unsubscribe {
   const confirmedAlarmIds = new Set<string>();
   return startListening({
     actionCreator: serverEventReceived,
-    async effect({ payload: event }, { dispatch, getState }) {
+    async effect({ payload: event }, { dispatch }) {
       if (event.type !== 'alarm.new' || confirmedAlarmIds.has(event.alarm.id)) {
         return;
       }
       const alarmId = event.alarm.id;
-      if (selectIsSocketOpen(getState())) {
+      if (selectIsSocketOpen(store.getState())) {
         dispatch(frameSendRequested({ type: 'alarm.ack', alarmId }));
         return;
       }

@@ -88,12 +88,12 @@ export function startAlarmNotificationCleanup({
   return startListening({
     predicate: (_action, state, previousState) =>
       state.alarms.activeById !== previousState.alarms.activeById,
-    effect(_action, { getState, getOriginalState }) {
-      const previousState = getOriginalState();
+    effect(_action, listener) {
+      const previousState = listener.getOriginalState();
       for (const alarmId of Object.keys(previousState.alarms.activeById)) {
         if (
           selectIsUnanswered(previousState, alarmId) &&
-          !selectIsUnanswered(getState(), alarmId)
+          !selectIsUnanswered(listener.getState(), alarmId)
         ) {
           callPort(ports, () =>
             ports.notifier.cancel(getNotificationId(alarmId)),

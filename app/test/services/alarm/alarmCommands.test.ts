@@ -11,6 +11,7 @@ import {
   selectReceivedAlarms,
 } from '../../../src/store/alarmSelectors';
 import {
+  createEndEvent,
   createHelper,
   createId,
   createOwnAlarm,
