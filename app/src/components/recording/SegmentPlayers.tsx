@@ -20,7 +20,7 @@ interface Props {
   onAction: (action: PlaybackAction) => void;
 }
 
-/** One player per loaded segment. The next segment of each track waits, paused and invisible. */
+/** One player per loaded segment. The next segment of each track waits, paused and off screen. */
 export function SegmentPlayers({
   alarmId,
   timeline,
@@ -46,7 +46,7 @@ export function SegmentPlayers({
       style={[
         StyleSheet.absoluteFill,
         styles.player,
-        segment !== visibleSegment && styles.invisible,
+        segment !== visibleSegment && styles.offscreen,
       ]}
     >
       <MediaPlayer
@@ -69,5 +69,6 @@ export function SegmentPlayers({
 
 const styles = StyleSheet.create({
   player: { pointerEvents: 'none' },
-  invisible: { opacity: 0 },
+  // Android's video surface ignores opacity and z-order.
+  offscreen: { transform: [{ translateX: '200%' }] },
 });

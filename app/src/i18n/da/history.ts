@@ -27,7 +27,10 @@ export const history: typeof en.history = {
     arrived: '{{name}} bekræftede kontakt',
   },
   outcomes: {
-    resolved_pin: { title: 'Afsluttet med PIN', detail: 'efter {{duration}}' },
+    resolved_pin: {
+      title: 'Afsluttet med pinkode',
+      detail: 'efter {{duration}}',
+    },
     resolved_contact: {
       title: 'I sikkerhed hos en hjælper',
       detail: 'bekræftet af jer begge',

@@ -19,7 +19,7 @@ import {
 } from '../../store/slices/captureSlice';
 import { chunkCaptured } from '../../store/slices/uploadsSlice';
 import { retryUntilResolved } from '../retry';
-import { combineUnsubscribes, watchState } from '../subscriptions';
+import { combineUnsubscribes, startTimer, watchState } from '../subscriptions';
 import { getRecordingDirectory } from './paths';
 
 const RESTART_BACKOFF = {
@@ -126,14 +126,11 @@ function selectCallPauseTimeoutMs({
 }
 
 export function startCallPauseTimeout(runtime: Runtime): Unsubscribe {
-  return watchState(runtime, selectCallPauseTimeoutMs, timeoutMs => {
-    if (timeoutMs === null) {
-      return;
-    }
-    const timer = setTimeout(
-      () => runtime.store.dispatch(callPauseTimedOut()),
-      timeoutMs,
-    );
-    return () => clearTimeout(timer);
-  });
+  return watchState(runtime, selectCallPauseTimeoutMs, timeoutMs =>
+    timeoutMs === null
+      ? undefined
+      : startTimer(timeoutMs, () =>
+          runtime.store.dispatch(callPauseTimedOut()),
+        ),
+  );
 }
