@@ -8,6 +8,7 @@ import { toRequestFailure } from '../../api/requestFailure';
 import { sendRequest } from '../../api/sendRequest';
 import { sessionEnded } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
+import { selectHasPendingUploads } from '../../store/recordingSelectors';
 import { selectIsSocketOpen } from '../../store/slices/connectionSlice';
 import { selectIsSessionReplaced } from '../../store/slices/sosSlice';
 import {
@@ -54,7 +55,11 @@ function sendByHttp(report: LocationReport): AppThunk<Promise<void>> {
       const receipt = await dispatch(
         sendRequest(locationsApi.endpoints.putLocation, report),
       );
-      if (isUploadOnly && !receipt.isAlarmActive) {
+      if (
+        isUploadOnly &&
+        !receipt.isAlarmActive &&
+        !selectHasPendingUploads(getState())
+      ) {
         dispatch(sessionEnded('revoked'));
       }
     } catch (error) {
