@@ -28,7 +28,18 @@ const alarmEntrySchema = z.object({
 });
 export type AlarmEntry = z.infer<typeof alarmEntrySchema>;
 
-const historyEntrySchema = z.discriminatedUnion('kind', [alarmEntrySchema]);
+const walkEntrySchema = alarmEntrySchema
+  .pick({ id: true, startedAt: true, endedAt: true })
+  .extend({
+    kind: z.literal('walk'),
+    state: z.enum(['arrived', 'ended']),
+  });
+export type WalkEntry = z.infer<typeof walkEntrySchema>;
+
+const historyEntrySchema = z.discriminatedUnion('kind', [
+  alarmEntrySchema,
+  walkEntrySchema,
+]);
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 /** Entries that have ended, newest first. */

@@ -78,7 +78,6 @@ export type Walk = z.infer<typeof walkSchema>;
 
 export const walkListSchema = z.object({
   walks: z.array(walkSchema),
-  readAt: timestampSchema,
 });
 export type WalkList = z.infer<typeof walkListSchema>;
 

@@ -7,6 +7,9 @@ export interface CircleTables {
     ownerKey: number;
     contactKey: number;
     status: 'pending' | 'accepted';
+    /** The time of the request, then of the acceptance. */
     createdAt: Date;
   };
+  inviteCodes: { memberKey: number; code: string; expiresAt: Date };
+  inviteCodeGuesses: { memberKey: number; guessCount: number; resetsAt: Date };
 }

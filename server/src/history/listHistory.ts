@@ -3,9 +3,10 @@ import type { ServerContext } from '../context';
 import type { Caller } from '../identity/sessions';
 import { listAlarmEntries } from './alarmEntries';
 import { createPage } from './paging';
+import { listWalkEntries } from './walkEntries';
 
 /** One function per kind of entry. */
-const ENTRY_SOURCES = [listAlarmEntries];
+const ENTRY_SOURCES = [listAlarmEntries, listWalkEntries];
 
 export async function listHistory(
   context: ServerContext,

@@ -1,5 +1,6 @@
 import { handleSenderReport } from '../alarms/handleSenderReport';
 import type { ServerContext } from '../context';
+import { handleWalkerReport } from '../walks/handleWalkerReport';
 import type { TrailUpdate } from './appendToTrail';
 import type { ParentType } from './tables';
 
@@ -9,6 +10,7 @@ type TrailListener = (
 ) => Promise<void>;
 
 /** Called after each report to a running trail is committed, and before it is acknowledged. */
-export const trailListeners: Partial<Record<ParentType, TrailListener>> = {
+export const trailListeners: Record<ParentType, TrailListener> = {
   alarm: handleSenderReport,
+  walk: handleWalkerReport,
 };

@@ -1,5 +1,5 @@
-import type { ArrivalMethod, WalkState } from '@bavn/protocol';
-import type { Generated } from 'kysely';
+import type { ArrivalMethod, Walk, WalkState } from '@bavn/protocol';
+import type { Generated, Selectable } from 'kysely';
 
 export interface WalkTables {
   walks: {
@@ -20,4 +20,11 @@ export interface WalkTables {
     hasBeenOutsideGeofence: Generated<boolean>;
     geofenceFixCount: Generated<number>;
   };
+  /** Separate from `walks`, so that it is deleted with the trail. */
+  walkPlans: {
+    walkId: string;
+    plan: Pick<Walk, 'destination' | 'path' | 'isPathEstimated'>;
+  };
 }
+
+export type WalkRow = Selectable<WalkTables['walks']>;

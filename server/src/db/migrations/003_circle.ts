@@ -12,5 +12,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       CHECK (owner_key <> contact_key)
     );
     CREATE INDEX ON circle_links (contact_key);
+
+    CREATE TABLE invite_codes (
+      member_key integer PRIMARY KEY REFERENCES members (key) ON DELETE CASCADE,
+      code text NOT NULL UNIQUE,
+      expires_at timestamptz NOT NULL
+    );
+    CREATE INDEX ON invite_codes (expires_at);
+
+    CREATE TABLE invite_code_guesses (
+      member_key integer PRIMARY KEY REFERENCES members (key) ON DELETE CASCADE,
+      guess_count integer NOT NULL,
+      resets_at timestamptz NOT NULL
+    );
   `.execute(db);
 }

@@ -22,5 +22,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     CREATE UNIQUE INDEX ON walks (walker_key) WHERE ended_at IS NULL;
     CREATE INDEX ON walks (walker_key, started_at);
+
+    CREATE TABLE walk_plans (
+      walk_id uuid PRIMARY KEY REFERENCES trails ON DELETE CASCADE,
+      plan jsonb NOT NULL
+    );
   `.execute(db);
 }

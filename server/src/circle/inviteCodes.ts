@@ -1,0 +1,114 @@
+import { randomInt } from 'node:crypto';
+import {
+  HOUR_MS,
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  INVITE_CODE_LIFETIME_MS,
+  type InviteCode,
+} from '@bavn/protocol';
+import { addMilliseconds } from 'date-fns';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import { RequestError } from '../http/RequestError';
+import type { Caller } from '../identity/sessions';
+
+const MAX_WRONG_GUESSES = 10;
+const GUESS_WINDOW_MS = HOUR_MS;
+
+function generateInviteCode(): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
+  ).join('');
+}
+
+/** Returns the caller's unused code, so that one already shared stays valid. */
+export async function issueInviteCode(
+  { db, clock }: ServerContext,
+  { memberKey }: Caller,
+): Promise<InviteCode> {
+  const now = clock.now();
+  await db
+    .deleteFrom('inviteCodes')
+    .where('memberKey', '=', memberKey)
+    .where('expiresAt', '<=', now)
+    .execute();
+  const { code, expiresAt } = await db
+    .insertInto('inviteCodes')
+    .values({
+      memberKey,
+      code: generateInviteCode(),
+      expiresAt: addMilliseconds(now, INVITE_CODE_LIFETIME_MS),
+    })
+    // DO NOTHING would not return the existing row.
+    .onConflict(conflict =>
+      conflict.column('memberKey').doUpdateSet({ memberKey }),
+    )
+    .returning(['code', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  return { code, expiresAt: expiresAt.toISOString() };
+}
+
+/** Counts before the lookup, so concurrent guesses cannot exceed the limit. */
+async function consumeGuess(
+  { db, clock }: ServerContext,
+  memberKey: number,
+): Promise<void> {
+  const { guessCount, resetsAt } = await db
+    .insertInto('inviteCodeGuesses')
+    .values({
+      memberKey,
+      guessCount: 1,
+      resetsAt: addMilliseconds(clock.now(), GUESS_WINDOW_MS),
+    })
+    .onConflict(conflict =>
+      conflict
+        .column('memberKey')
+        .doUpdateSet({ guessCount: sql`invite_code_guesses.guess_count + 1` }),
+    )
+    .returning(['guessCount', 'resetsAt'])
+    .executeTakeFirstOrThrow();
+  if (guessCount > MAX_WRONG_GUESSES) {
+    throw new RequestError(
+      'rate_limited',
+      `More than ${MAX_WRONG_GUESSES} wrong invite codes in one hour`,
+      { retryAt: resetsAt.toISOString() },
+    );
+  }
+}
+
+export function createInvalidCodeError(): RequestError {
+  return new RequestError(
+    'invite_code_invalid',
+    'code is unknown, used or expired',
+  );
+}
+
+/** Finds the member behind `code` without using the code up. */
+export async function resolveInviteCode(
+  context: ServerContext,
+  { memberKey }: Caller,
+  code: string,
+) {
+  const { db, clock } = context;
+  await consumeGuess(context, memberKey);
+  const member = await db
+    .selectFrom('inviteCodes')
+    .innerJoin('members', 'members.key', 'inviteCodes.memberKey')
+    .select(['key', 'id', 'displayName'])
+    .where('code', '=', code)
+    .where('expiresAt', '>', clock.now())
+    .executeTakeFirst();
+  if (!member) {
+    throw createInvalidCodeError();
+  }
+  // Only wrong guesses count.
+  await db
+    .updateTable('inviteCodeGuesses')
+    .set({ guessCount: sql`guess_count - 1` })
+    .where('memberKey', '=', memberKey)
+    .execute();
+  if (member.key === memberKey) {
+    throw new RequestError('invite_code_own', 'code belongs to the caller');
+  }
+  return member;
+}

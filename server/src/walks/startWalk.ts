@@ -1,0 +1,113 @@
+import type { Walk, WalkRequest } from '@bavn/protocol';
+import { addMinutes } from 'date-fns';
+import type { ServerContext } from '../context';
+import { RequestError } from '../http/RequestError';
+import type { Caller } from '../identity/sessions';
+import { startTrail } from '../locations/trails';
+import { commitWalkChange } from './commitWalkChange';
+import { findRunningWalk } from './findRunningWalk';
+import { readWalk } from './readWalks';
+
+async function assertSubscribed(
+  { db, clock }: ServerContext,
+  memberKey: number,
+): Promise<void> {
+  await db
+    .selectFrom('members')
+    .select('key')
+    .where('key', '=', memberKey)
+    .where('accessEndsAt', '>', clock.now())
+    .executeTakeFirstOrThrow(
+      () =>
+        new RequestError(
+          'subscription_expired',
+          'Starting a walk requires a subscription',
+        ),
+    );
+}
+
+async function planWalk(
+  context: ServerContext,
+  { origin, destination }: WalkRequest,
+) {
+  return {
+    destination,
+    path: origin ? [origin, destination] : [],
+    isPathEstimated: true,
+  };
+}
+
+/** Inserts nothing if `request.id` is taken or the member has a running walk. */
+async function insertWalk(
+  context: ServerContext,
+  walkerKey: number,
+  request: WalkRequest,
+): Promise<void> {
+  const { id, durationMin, graceMin } = request;
+  const plan = await planWalk(context, request);
+  await commitWalkChange(context, async ({ transaction, now, addNotice }) => {
+    if (
+      await transaction
+        .selectFrom('trails')
+        .select('parentId')
+        .where('parentId', '=', id)
+        .executeTakeFirst()
+    ) {
+      return;
+    }
+    const etaAt = addMinutes(now, durationMin);
+    const walk = await transaction
+      .insertInto('walks')
+      .values({
+        id,
+        walkerKey,
+        state: 'active',
+        startedAt: now,
+        etaAt,
+        graceMin,
+        overdueAt: addMinutes(etaAt, graceMin),
+        lastContactAt: now,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (walk) {
+      await startTrail(transaction, {
+        parentId: id,
+        parentType: 'walk',
+        memberKey: walkerKey,
+        startedAt: now,
+        lastLocation: null,
+      });
+      await transaction
+        .insertInto('walkPlans')
+        .values({ walkId: id, plan })
+        .execute();
+      await addNotice('walk.started', walk);
+    }
+  });
+}
+
+/** Idempotent on `request.id`. */
+export async function startWalk(
+  context: ServerContext,
+  caller: Caller,
+  request: WalkRequest,
+): Promise<Walk> {
+  const { db } = context;
+  const ownWalkQuery = db
+    .selectFrom('walks')
+    .select('id')
+    .where('id', '=', request.id)
+    .where('walkerKey', '=', caller.memberKey);
+  if (!(await ownWalkQuery.executeTakeFirst())) {
+    await assertSubscribed(context, caller.memberKey);
+    await insertWalk(context, caller.memberKey, request);
+  }
+  if (await ownWalkQuery.executeTakeFirst()) {
+    return readWalk(context, caller, request.id);
+  }
+  throw (await findRunningWalk(db, caller.memberKey))
+    ? new RequestError('walk_active', 'The member already has a running walk')
+    : new RequestError('conflict', `id ${request.id} is already in use`);
+}
