@@ -27,6 +27,6 @@ export function openNotificationTarget(
         options,
       );
     case 'walk':
-      return navigation.navigate('FollowWalk', { walkId: target.id }, options);
+      return navigation.navigate('WalkDetail', { walkId: target.id }, options);
   }
 }

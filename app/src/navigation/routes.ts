@@ -3,6 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { WalkPinAction } from '../api/walksApi';
 
 export type TabParams = {
   Home: undefined;
@@ -26,10 +27,9 @@ export type StackParams = {
   AddContact: undefined;
   InviteCode: undefined;
 
-  WalkSetup: undefined;
-  ActiveWalk: undefined;
-  WalkPin: { action: 'end' | 'extend' };
-  FollowWalk: { walkId: string };
+  OwnWalk: undefined;
+  WalkDetail: { walkId: string };
+  WalkPin: { walkId: string; action: WalkPinAction };
 
   Permissions: undefined;
   ChangePin: undefined;

@@ -2,6 +2,7 @@ import type { HistoryEntry } from '@bavn/protocol';
 import { ListGroup } from '../common/ListGroup';
 import { Section } from '../common/Section';
 import { AlarmEntryRow } from './AlarmEntryRow';
+import { WalkEntryRow } from './WalkEntryRow';
 
 function getYear(entry: HistoryEntry): number {
   return new Date(entry.startedAt).getFullYear();
@@ -11,6 +12,8 @@ function EntryRow({ entry }: { entry: HistoryEntry }) {
   switch (entry.kind) {
     case 'alarm':
       return <AlarmEntryRow entry={entry} />;
+    case 'walk':
+      return <WalkEntryRow entry={entry} />;
   }
 }
 

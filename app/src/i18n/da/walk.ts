@@ -1,3 +1,166 @@
 import type { en } from '../en';
 
-export const walk: typeof en.walk = {};
+export const walk: typeof en.walk = {
+  mapPin: 'Punkt på kortet',
+  expectedAt: 'Ventes {{time}}',
+  followerCount: '{{count}} i din kreds',
+  nobodyFollows: {
+    title: 'Ingen følger denne tur',
+    detail: 'Tilføj nogen under Kreds',
+  },
+  status: {
+    active: 'På vej nu',
+    contactLost: 'Ingen kontakt',
+    overdue: 'Forsinket',
+    arrived: 'Fremme',
+    ended: 'Ikke meldt i sikkerhed',
+  },
+  tile: {
+    startDetail: 'Din kreds følger med',
+    nameAndOthers: '{{name}} +{{count}}',
+  },
+  search: {
+    label: 'Adresse eller sted',
+    clear: 'Ryd destinationen',
+    emptyTitle: 'Stedet blev ikke fundet',
+    emptyMessage: 'Tjek stavningen, eller ryd søgningen, og tryk på kortet.',
+    unknownNumber:
+      'Nummer {{number}} blev ikke fundet, så vejen vises i stedet. Tryk på kortet for at vælge det præcise sted.',
+  },
+  setup: {
+    title: 'Gå hjem',
+    promptTitle: 'Hvor skal du hen?',
+    promptMessage:
+      'Søg efter en adresse, eller tryk på kortet. Din kreds kan følge dig, til du er fremme.',
+    promptMessageWithoutMap:
+      'Søg efter en adresse. Din kreds kan følge dig, til du er fremme.',
+    home: 'Hjem',
+    saveHome: 'Gem som Hjem',
+    forgetHome: 'Fjern som Hjem',
+    findingRoute: 'Finder en rute',
+    distance: '{{distance}} til fods',
+    estimatedDistance: 'Skøn: ca. {{distance}}',
+    estimated:
+      'Bavn kender ingen rute her, så tiden er et skøn. Du kan ændre den nedenfor.',
+    noRoute:
+      'Uden din position og en forbindelse kan Bavn ikke beregne tiden. Angiv den nedenfor.',
+    tooFar:
+      'Det tager over 12 timer til fods. Vælg et sted tættere på, eller ret tiden.',
+    followers: '{{names}} kan følge med',
+    start: 'Start',
+    notStarted: 'Starten er ikke bekræftet',
+  },
+  times: {
+    title: 'Tid og margen',
+    arrival: 'Fremme ca. {{time}}',
+    bufferValue: '{{minutes}} min. margen',
+    circleTold: 'kredsen får besked {{time}}',
+    overdueFrom: 'forsinket fra {{time}}',
+    duration: 'Gåtid',
+    buffer: 'Margen',
+    bufferDetail: 'Du er forsinket efter {{time}}',
+    decrease: '{{label}}: {{minutes}} minutter mindre',
+    increase: '{{label}}: {{minutes}} minutter mere',
+  },
+  active: {
+    title: 'Din tur',
+    remaining: '{{duration}} igen',
+    late: '{{duration}} over tid',
+    progress: 'Så langt er du nået på ruten',
+    sharedWith: 'Deles med {{names}}',
+    positionSent: 'Position sendt {{age}}',
+    positionStale: 'De fik sidst din position {{age}}',
+    noPositionSent: 'Der er ikke sendt en position endnu',
+    overdue:
+      'Du er forsinket, og Bavn har sendt besked til din kreds. Læg tid til, eller afslut turen, hvis du er okay.',
+    overdueAlone: 'Du er forsinket. Din kreds er tom, så ingen får besked.',
+    offline:
+      'Ingen forbindelse. Turen er stadig i gang, og dine positioner sendes, når du er online igen.',
+    extend: '+{{minutes}} min.',
+    arrive: 'Jeg er fremme',
+  },
+  pin: {
+    title: 'Tast din pinkode',
+    offline: 'Der er ingen forbindelse til Bavn. Turen er stadig i gang.',
+    arrive: {
+      message: 'Så afsluttes turen, og din position deles ikke længere.',
+      submit: 'Afslut turen',
+    },
+    extend: {
+      message: 'Så går der længere tid, før du er forsinket.',
+      submit: 'Læg {{minutes}} minutter til',
+    },
+  },
+  follow: {
+    title: 'Følg turen',
+    destination: 'Til {{place}}',
+    distanceLeft: '{{distance}} fra seneste position',
+    battery: 'Batteriet er på {{percent}} %',
+    batteryWas: 'Batteriet var på {{percent}} %',
+    offline: 'Du har ingen forbindelse, så oplysningerne kan være forældede.',
+    contactLost: 'Der er ikke kommet en position i over 5 minutter.',
+    overdue: 'Ankomsten er ikke bekræftet.',
+    ended: 'Turen sluttede efter 24 timer uden kontakt.',
+    advice:
+      'Prøv at ringe. Frygter du for personens sikkerhed, så ring 112, og læs den seneste position op.',
+    unavailableTitle: 'Turen deles ikke med dig',
+    unavailableMessage: 'Gå tilbage for at se de ture, du kan følge.',
+  },
+  result: {
+    title: 'Tur, {{date}}',
+    walker: {
+      geofence: {
+        title: 'Du er fremme',
+        body: 'Din telefon nåede frem kl. {{time}}. Turen deles ikke længere.',
+      },
+      pin: {
+        title: 'Din tur er afsluttet',
+        body: 'Du afsluttede den med din pinkode kl. {{time}}. Turen deles ikke længere.',
+      },
+      unconfirmed: {
+        title: 'Din tur sluttede uden kontakt',
+        body: 'Der kom ingen position i 24 timer, så du er ikke meldt i sikkerhed. Giv din kreds besked om, hvordan du har det.',
+      },
+    },
+    follower: {
+      geofence: {
+        title: '{{name}} er fremme',
+        body: 'Telefonen nåede frem kl. {{time}}.',
+      },
+      pin: {
+        title: '{{name}} har meldt sig fremme',
+        body: 'Turen blev afsluttet med pinkode kl. {{time}}.',
+      },
+      unconfirmed: {
+        title: '{{name}} er ikke meldt i sikkerhed',
+        body: 'Turen sluttede efter 24 timer uden kontakt.',
+      },
+    },
+  },
+  notification: {
+    started: {
+      title: '{{name}} er begyndt at gå',
+      body: 'Turen startede kl. {{time}}. Åbn Bavn for at følge med.',
+    },
+    overdue: {
+      title: '{{name}} er forsinket',
+      body: 'Ankomsten var ikke bekræftet kl. {{time}}. Åbn Bavn for at se den seneste position.',
+    },
+    ownOverdue: {
+      title: 'Du er forsinket',
+      body: 'Åbn Bavn for at lægge tid til eller afslutte turen.',
+    },
+    extended: {
+      title: '{{name}} har lagt tid til',
+      body: 'Pinkoden blev tastet kl. {{time}}, og turen er ikke længere forsinket.',
+    },
+    contactLost: {
+      title: '{{name}} er uden kontakt',
+      body: 'Kl. {{time}} var der ikke kommet en position fra turen i 5 minutter.',
+    },
+    contactRestored: {
+      title: '{{name}} har kontakt igen',
+      body: 'Telefonen sendte en position kl. {{time}}.',
+    },
+  },
+};

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MaxFontScaleContext } from '../../components/common/Text';
+import { BottomSlot } from '../../components/home/BottomSlot';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SLOT_CARD_HEIGHT } from '../../components/home/SlotCard';
 import { SosPanel } from '../../components/home/SosPanel';
@@ -34,7 +35,9 @@ export function HomeScreen() {
           holdSource={holdSource}
           onHoldChange={setHoldSource}
         />
-        <View style={[slotStyle, { height: heights.bottomSlot * fontScale }]} />
+        <View style={[slotStyle, { height: heights.bottomSlot * fontScale }]}>
+          <BottomSlot />
+        </View>
       </View>
     </MaxFontScaleContext>
   );

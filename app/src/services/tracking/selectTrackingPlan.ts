@@ -1,6 +1,7 @@
 import type { TrackingMode } from '@bavn/protocol';
 import { selectIsHelping } from '../../store/alarmSelectors';
 import type { RootState } from '../../store/rootReducer';
+import { selectOwnRunningWalkId } from '../../store/walkSelectors';
 
 export interface TrackingPlan {
   /** Selects the text of Android's foreground-service notification. */
@@ -24,8 +25,12 @@ export function selectTrackingPlan(state: RootState): TrackingPlan | null {
     const parentId = attempt.alarmId ?? attempt.localId;
     return { purpose: 'alarm', mode: 'alarm', parentId };
   }
+  const walkId = selectOwnRunningWalkId(state);
   if (selectIsHelping(state)) {
-    return { purpose: 'helping', mode: 'alarm' };
+    return { purpose: 'helping', mode: 'alarm', parentId: walkId };
+  }
+  if (walkId) {
+    return { purpose: 'walk', mode: 'walk', parentId: walkId };
   }
   if (selectIsRadiusOn(state)) {
     return { purpose: 'presence', mode: 'idle' };

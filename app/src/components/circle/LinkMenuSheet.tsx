@@ -1,0 +1,29 @@
+import type { CircleLink } from '@bavn/protocol';
+import { useTranslation } from 'react-i18next';
+import { useRemoveLinkMutation } from '../../api/circleApi';
+import { formatCircleFailure } from '../../i18n/formatCircleFailure';
+import { formatName } from '../../i18n/formatName';
+import { ConfirmSheet } from '../layout/ConfirmSheet';
+
+interface Props {
+  link: CircleLink;
+  onClose: () => void;
+}
+
+/** Unmounts when its link leaves the list. */
+export function LinkMenuSheet({ link, onClose }: Props) {
+  const { t } = useTranslation();
+  const [removeLink, { isLoading, error }] = useRemoveLinkMutation();
+  const kind = link.status === 'pending' ? 'pending' : link.role;
+  return (
+    <ConfirmSheet
+      title={formatName(t, link.member.displayName)}
+      message={t(`circle.remove.${kind}.message`)}
+      confirmLabel={t(`circle.remove.${kind}.action`)}
+      busy={isLoading}
+      errorMessage={error && formatCircleFailure(t, error)}
+      onConfirm={() => void removeLink(link.id)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radii, sizes, space } from '../../theme/metrics';
+import { fontFamilies, typeScale } from '../../theme/typeScale';
+import { usePalette } from '../../theme/usePalette';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  errorMessage?: string;
+}
+
+export function TextField({
+  label,
+  errorMessage,
+  style,
+  ...inputProps
+}: Props) {
+  const palette = usePalette();
+  const errorColor = palette.caution.foreground;
+  useAnnouncement(errorMessage ?? null);
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="detailStrong">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.quietText}
+        {...inputProps}
+        style={[
+          styles.input,
+          {
+            color: palette.text,
+            backgroundColor: palette.card,
+            borderColor: errorMessage ? errorColor : palette.quietText,
+          },
+          style,
+        ]}
+      />
+      {errorMessage !== undefined && (
+        <Text variant="detail" color={errorColor}>
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  input: {
+    minHeight: sizes.button,
+    padding: space.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    fontFamily: fontFamilies.regular,
+    fontSize: typeScale.label.fontSize,
+  },
+});

@@ -1,0 +1,50 @@
+import { isPositionStale, type Walk } from '@bavn/protocol';
+import { useTranslation } from 'react-i18next';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatFollowerNames } from '../../i18n/formatFollowerNames';
+import { formatAge } from '../../i18n/formatTime';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+
+/** Who follows, and the age of the newest position that the server has confirmed. */
+export function SharingStatus({
+  walk: { followers, lastLocation },
+}: {
+  walk: Walk;
+}) {
+  const { t } = useTranslation();
+  const nowMs = useServerTime();
+  if (followers.length === 0) {
+    return (
+      <ListRow
+        leading={<IconTile icon="group-off" tone="caution" />}
+        title={t('walk.nobodyFollows.title')}
+        detail={t('walk.nobodyFollows.detail')}
+      />
+    );
+  }
+  const ageMs = lastLocation && nowMs - Date.parse(lastLocation.at);
+  const isLive = ageMs !== null && !isPositionStale(ageMs, 'walk');
+  return (
+    <ListRow
+      leading={
+        isLive ? (
+          <IconTile icon="visibility" tone="safe" />
+        ) : (
+          <IconTile icon="location-disabled" tone="caution" />
+        )
+      }
+      title={t('walk.active.sharedWith', {
+        names: formatFollowerNames(t, followers),
+      })}
+      detail={
+        ageMs === null
+          ? t('walk.active.noPositionSent')
+          : t(
+              isLive ? 'walk.active.positionSent' : 'walk.active.positionStale',
+              { age: formatAge(t, ageMs) },
+            )
+      }
+    />
+  );
+}

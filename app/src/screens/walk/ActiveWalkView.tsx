@@ -1,0 +1,85 @@
+import { type Walk, WALK_EXTENSION_MIN } from '@bavn/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SosButton } from '../../components/alarm/SosButton';
+import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
+import { ListGroup } from '../../components/common/ListGroup';
+import { OfflineCallout } from '../../components/common/OfflineCallout';
+import { MaxFontScaleContext } from '../../components/common/Text';
+import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { RouteProgress } from '../../components/walk/RouteProgress';
+import { SharingStatus } from '../../components/walk/SharingStatus';
+import { WalkCountdown } from '../../components/walk/WalkCountdown';
+import { WalkerMap } from '../../components/walk/WalkerMap';
+import { raiseAlarm } from '../../services/alarm/sosCommands';
+import { useAppDispatch } from '../../store/hooks';
+import { space } from '../../theme/metrics';
+
+/** The footer does not scroll, so larger text would push SOS off the screen. */
+const MAX_FOOTER_FONT_SCALE = 1.2;
+
+export function ActiveWalkView({ walk }: { walk: Walk }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const walkId = walk.id;
+  return (
+    <MapSheetScreen
+      header={<TitleBar title={t('walk.active.title')} />}
+      map={<WalkerMap walk={walk} />}
+      // In the footer, SOS keeps its position when callouts come and go.
+      footer={
+        <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
+          <View style={styles.row}>
+            <View style={styles.fill}>
+              <WalkCountdown walk={walk} />
+            </View>
+            <SosButton onHoldCompleted={() => dispatch(raiseAlarm())} />
+          </View>
+          <RouteProgress path={walk.path} />
+          <View style={styles.row}>
+            <Button
+              variant="outlined"
+              label={t('walk.active.extend', { minutes: WALK_EXTENSION_MIN })}
+              onPress={() =>
+                navigation.navigate('WalkPin', { walkId, action: 'extend' })
+              }
+            />
+            <Button
+              icon="check"
+              label={t('walk.active.arrive')}
+              onPress={() =>
+                navigation.navigate('WalkPin', { walkId, action: 'arrive' })
+              }
+              style={styles.fill}
+            />
+          </View>
+        </MaxFontScaleContext>
+      }
+    >
+      {walk.state === 'overdue' && (
+        <Callout
+          announced
+          icon="notifications-active"
+          message={t(
+            walk.followers.length > 0
+              ? 'walk.active.overdue'
+              : 'walk.active.overdueAlone',
+          )}
+        />
+      )}
+      <OfflineCallout message={t('walk.active.offline')} />
+      <ListGroup>
+        <SharingStatus walk={walk} />
+      </ListGroup>
+    </MapSheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  fill: { flex: 1, alignSelf: 'center' },
+});

@@ -1,0 +1,68 @@
+import type { Walk } from '@bavn/protocol';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/common/Avatar';
+import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
+import { OfflineCallout } from '../../components/common/OfflineCallout';
+import { Pill } from '../../components/common/Pill';
+import { Text } from '../../components/common/Text';
+import { VerifiedName } from '../../components/common/VerifiedName';
+import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { TrailMap } from '../../components/walk/TrailMap';
+import { WalkerFacts } from '../../components/walk/WalkerFacts';
+import { TONE_BY_WALK_STATUS } from '../../components/walk/walkStatusTones';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { formatDate } from '../../i18n/formatTime';
+import { getWalkStatus } from '../../store/walkSelectors';
+import { space } from '../../theme/metrics';
+
+/** A running walk, or one that ended without being confirmed safe. */
+export function FollowedWalkView({ walk }: { walk: Walk }) {
+  const { t } = useTranslation();
+  const { displayName } = walk.walker;
+  const status = getWalkStatus(walk);
+  const tone = TONE_BY_WALK_STATUS[status];
+  const statusLabel = t(`walk.status.${status}`);
+  const needsAttention = status !== 'active' && status !== 'arrived';
+  useAnnouncement(statusLabel);
+  return (
+    <MapSheetScreen
+      header={<TitleBar title={t('walk.follow.title')} />}
+      map={<TrailMap walk={walk} />}
+      footer={needsAttention && <EmergencyCallButton />}
+    >
+      <View style={styles.walker}>
+        <Avatar displayName={displayName} tone={tone} />
+        <View style={styles.identity}>
+          <VerifiedName displayName={displayName} />
+          <Text variant="detail">
+            {t('walk.expectedAt', {
+              time: formatDate(
+                t,
+                walk.etaAt,
+                walk.endedAt ? 'dateTime' : 'clockTime',
+              ),
+            })}
+          </Text>
+        </View>
+        <Pill tone={tone} label={statusLabel} />
+      </View>
+      <OfflineCallout message={t('walk.follow.offline')} />
+      {needsAttention && (
+        <Text variant="detail">{`${t(`walk.follow.${status}`)} ${t('walk.follow.advice')}`}</Text>
+      )}
+      <WalkerFacts walk={walk} />
+    </MapSheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  walker: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  identity: { flexGrow: 1, flexBasis: 120 },
+});

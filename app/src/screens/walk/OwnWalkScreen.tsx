@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import { selectOwnRunningWalkId, selectWalk } from '../../store/walkSelectors';
+import { WalkSetupView } from './WalkSetupView';
+import { WalkView } from './WalkView';
+
+/** Walk Setup, then the running walk, then its result. */
+export function OwnWalkScreen() {
+  const runningWalkId = useAppSelector(selectOwnRunningWalkId);
+  const [shownWalkId, setShownWalkId] = useState(runningWalkId);
+  if (runningWalkId && runningWalkId !== shownWalkId) {
+    setShownWalkId(runningWalkId);
+  }
+  const walk = useAppSelector(state => selectWalk(state, shownWalkId));
+  return walk ? <WalkView walk={walk} /> : <WalkSetupView />;
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { QueryStatus } from '../../components/common/QueryStatus';
+import { StatusMessage } from '../../components/common/StatusMessage';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { useFetchOnMount } from '../../hooks/useFetchOnMount';
+import type { ScreenProps } from '../../navigation/routes';
+import { fetchWalk } from '../../services/walk/walkCommands';
+import { useAppSelector } from '../../store/hooks';
+import { selectWalk } from '../../store/walkSelectors';
+import { WalkView } from './WalkView';
+
+export function WalkDetailScreen({ route }: ScreenProps<'WalkDetail'>) {
+  const { walkId } = route.params;
+  const { t } = useTranslation();
+  const walk = useAppSelector(state => selectWalk(state, walkId));
+  const query = useFetchOnMount(fetchWalk, walkId);
+  if (walk) {
+    return <WalkView walk={walk} />;
+  }
+  return (
+    <Screen header={<TitleBar title={t('walk.follow.title')} />}>
+      {query.isSuccess ? (
+        <StatusMessage
+          icon="visibility-off"
+          tone="neutral"
+          title={t('walk.follow.unavailableTitle')}
+          message={t('walk.follow.unavailableMessage')}
+        />
+      ) : (
+        <QueryStatus query={query} />
+      )}
+    </Screen>
+  );
+}

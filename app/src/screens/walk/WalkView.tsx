@@ -1,0 +1,16 @@
+import type { Walk } from '@bavn/protocol';
+import { ActiveWalkView } from './ActiveWalkView';
+import { FinishedWalkView } from './FinishedWalkView';
+import { FollowedWalkView } from './FollowedWalkView';
+
+export function WalkView({ walk }: { walk: Walk }) {
+  // A follower keeps the destination, and the full view, until the walker is confirmed safe.
+  if (walk.role === 'follower' && walk.destination) {
+    return <FollowedWalkView walk={walk} />;
+  }
+  return walk.endedAt ? (
+    <FinishedWalkView walk={walk} endedAt={walk.endedAt} />
+  ) : (
+    <ActiveWalkView walk={walk} />
+  );
+}

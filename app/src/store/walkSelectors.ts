@@ -1,0 +1,67 @@
+import type { Walk, WalkState } from '@bavn/protocol';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from './rootReducer';
+
+export type WalkStatus = WalkState | 'contactLost';
+
+const STATUSES_BY_URGENCY: WalkStatus[] = [
+  'ended',
+  'overdue',
+  'contactLost',
+  'active',
+];
+
+export function getWalkStatus({ state, isContactLost }: Walk): WalkStatus {
+  return state === 'active' && isContactLost ? 'contactLost' : state;
+}
+
+/** Newest first. */
+export const selectWalks = createSelector(
+  (state: RootState) => state.walks.byId,
+  byId =>
+    Object.values(byId).sort((first, second) =>
+      second.startedAt.localeCompare(first.startedAt),
+    ),
+);
+
+export function selectWalk(
+  state: RootState,
+  walkId: string | undefined,
+): Walk | undefined {
+  return walkId === undefined ? undefined : state.walks.byId[walkId];
+}
+
+export function selectOwnRunningWalk(state: RootState): Walk | undefined {
+  return selectWalks(state).find(
+    walk => walk.role === 'walker' && !walk.endedAt,
+  );
+}
+
+export function selectOwnRunningWalkId(state: RootState): string | undefined {
+  return selectOwnRunningWalk(state)?.id;
+}
+
+function findLatestWalkOf(walks: Walk[], walkerId: string): Walk | undefined {
+  return walks.find(({ walker }) => walker.id === walkerId);
+}
+
+export function selectLatestWalkOf(
+  state: RootState,
+  walkerId: string,
+): Walk | undefined {
+  return findLatestWalkOf(selectWalks(state), walkerId);
+}
+
+/** Each followed walker's latest walk unless it arrived, the most urgent first. */
+export const selectFollowedWalks = createSelector(selectWalks, walks => {
+  const getUrgencyIndex = (walk: Walk) =>
+    STATUSES_BY_URGENCY.indexOf(getWalkStatus(walk));
+  return walks
+    .filter(
+      walk =>
+        walk.role === 'follower' &&
+        walk.state !== 'arrived' &&
+        walk === findLatestWalkOf(walks, walk.walker.id),
+    )
+    .sort((first, second) => getUrgencyIndex(first) - getUrgencyIndex(second));
+});
