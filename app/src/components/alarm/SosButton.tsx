@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {
   GestureDetector,
+  PointerType,
   useLongPressGesture,
 } from 'react-native-gesture-handler';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -32,6 +33,15 @@ interface Props {
   onHoldChange?: (source: HoldSource | null) => void;
 }
 
+/** The gesture also reports key presses, which `onPress` handles. */
+function ignoreKeyEvents(handler: () => void) {
+  return ({ pointerType }: { pointerType: PointerType }) => {
+    if (pointerType !== PointerType.KEY) {
+      handler();
+    }
+  };
+}
+
 /** Keep it out of scroll views, which would take over a drifting touch. */
 export function SosButton({
   diameter = COMPACT_DIAMETER,
@@ -49,9 +59,9 @@ export function SosButton({
     maxDistance: MAX_DRIFT_DISTANCE,
     shouldCancelWhenOutside: false,
     disableReanimated: true,
-    onBegin: () => startHold('touch'),
-    onActivate: () => completeHold(),
-    onFinalize: () => cancelHold(),
+    onBegin: ignoreKeyEvents(() => startHold('touch')),
+    onActivate: ignoreKeyEvents(completeHold),
+    onFinalize: ignoreKeyEvents(cancelHold),
   });
 
   useEffect(() => {
