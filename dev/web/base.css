@@ -83,6 +83,10 @@ body {
 }
 
 :root {
+  color-scheme: light dark;
+  accent-color: var(--selected);
+  --control-height: 32px;
+  --selected: #2563eb;
   --card: light-dark(#fff, #1e293b);
   --fill: light-dark(#f1f5f9, #334155);
   --line: light-dark(#e2e8f0, #334155);
@@ -111,7 +115,7 @@ body {
   display: flex;
   align-items: center;
   gap: 8px;
-  min-height: 32px;
+  min-height: var(--control-height);
   text-align: left;
 
   .icon {

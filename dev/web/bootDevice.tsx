@@ -1,6 +1,7 @@
 import { createApp } from '@bavn/app/src/createApp';
 import { createRoot } from 'react-dom/client';
-import { createDeviceState } from './device/deviceState';
+import { ControlsDrawer } from './controls/ControlsDrawer';
+import type { DevicePreset } from './device/devicePresets';
 import { synchronizeClock } from './device/serverClock';
 import { SimulatedDevice } from './device/SimulatedDevice';
 import { startOperatingSystem } from './device/startOperatingSystem';
@@ -8,10 +9,11 @@ import { createBrowserPorts } from './ports/createBrowserPorts';
 import { SystemUi } from './systemUi/SystemUi';
 
 /** Makes this document one phone: its OS, and the app unless that is closed. */
-export async function bootDevice(deviceId: string): Promise<void> {
-  const device = new SimulatedDevice(deviceId, createDeviceState());
+export async function bootDevice(preset: DevicePreset): Promise<void> {
+  const device = new SimulatedDevice(preset);
   await synchronizeClock(device);
-  const { installationId } = device.getState();
+  const { installationId, hasSystemDialogs } = device.getState();
+  const showsControls = hasSystemDialogs && window.parent === window;
   const system = startOperatingSystem(device);
   const appElement = document.getElementById('app')!;
   let isAppRunning = false;
@@ -37,6 +39,9 @@ export async function bootDevice(deviceId: string): Promise<void> {
   );
   applyAppState();
   createRoot(document.getElementById('simulator')!).render(
-    <SystemUi system={system} />,
+    <>
+      <SystemUi system={system} />
+      {showsControls && <ControlsDrawer device={device} />}
+    </>,
   );
 }

@@ -1,6 +1,12 @@
 import type { Unsubscribe } from '@bavn/app/src/ports/common';
 import { createEmitter } from '../../inMemory/createEmitter';
-import type { DeviceOutput, DeviceState, SystemDialog } from './deviceState';
+import type { DevicePreset } from './devicePresets';
+import {
+  createDeviceState,
+  type DeviceOutput,
+  type DeviceState,
+  type SystemDialog,
+} from './deviceState';
 import { getDeviceStateKey } from './storageKeys';
 
 const MAX_OUTPUT_COUNT = 200;
@@ -14,12 +20,10 @@ export class SimulatedDevice {
   private readonly storageKey: string;
   private cache: { json: string | null; state: DeviceState };
 
-  constructor(
-    readonly id: string,
-    initialState: DeviceState,
-  ) {
-    this.storageKey = getDeviceStateKey(id);
-    this.cache = { json: null, state: initialState };
+  constructor(readonly preset: DevicePreset) {
+    this.storageKey = getDeviceStateKey(preset.id);
+    const state = createDeviceState({ position: preset.position });
+    this.cache = { json: null, state };
     this.updateState({});
     addEventListener('storage', ({ key }) => {
       if (key === this.storageKey) {
@@ -70,7 +74,6 @@ export class SimulatedDevice {
       id: crypto.randomUUID(),
       kind,
       text,
-      atMs: this.getTimeMs(),
     };
     this.updateState({
       outputs: [...this.getState().outputs, output].slice(-MAX_OUTPUT_COUNT),

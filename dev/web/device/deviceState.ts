@@ -16,7 +16,6 @@ export interface DeviceOutput {
   kind:
     'speech' | 'announcement' | 'notification' | 'vibration' | ExternalAppKind;
   text: string;
-  atMs: number;
 }
 
 export interface DisplayedNotification extends LocalNotification {

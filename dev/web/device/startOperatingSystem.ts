@@ -7,6 +7,7 @@ import {
 import { createBufferedEmitter } from './createBufferedEmitter';
 import { advanceWalk } from './movement';
 import { NotificationCenter } from './NotificationCenter';
+import { playNotificationSound } from './notificationSound';
 import { createPushNotification } from './pushNotification';
 import type { SimulatedDevice } from './SimulatedDevice';
 
@@ -41,6 +42,8 @@ export function startOperatingSystem(device: SimulatedDevice) {
     isKeptAwake: false,
   });
 
+  notificationCenter.arrivals.subscribe(() => playNotificationSound(device));
+
   setInterval(() => {
     advanceWalk(device);
     notificationCenter.showDueNotifications();
@@ -51,7 +54,7 @@ export function startOperatingSystem(device: SimulatedDevice) {
       pushMessages.emit(push.event);
       return;
     }
-    const notification = createPushNotification(push);
+    const notification = createPushNotification(device, push);
     if (notification) {
       notificationCenter.showNotification(notification);
     }

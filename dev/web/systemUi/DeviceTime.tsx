@@ -3,15 +3,25 @@ import { useSyncExternalStore } from 'react';
 import type { SimulatedDevice } from '../device/SimulatedDevice';
 
 const timeFormat = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short' });
+const dateTimeFormat = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});
 
 function subscribeToSeconds(onTick: () => void) {
   const timer = setInterval(onTick, SECOND_MS);
   return () => clearInterval(timer);
 }
 
-export function DeviceTime({ device }: { device: SimulatedDevice }) {
+interface Props {
+  device: SimulatedDevice;
+  showsDate?: boolean;
+}
+
+export function DeviceTime({ device, showsDate }: Props) {
+  const formatter = showsDate ? dateTimeFormat : timeFormat;
   const time = useSyncExternalStore(subscribeToSeconds, () =>
-    timeFormat.format(device.getTimeMs()),
+    formatter.format(device.getTimeMs()),
   );
   return <time>{time}</time>;
 }

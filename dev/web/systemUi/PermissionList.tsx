@@ -5,7 +5,7 @@ import type {
 import { setPermission } from '../device/permissionChanges';
 import type { SimulatedDevice } from '../device/SimulatedDevice';
 import { useDeviceState } from '../device/useDeviceState';
-import { MaterialIcon } from '../MaterialIcon';
+import { Field } from '../Field';
 import { PERMISSION_TEXTS } from './permissionTexts';
 
 const PERMISSION_NAMES = Object.keys(PERMISSION_TEXTS) as PermissionName[];
@@ -15,9 +15,11 @@ export function PermissionList({ device }: { device: SimulatedDevice }) {
   return (
     <div className="permission-list">
       {PERMISSION_NAMES.map(name => (
-        <label key={name} className="field">
-          <MaterialIcon name={PERMISSION_TEXTS[name].icon} />
-          <span>{PERMISSION_TEXTS[name].label}</span>
+        <Field
+          key={name}
+          icon={PERMISSION_TEXTS[name].icon}
+          label={PERMISSION_TEXTS[name].label}
+        >
           <select
             value={permissions[name]}
             onChange={({ target }) =>
@@ -28,7 +30,7 @@ export function PermissionList({ device }: { device: SimulatedDevice }) {
             <option value="requestable">Ask</option>
             <option value="blocked">Denied</option>
           </select>
-        </label>
+        </Field>
       ))}
     </div>
   );

@@ -1,7 +1,6 @@
 :root {
   --inset-top: 24px;
   --inset-bottom: 0px;
-  color-scheme: light dark;
 
   @media (min-height: 700px) {
     --inset-top: 40px;

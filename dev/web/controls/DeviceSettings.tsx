@@ -1,0 +1,65 @@
+import { createPermissions } from '../device/deviceState';
+import { resetDevice } from '../device/installation';
+import type { SimulatedDevice } from '../device/SimulatedDevice';
+import { useDeviceState } from '../device/useDeviceState';
+import { Field } from '../Field';
+import { PermissionList } from '../systemUi/PermissionList';
+
+interface Props {
+  device: SimulatedDevice;
+  onClose: () => void;
+}
+
+export function DeviceSettings({ device, onClose }: Props) {
+  const { batteryLevel, isScreenReaderEnabled, usesRealCamera } =
+    useDeviceState(device);
+  const batteryPercent = Math.round(batteryLevel * 100);
+  return (
+    <>
+      <div>
+        <PermissionList device={device} />
+        <Field icon="battery_std" label={`Battery ${batteryPercent}%`}>
+          <input
+            type="range"
+            min={1}
+            value={batteryPercent}
+            onChange={({ target }) =>
+              device.updateState({ batteryLevel: target.valueAsNumber / 100 })
+            }
+          />
+        </Field>
+        <Field icon="accessibility_new" label="Screen reader">
+          <input
+            type="checkbox"
+            checked={isScreenReaderEnabled}
+            onChange={({ target }) =>
+              device.updateState({ isScreenReaderEnabled: target.checked })
+            }
+          />
+        </Field>
+        <Field icon="photo_camera_front" label="This computer’s camera and mic">
+          <input
+            type="checkbox"
+            checked={usesRealCamera}
+            onChange={({ target }) =>
+              device.updateState({ usesRealCamera: target.checked })
+            }
+          />
+        </Field>
+      </div>
+      <div className="button-row">
+        <button onClick={onClose}>Back</button>
+        <button
+          onClick={() =>
+            device.updateState({
+              permissions: createPermissions('requestable'),
+            })
+          }
+        >
+          Set all to Ask
+        </button>
+        <button onClick={() => void resetDevice(device)}>Reset phone</button>
+      </div>
+    </>
+  );
+}
