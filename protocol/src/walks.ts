@@ -28,7 +28,7 @@ const destinationSchema = coordinatesSchema.extend({
     .trim()
     .min(1)
     .max(MAX_DESTINATION_LABEL_LENGTH)
-    .refine(label => !label.includes('\0'), 'must not contain NUL')
+    .regex(/^[^\0\ud800-\udfff]*$/u, 'must not contain NUL or a lone surrogate')
     .nullable(),
 });
 export type Destination = z.infer<typeof destinationSchema>;
