@@ -1,11 +1,19 @@
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
-import { combineUnsubscribes } from '../subscriptions';
+import { combineUnsubscribes, watchState } from '../subscriptions';
 import { startMemberSync } from './memberSync';
 import { resumeSignIn } from './signIn';
-import { startTokenSync } from './tokenSync';
+import { selectIsTokenMissing, startTokenSync } from './tokenSync';
 
 export function startSessionServices(runtime: Runtime): Unsubscribe {
-  void runtime.store.dispatch(resumeSignIn());
-  return combineUnsubscribes(startTokenSync(runtime), startMemberSync(runtime));
+  return combineUnsubscribes(
+    startTokenSync(runtime),
+    startMemberSync(runtime),
+    // The token is missing only at launch, and a resumed PIN reset needs it.
+    watchState(runtime, selectIsTokenMissing, isTokenMissing => {
+      if (!isTokenMissing) {
+        void runtime.store.dispatch(resumeSignIn());
+      }
+    }),
+  );
 }

@@ -9,7 +9,10 @@ import { combineUnsubscribes, watchState } from '../subscriptions';
 
 const KEYCHAIN_BACKOFF = { initialDelayMs: 250, maxDelayMs: 2 * SECOND_MS };
 
-function selectIsTokenMissing({ session, credentials }: RootState): boolean {
+export function selectIsTokenMissing({
+  session,
+  credentials,
+}: RootState): boolean {
   return session.member !== null && credentials.token === null;
 }
 
