@@ -1,8 +1,7 @@
 import { TEST_CPR_NUMBER } from '@bavn/dev/broker/testIdentities';
-import { sql } from 'kysely';
+import { dumpDatabase } from '@bavn/server/test/support/dumpDatabase';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import type { TestServer } from '../support/testServer';
 
 async function chooseAtBroker(phone: Phone, scenarioLabel: string) {
   await phone.systemBrowser
@@ -26,15 +25,6 @@ async function expectHome(phone: Phone) {
   await expect(phone.app.getByRole('button', { name: /^SOS/ })).toBeVisible();
 }
 
-/** Every row of every table, as one text. */
-async function dumpDatabase({ context }: TestServer): Promise<string> {
-  const { rows } =
-    await sql`SELECT schema_to_xml('public', true, false, '')`.execute(
-      context.db,
-    );
-  return JSON.stringify(rows);
-}
-
 test('acceptance 1: a new member reaches PIN Setup, and no record holds the CPR number', async ({
   openFreshPhone,
   server,
@@ -45,6 +35,8 @@ test('acceptance 1: a new member reaches PIN Setup, and no record holds the CPR 
     phone.app.getByRole('heading', { name: 'Choose a PIN' }),
   ).toBeVisible();
   await choosePin(phone, '0042');
+  await phone.tapButton('Allow: Location');
+  await expect(phone.app.getByText('Only while using the app')).toBeVisible();
   await phone.tapButton('Continue');
   await phone.tapButton('Done');
   await expectHome(phone);
@@ -54,7 +46,7 @@ test('acceptance 1: a new member reaches PIN Setup, and no record holds the CPR 
     .select('id')
     .orderBy('key', 'desc')
     .executeTakeFirstOrThrow();
-  const database = await dumpDatabase(server);
+  const database = await dumpDatabase(server.context.db);
   const storage = JSON.stringify(await phone.getStoredItems());
   const log = server.logLines.join('');
   expect(database).toContain(id);

@@ -22,7 +22,7 @@ const STYLES = `
   a { display: block; padding: 15px; border-radius: 12px; background: #fff; color: #1e3a8a; text-decoration: none; }
 `;
 
-/** A browser often refuses to open an app without a tap, so the redirect has a button too. */
+/** A browser often refuses to open an app without a tap, so the page has a button. */
 export function renderCallbackPage({
   result,
   language,
@@ -40,7 +40,6 @@ export function renderCallbackPage({
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="referrer" content="no-referrer">
-    <meta http-equiv="refresh" content="0; url=${link}">
     <title>Bavn</title>
     <link rel="icon" href="data:,">
     <style>${STYLES}</style>

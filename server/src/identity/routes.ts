@@ -1,5 +1,6 @@
 import {
   assertionRequestSchema,
+  formatSignInLink,
   sessionSchema,
   SIGN_IN_CALLBACK_PATH,
   signInAttemptSchema,
@@ -52,6 +53,7 @@ export function registerIdentityRoutes(
     async ({ query }, reply) => {
       const outcome = await completeSignIn(context, broker, query);
       return reply
+        .header('refresh', `0; url=${formatSignInLink(outcome.result)}`)
         .type('text/html; charset=utf-8')
         .send(renderCallbackPage(outcome));
     },

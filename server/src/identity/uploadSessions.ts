@@ -1,9 +1,7 @@
-import { HOUR_MS } from '@bavn/protocol';
+import { RECORDING_RETENTION_MS } from '@bavn/protocol';
 import { subMilliseconds } from 'date-fns';
 import { expressionBuilder } from 'kysely';
 import type { Tables } from '../db/database';
-
-const RECORDING_RETENTION_MS = 48 * HOUR_MS;
 
 /** A condition on `sessions`: it raised an alarm that still accepts points or chunks. */
 export function hasOpenUploads(now: Date) {

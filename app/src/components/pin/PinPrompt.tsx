@@ -1,4 +1,5 @@
 import { MIN_PIN_LENGTH } from '@bavn/protocol';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestFailure } from '../../api/requestFailure';
@@ -7,9 +8,9 @@ import { formatFailure } from '../../i18n/formatFailure';
 import { isKnownWrongPin, submitPin } from '../../services/pin/pinAttempts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Callout } from '../common/Callout';
-import { TitleBar } from '../layout/TitleBar';
 import { LockCountdown } from './LockCountdown';
 import { PinForm } from './PinForm';
+import { PinHeader } from './PinHeader';
 
 export interface PinAction {
   title: string;
@@ -37,6 +38,7 @@ export function PinPrompt({
   ...texts
 }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { lockedUntil, wrongPinHashes } = useAppSelector(state => state.pin);
   const [pin, setPin] = useState('');
@@ -98,7 +100,7 @@ export function PinPrompt({
   return (
     <PinForm
       {...texts}
-      header={<TitleBar />}
+      header={<PinHeader onBack={() => navigation.goBack()} />}
       notice={renderNotice()}
       pin={pin}
       busy={isSubmitting}

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useTimeCondition } from '../../hooks/useTimeCondition';
 import { useAppSelector } from '../../store/hooks';
-import { sizes, space } from '../../theme/metrics';
-import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
 import { MitIdSignIn } from '../join/MitIdSignIn';
 import { Screen } from '../layout/Screen';
 import { NewPinForm } from './NewPinForm';
+import { PinHeader } from './PinHeader';
 
 interface Props {
   onCancel: () => void;
@@ -22,15 +20,7 @@ export function PinReset({ onCancel, onSaved }: Props) {
   const isGranted = useTimeCondition(
     nowMs => grant !== null && nowMs < Date.parse(grant.expiresAt),
   );
-  const header = (
-    <View style={styles.header}>
-      <IconButton
-        icon="arrow-back"
-        label={t('common.back')}
-        onPress={onCancel}
-      />
-    </View>
-  );
+  const header = <PinHeader onBack={onCancel} />;
 
   if (isGranted) {
     return <NewPinForm header={header} kind="replacement" onSaved={onSaved} />;
@@ -48,7 +38,3 @@ export function PinReset({ onCancel, onSaved }: Props) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { minHeight: sizes.button, flexDirection: 'row', padding: space.xs },
-});

@@ -4,6 +4,7 @@ export const pin: typeof en.pin = {
   deleteDigit: 'Slet det sidste ciffer',
   digitCount_one: '{{count}} ciffer indtastet',
   digitCount_other: '{{count}} cifre indtastet',
+  alarmRunning: 'Alarmen kører stadig',
   forgot: 'Glemt pinkode?',
   wrong_one: 'Forkert pinkode. {{count}} forsøg tilbage.',
   wrong_other: 'Forkert pinkode. {{count}} forsøg tilbage.',
@@ -16,7 +17,7 @@ export const pin: typeof en.pin = {
       'For mange forkerte forsøg. Du kan prøve igen inden for et minut.',
   },
   advice:
-    '4 til 6 cifre. Den afslutter en alarm eller en tur, så vælg en, du også kan huske under pres.',
+    '4 til 6 cifre. Den afslutter en alarm eller en tur, så vælg en, du husker under pres.',
   first: {
     title: 'Vælg en pinkode',
     refused:

@@ -17,10 +17,10 @@ export const permissions = {
     unrestrictedBattery: 'Battery',
   },
   details: {
-    location: 'Be found, and get alarms nearby',
+    location: 'Find help, and be found',
     preciseLocation: 'Approximate only',
     backgroundLocation: 'Only while using the app',
-    notifications: 'Hear when someone needs you',
+    notifications: 'Hear when you’re needed',
     microphone: 'Record sound in your alarm',
     camera: 'Record video in your alarm',
     unrestrictedBattery: 'Keep running in your pocket',

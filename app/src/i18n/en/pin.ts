@@ -2,6 +2,7 @@ export const pin = {
   deleteDigit: 'Delete the last digit',
   digitCount_one: '{{count}} digit entered',
   digitCount_other: '{{count}} digits entered',
+  alarmRunning: 'Alarm still running',
   forgot: 'Forgot PIN?',
   wrong_one: 'Wrong PIN. {{count}} try left.',
   wrong_other: 'Wrong PIN. {{count}} tries left.',

@@ -15,7 +15,7 @@ export function PermissionSetupScreen() {
   const dispatch = useAppDispatch();
   const [isRequesting, setIsRequesting] = useState(false);
   const unrequestedNames = useAppSelector(selectPermissionItems)
-    .filter(item => item.state === 'unrequested')
+    .filter(item => item.state !== 'granted' && !item.wasDenied)
     .map(item => item.name);
 
   // SOS never waits for a prompt, so each prompt is shown before the member leaves this step.

@@ -20,15 +20,15 @@ export function checkPermissions(): AppThunk<Promise<void>> {
 export function requestPermissions(
   names: PermissionName[],
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { ports }) => {
+  return async (dispatch, getState, { ports }) => {
     for (const name of names) {
-      const status = await ports.permissions
+      await ports.permissions
         .request(name)
         .catch((error: unknown) => ports.crashReporter.reportError(error));
-      if (status !== 'granted') {
+      await dispatch(checkPermissions());
+      if (getState().permissions.statuses?.[name] !== 'granted') {
         dispatch(permissionDenied(name));
       }
-      await dispatch(checkPermissions());
     }
   };
 }
