@@ -56,12 +56,15 @@ async function leaseUnreachedKeys(
   alarmId: string,
 ): Promise<number[]> {
   const now = clock.now();
+  const unreachedKeys = sql`
+    SELECT unnest(member_keys) EXCEPT SELECT unnest(reached_keys || pushed_keys)
+  `;
   const { rows } = await sql<{ keys: number[] }>`
     UPDATE alarm_recipients SET redeliver_at = CASE
-      WHEN NOT member_keys <@ (reached_keys || pushed_keys) THEN ${getRedeliveryTime(now)}::timestamptz
+      WHEN EXISTS (${unreachedKeys}) THEN ${getRedeliveryTime(now)}::timestamptz
     END
     WHERE alarm_id = ${selectLockedAlarmId(alarmId)} AND redeliver_at <= ${now}
-    RETURNING ARRAY(SELECT unnest(member_keys) EXCEPT SELECT unnest(reached_keys || pushed_keys)) AS keys
+    RETURNING to_json(ARRAY(${unreachedKeys})) AS keys
   `.execute(db);
   return rows.flatMap(({ keys }) => keys);
 }
@@ -71,8 +74,11 @@ async function redeliverAlarm(
   alarmId: string,
 ): Promise<void> {
   const unreachedKeys = new Set(await leaseUnreachedKeys(context, alarmId));
+  if (unreachedKeys.size === 0) {
+    return;
+  }
   const snapshot = await readActiveSnapshot(context, alarmId);
-  if (!snapshot || unreachedKeys.size === 0) {
+  if (!snapshot) {
     return;
   }
   const audience = await readAudience(context.db, alarmId);

@@ -44,9 +44,9 @@ export async function storeAlarmEnd(
   });
   await transaction
     .updateTable('alarmResponses')
-    .set({ location: null })
+    .set({ isSharingLocation: false, location: null })
     .where('alarmId', '=', alarmId)
-    .where('location', 'is not', null)
+    .where('isSharingLocation', '=', true)
     .execute();
 
   const { circleKeys, nearbyKeys, helperKeys } = await readAudience(

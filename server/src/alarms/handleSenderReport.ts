@@ -8,12 +8,12 @@ export async function handleSenderReport(
   context: ServerContext,
   { parentId, memberKey, acceptedPositions }: TrailUpdate,
 ): Promise<void> {
-  // Read first: the members whom this report alerts get the position in `alarm.new`.
-  const { livePositionKeys } = await readAudience(context.locationDb, parentId);
-  // Also runs for a replay, whose first attempt may have failed after storing the points.
-  await rematchAlarm(context, parentId);
   const location = acceptedPositions.at(-1);
   if (location) {
+    const { livePositionKeys } = await readAudience(
+      context.locationDb,
+      parentId,
+    );
     context.hub.publish([memberKey, ...livePositionKeys], {
       type: 'location.updated',
       parentType: 'alarm',
@@ -21,5 +21,7 @@ export async function handleSenderReport(
       location,
     });
   }
+  // Also runs for a replay, whose first attempt may have failed after storing the points.
+  await rematchAlarm(context, parentId);
   await postponeAlarmExpiry(context, parentId);
 }

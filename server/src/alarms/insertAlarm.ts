@@ -25,10 +25,10 @@ export async function insertAlarm(
   { id, point, now }: { id: string; point: DatedPoint | null; now: Date },
 ): Promise<InsertResult | undefined> {
   const deviceTimeMs = point?.deviceTimeMs ?? null;
-  const recipients = sql`
-    SELECT id, unnest(circle_keys) FROM alarm
+  const recipientKeys = sql`
+    SELECT unnest(circle_keys) FROM alarm
     UNION ALL
-    SELECT alarm.id, presences.member_key FROM alarm, origin, presences
+    SELECT presences.member_key FROM alarm, origin, presences
     WHERE ${isNearOrigin(now)} AND presences.member_key <> ALL(alarm.circle_keys)
   `;
   const { rows } = await sql<InsertResult>`
@@ -60,7 +60,7 @@ export async function insertAlarm(
         jsonb_to_record(location) AS point (lat float8, lng float8, "accuracyM" float8, at timestamptz)
       WHERE location IS NOT NULL
     ), buckets AS (
-      ${insertRecipients(recipients, now)} RETURNING member_keys
+      ${insertRecipients(id, recipientKeys, now)} RETURNING member_keys
     )
     SELECT has_access, display_name, location, circle_keys,
       EXISTS (SELECT FROM alarm) AS is_inserted,

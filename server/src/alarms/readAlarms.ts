@@ -1,9 +1,8 @@
-import type { Alarm, AlarmList, ReceivedAlarm, Trail } from '@bavn/protocol';
+import type { Alarm, AlarmList, ReceivedAlarm } from '@bavn/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { readTrail } from '../locations/trails';
 import { selectSnapshots, toSnapshot } from './alarmSnapshot';
 import { linkedCircleKeys } from './audience';
 import { findActiveAlarm } from './findActiveAlarm';
@@ -89,29 +88,4 @@ export async function listAlarms(
         ? [ownAlarm, ...receivedAlarms]
         : receivedAlarms,
   };
-}
-
-/** The sender may always read the trail; the circle only if she was not confirmed safe. */
-export async function getAlarmTrail(
-  context: ServerContext,
-  caller: Caller,
-  alarmId: string,
-): Promise<Trail> {
-  const { role, state, endedAt, lastLocation } = await getAlarm(
-    context,
-    caller,
-    alarmId,
-  );
-  if (role !== 'sender' && !(role === 'circle' && state === 'expired')) {
-    throw new RequestError(
-      'forbidden',
-      `Role ${role} cannot read the trail in state ${state}`,
-    );
-  }
-  // `lastLocation` is null from the end of the retention period, even if the sweep is late.
-  const points = lastLocation ? await readTrail(context.db, alarmId) : [];
-  if (role === 'circle' && endedAt) {
-    return { points: points.filter(point => point.at <= endedAt) };
-  }
-  return { points };
 }

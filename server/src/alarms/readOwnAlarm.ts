@@ -18,14 +18,14 @@ const listedHelpers = sql<Helper[]>`to_json(ARRAY(
     'id', helper.id, 'displayName', helper.display_name, 'state', response.state,
     'helperCode', helper_code, 'isConfirmedBySender', is_confirmed_by_sender, 'location', location
   )
-  FROM alarm_responses AS response JOIN members AS helper ON helper.key = helper_key
-  WHERE alarm_id = alarms.id AND response.state <> 'declined'
-  ORDER BY
-    response.state = 'arrived' DESC,
-    is_confirmed_by_sender DESC,
-    get_distance_m(location, trails.last_location),
-    helper_key
-  LIMIT ${MAX_LISTED_HELPERS}
+  FROM (
+    SELECT *, state = 'arrived' OR is_confirmed_by_sender AS is_half_confirmed,
+      get_distance_m(location, trails.last_location) AS distance_m
+    FROM alarm_responses WHERE alarm_id = alarms.id AND state <> 'declined'
+    ORDER BY is_half_confirmed DESC, distance_m, helper_key LIMIT ${MAX_LISTED_HELPERS}
+  ) AS response
+  JOIN members AS helper ON helper.key = helper_key
+  ORDER BY is_half_confirmed DESC, distance_m, helper_key
 ))`;
 
 /** The alarm as its sender reads it. The caller checks access. */

@@ -13,13 +13,17 @@ export function wasAlerted(memberKey: number, alarmIdColumn = 'alarms.id') {
   ), false)`;
 }
 
-/** SQL statement that appends the `(alarm_id, key)` rows of `source`, which must be new. */
-export function insertRecipients(source: RawBuilder<unknown>, now: Date) {
+/** SQL statement that appends the member keys that `keyQuery` returns, which must be new. */
+export function insertRecipients(
+  alarmId: string,
+  keyQuery: RawBuilder<unknown>,
+  now: Date,
+) {
   return sql`
     INSERT INTO alarm_recipients AS stored (alarm_id, bucket, member_keys, redeliver_at)
-    SELECT alarm_id, key % ${BUCKET_COUNT}, array_agg(key), ${getRedeliveryTime(now)}
-    FROM (${source}) AS source (alarm_id, key)
-    GROUP BY 1, 2
+    SELECT ${alarmId}, key % ${BUCKET_COUNT}, array_agg(key), ${getRedeliveryTime(now)}
+    FROM (${keyQuery}) AS recipients (key)
+    GROUP BY key % ${BUCKET_COUNT}
     ON CONFLICT (alarm_id, bucket) DO UPDATE SET
       member_keys = stored.member_keys || excluded.member_keys,
       redeliver_at = least(stored.redeliver_at, excluded.redeliver_at)

@@ -29,9 +29,7 @@ async function insertNewRecipients(
   }
   const isCandidate =
     memberKey === undefined ? sql`true` : sql`member_key = ${memberKey}`;
-  const newRecipients = sql`
-    SELECT ${alarmId}::uuid, key FROM (TABLE new_circle UNION ALL TABLE new_nearby) AS new_keys
-  `;
+  const newKeys = sql`TABLE new_circle UNION ALL TABLE new_nearby`;
   const { rows } = await sql<Recipients>`
     WITH origin AS MATERIALIZED (${selectActiveOrigins} AND id = ${alarmId}),
     alerted (key) AS (SELECT unnest(member_keys) FROM alarm_recipients WHERE alarm_id = ${alarmId}),
@@ -48,7 +46,7 @@ async function insertNewRecipients(
       UPDATE alarms SET circle_keys = ARRAY(SELECT unnest(circle_keys) UNION TABLE contacts)
       WHERE id = ${alarmId} AND NOT circle_keys @> ARRAY(TABLE contacts)
     ),
-    buckets AS (${insertRecipients(newRecipients, now)})
+    buckets AS (${insertRecipients(alarmId, newKeys, now)})
     SELECT ARRAY(TABLE new_circle) AS circle_keys, to_json(ARRAY(TABLE new_nearby)) AS nearby_keys
   `.execute(transaction);
   return rows[0];

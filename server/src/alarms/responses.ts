@@ -41,6 +41,7 @@ async function upsertResponse(
   const columns = {
     state,
     isConfirmedBySender: false,
+    isSharingLocation: isGoing,
     location: null,
     updatedAt: now,
     ...(isFirstGoing && {

@@ -14,8 +14,9 @@ import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
 import { cancelAlarm } from './cancelAlarm';
 import { confirmContact } from './confirmContact';
+import { getAlarmTrail } from './getAlarmTrail';
 import { raiseAlarm } from './raiseAlarm';
-import { getAlarm, getAlarmTrail, listAlarms } from './readAlarms';
+import { getAlarm, listAlarms } from './readAlarms';
 import { storeReceipt } from './receipts';
 import { respondToAlarm } from './responses';
 

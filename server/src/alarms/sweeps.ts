@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { redeliverAlarms } from './deliverAlarm';
 import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
@@ -29,4 +30,13 @@ async function expireAlarms(context: ServerContext): Promise<void> {
   }
 }
 
-export const alarmSweeps = { expireAlarms, redeliverAlarms };
+/** Keeps one connection open and replaces a dead one, so that an SOS waits for neither. */
+async function probeSosConnection({ sosDb }: ServerContext): Promise<void> {
+  await sql`SELECT 1`.execute(sosDb);
+}
+
+export const alarmSweeps = {
+  expireAlarms,
+  redeliverAlarms,
+  probeSosConnection,
+};

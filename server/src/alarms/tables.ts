@@ -38,7 +38,8 @@ export interface AlarmTables {
     helperCode: string | null;
     /** Distance to the sender at `goingAt`. */
     distanceKm: number | null;
-    /** Set only while the helper is going or has arrived and the alarm is active. */
+    /** True while the helper is going or has arrived and the alarm is active. */
+    isSharingLocation: Generated<boolean>;
     location: Position | null;
     /** The first time in each state. */
     goingAt: Date | null;

@@ -7,6 +7,7 @@ import {
 
 /** Keeps a point from a device clock that was reset within PostgreSQL's range. */
 const MAX_POINT_AGE_MS = 365 * DAY_MS;
+const MIN_NONZERO_DEGREES = 1e-9;
 
 export interface DatedPoint extends Pick<
   ReportedPoint,
@@ -15,6 +16,11 @@ export interface DatedPoint extends Pick<
   /** Its `at` is server time. */
   position: Position;
   deviceTimeMs: number;
+}
+
+/** PostgreSQL raises an underflow error when it squares a value such as 1e-200. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees;
 }
 
 /** Converts `point.at` to server time by its age at `sentAt`. The result is never after `now`. */
@@ -30,8 +36,8 @@ export function datePoint(
   );
   return {
     position: {
-      lat,
-      lng,
+      lat: flushToZero(lat),
+      lng: flushToZero(lng),
       accuracyM,
       at: new Date(now.getTime() - ageMs).toISOString(),
     },

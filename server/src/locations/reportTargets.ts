@@ -34,8 +34,7 @@ export async function findReportTargets(
     ORDER BY parent_type
   ))`;
   const helpedAlarmIds = sql<string[]>`ARRAY(
-    SELECT alarm_id FROM alarm_responses JOIN alarms ON alarms.id = alarm_id
-    WHERE helper_key = ${memberKey} AND alarm_responses.state <> 'declined' AND alarms.state = 'active'
+    SELECT alarm_id FROM alarm_responses WHERE helper_key = ${memberKey} AND is_sharing_location
   )`;
   return db
     .selectNoFrom([trails.as('trails'), helpedAlarmIds.as('helpedAlarmIds')])

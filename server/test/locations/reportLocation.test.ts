@@ -7,7 +7,7 @@ import {
   SECOND_MS,
 } from '@bavn/protocol';
 import { expect, test } from 'vitest';
-import { readTrail, startTrail } from '../../src/locations/trails';
+import { readTrail } from '../../src/locations/trails';
 import {
   createMemberAt,
   createOrigin,
@@ -222,7 +222,13 @@ test("a point that names another member's alarm does not reach it", async () => 
 
 test('a point that names the alarm also feeds a running walk', async () => {
   const { id, sender, createPoint, sendPoints } = await createTrackedAlarm();
-  const walkId = await startWalk(sender);
+  const walkId = randomUUID();
+  await sender.post('/walks', {
+    id: walkId,
+    origin: null,
+    destination: { ...createOrigin(), label: 'Home' },
+    durationMin: 20,
+  });
 
   await sendPoints({ ...createPoint(600), parentId: id });
 

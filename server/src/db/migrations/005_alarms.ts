@@ -37,6 +37,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       is_confirmed_by_sender boolean NOT NULL DEFAULT false,
       helper_code text,
       distance_km double precision,
+      is_sharing_location boolean NOT NULL DEFAULT false,
       location jsonb,
       going_at timestamptz,
       arrived_at timestamptz,
