@@ -25,6 +25,8 @@ function allowFraming(server: HttpServer): void {
       reply.removeHeader('content-security-policy');
       reply.removeHeader('x-frame-options');
       reply.removeHeader('origin-agent-cluster');
+      // It leads to `bavn://`, which an iframe cannot follow.
+      reply.removeHeader('refresh');
     }
     done(null, payload);
   });

@@ -7,25 +7,26 @@ import { viteConfig } from '../web/viteConfig';
 import type { WebMiddleware } from './browserBridge';
 import { LOOPBACK_ADDRESS } from './startDevServer';
 
-const HOT_RELOAD_PORT_OFFSET = 1;
+const LIVE_RELOAD_PORT_OFFSET = 1;
 
 export async function createViteMiddleware(
   apiPort: number,
 ): Promise<WebMiddleware> {
   // The API handles every upgrade on its own port, so Vite's socket needs another.
-  const clientPort = apiPort + HOT_RELOAD_PORT_OFFSET;
-  const hotReloadServer = createHttpServer().listen(
+  const clientPort = apiPort + LIVE_RELOAD_PORT_OFFSET;
+  const liveReloadServer = createHttpServer().listen(
     clientPort,
     LOOPBACK_ADDRESS,
   );
-  await once(hotReloadServer, 'listening');
+  await once(liveReloadServer, 'listening');
 
   const vite = await createServer(
     mergeConfig(viteConfig, {
       appType: 'custom',
       server: {
         middlewareMode: true,
-        ws: { server: hotReloadServer, clientPort },
+        warmup: { clientFiles: ['./main.ts', './bootDevice.tsx'] },
+        ws: { server: liveReloadServer, clientPort },
       },
     }),
   );

@@ -45,6 +45,10 @@
   }
 }
 
+.button-row select {
+  border-right: 6px solid transparent;
+}
+
 .device-toggles {
   display: grid;
   grid-template-columns: repeat(4, 1fr);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { SimulatedDevice } from '../device/SimulatedDevice';
 import { useDeviceState } from '../device/useDeviceState';
 
-const SCREEN_SIZE = { width: 375, height: 780 };
+const SCREEN_SIZE = { width: 375, height: 812 };
 
 /** Scales the iframe, so that the app keeps a phone's layout in any window. */
 function observeScreenWidth(screen: HTMLDivElement) {

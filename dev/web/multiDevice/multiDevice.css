@@ -73,12 +73,14 @@
   display: flex;
   flex-direction: column;
   gap: 10px;
-  width: min(31.5cqw, (100cqh - var(--fixed-height)) * 375 / 780 + 14px, 389px);
+  width: min(31.5cqw, (100cqh - var(--fixed-height)) * 375 / 812 + 14px, 389px);
 
   > header {
     display: flex;
     align-items: center;
     justify-content: center;
+    align-self: center;
+    width: 31.5cqw;
     gap: 7px;
     white-space: nowrap;
   }
@@ -110,21 +112,30 @@
   background: #020617;
   box-shadow:
     0 0 0 1.5px #64748b,
-    0 14px 28px -10px #02061780;
+    0 14px 28px -10px #02061812;
 }
 
 .device-screen {
   position: relative;
-  aspect-ratio: 375 / 780;
+  aspect-ratio: 375 / 812;
   overflow: clip;
   border-radius: 31px;
   background: #0b1120;
 
+  &::before {
+    content: 'Starting…' / '';
+    position: absolute;
+    inset: 48% 0 auto;
+    color: #cbd5e1;
+    text-align: center;
+  }
   iframe {
     position: absolute;
     border: 0;
     transform: scale(var(--scale));
     transform-origin: 0 0;
+    /* Scaling one layer leaves no subpixel gaps between the app's views. */
+    will-change: transform;
   }
   &::after {
     content: '';

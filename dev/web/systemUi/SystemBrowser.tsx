@@ -16,7 +16,6 @@ export function SystemBrowser({ system, url }: Props) {
     const deepLink =
       page?.querySelector<HTMLAnchorElement>('a[href^="bavn://"]');
     if (deepLink) {
-      currentTarget.contentWindow?.stop();
       system.deepLinks.emit(deepLink.href);
     } else if (page) {
       setAddress(new URL(page.URL));
