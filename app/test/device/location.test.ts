@@ -1,7 +1,7 @@
 import type { TrackingMode } from '@bavn/protocol';
 import Geolocation from '@react-native-community/geolocation';
 import { createLocationProvider } from '../../src/device/location';
-import { setPlatform } from './support/platform';
+import { flushPromises, setPlatform } from './support/platform';
 
 jest.mock(
   '@react-native-community/geolocation',
@@ -12,6 +12,8 @@ jest.mock(
       clearWatch: jest.fn(),
     }) satisfies Partial<typeof Geolocation>,
 );
+
+beforeEach(() => jest.clearAllMocks());
 
 function startWatch(mode: TrackingMode) {
   const onFix = jest.fn();
@@ -81,8 +83,28 @@ test('drops a fix with negative accuracy', () => {
   expect(onFix).not.toHaveBeenCalled();
 });
 
-test('clears the native watch on unsubscribe', () => {
+test('clears the native watch on unsubscribe', async () => {
   startWatch('walk').stopWatch();
+  await flushPromises();
 
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
 });
+
+test.each([
+  ['ios', 'alarm', 0],
+  ['ios', 'idle', 1],
+  ['android', 'alarm', 1],
+] as const)(
+  'on %s, a restart from %s to alarm mode clears %i native watches',
+  async (os, mode, expected) => {
+    setPlatform(os);
+    const provider = createLocationProvider();
+    const stopWatch = provider.watchPosition(mode, jest.fn());
+
+    stopWatch();
+    provider.watchPosition('alarm', jest.fn());
+    await flushPromises();
+
+    expect(Geolocation.clearWatch).toHaveBeenCalledTimes(expected);
+  },
+);
