@@ -17,3 +17,7 @@ export function shuffleItems<Item>(items: Item[], random: Random): Item[] {
     .sort((a, b) => a.sortKey - b.sortKey)
     .map(({ item }) => item);
 }
+
+export function pickItem<Item>(items: Item[], random: Random): Item {
+  return items[Math.floor(random(0, items.length))]!;
+}

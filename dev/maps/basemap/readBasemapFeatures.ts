@@ -61,15 +61,20 @@ export async function readBasemapFeatures(
   const center = await findCropCenter(source);
   const positionByNodeId = new Map<number, Position>();
   const pathByWayId = new Map<number, Position[]>();
+  const addressPositions: Position[] = [];
   const coastlines: Position[][] = [];
   const features: BasemapFeature[] = [];
 
-  const addNode = ({ id, lat, lon }: OsmNode) => {
+  const addNode = ({ id, lat, lon, tags }: OsmNode) => {
     if (
-      Math.abs(lat - center.lat) < MAX_LAT_OFFSET &&
-      Math.abs(lon - center.lng) < MAX_LNG_OFFSET
+      Math.abs(lat - center.lat) > MAX_LAT_OFFSET ||
+      Math.abs(lon - center.lng) > MAX_LNG_OFFSET
     ) {
-      positionByNodeId.set(id, [roundDegrees(lat), roundDegrees(lon)]);
+      return;
+    }
+    positionByNodeId.set(id, [roundDegrees(lat), roundDegrees(lon)]);
+    if (tags?.['addr:housenumber']) {
+      addressPositions.push([lat, lon]);
     }
   };
 
@@ -111,8 +116,9 @@ export async function readBasemapFeatures(
     }
   });
 
+  // Ways can reach far beyond the border of an extract, so its addresses mark the area that is complete.
   if (coastlines.length > 0) {
-    const bounds = getBounds([...positionByNodeId.values()]);
+    const bounds = getBounds(addressPositions);
     features.push({ layer: 'sea', paths: closeCoastlines(coastlines, bounds) });
   }
   return features;

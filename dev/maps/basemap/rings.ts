@@ -37,6 +37,24 @@ export function joinPaths(paths: Position[][]): Position[][] {
   return joinedPaths;
 }
 
+/** The parts of `path` inside `bounds`, each with the next point beyond the border. */
+function clipPath(path: Position[], bounds: Bounds): Position[][] {
+  const { south, west, north, east } = bounds;
+  const isInside = ([lat, lng]: Position) =>
+    lat > south && lat < north && lng > west && lng < east;
+  const parts: Position[][] = [];
+  path.slice(1).forEach((end, index) => {
+    const start = path[index]!;
+    const lastPart = parts.at(-1);
+    if (lastPart && isInside(start)) {
+      lastPart.push(end);
+    } else if (isInside(start) || isInside(end)) {
+      parts.push([start, end]);
+    }
+  });
+  return parts;
+}
+
 /** The nearest point of the border, and its clockwise offset from the northwest corner, in sides. */
 function projectOntoBorder([lat, lng]: Position, bounds: Bounds) {
   const { south, west, north, east } = bounds;
@@ -66,7 +84,7 @@ export function closeCoastlines(
     [south, east],
     [south, west],
   ];
-  const paths = joinPaths(coastlines);
+  const paths = joinPaths(coastlines.flatMap(path => clipPath(path, bounds)));
   const openPaths = paths.filter(path => !isClosed(path));
 
   const borderPaths = openPaths.map(path => {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { MapSource } from '@bavn/server/src/places/osm/elements';
 import { createRandom, type Random } from '../random';
+import { insetBlock } from './blocks';
 import { createBuildings, numberBuildings } from './buildings';
 import { CANAL_LINE, LANDMARKS, QUAY_OFFSET_M } from './districtPlan';
 import { ElementWriter } from './ElementWriter';
@@ -10,6 +11,8 @@ import { writePark } from './writePark';
 import { writeStreets } from './writeStreets';
 
 const SEED = 1167;
+const GREEN_COURTYARD_FRACTION = 0.22;
+const COURTYARD_INSET_M = 20;
 const CANAL_HALF_LENGTH_M = 2400;
 const CANAL_HALF_WIDTH_M = QUAY_OFFSET_M - 10;
 
@@ -59,6 +62,13 @@ export function createSampleSource(): MapSource {
   writeStreets(writer, layout.streets, parkEntrances);
   writeCanal(writer);
   writeBuildings(writer, layout, random);
+  for (const block of layout.builtBlocks) {
+    if (random() < GREEN_COURTYARD_FRACTION) {
+      writer.addArea(insetBlock(block, COURTYARD_INSET_M), {
+        landuse: 'grass',
+      });
+    }
+  }
   for (const { name, block } of layout.squares) {
     writer.addArea(block, { place: 'square', name });
   }

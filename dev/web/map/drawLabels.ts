@@ -26,21 +26,20 @@ interface Viewport {
 /** A straight segment, in pixels, whose middle can carry a label. */
 type Baseline = [left: Point, right: Point];
 
-function getAreaBaselines(shape: Shape, { toPixel }: Viewport): Baseline[] {
-  const { y } = toPixel(shape.bounds.getCenter());
-  const left = toPixel(shape.bounds.getTopLeft()).x;
-  const right = toPixel(shape.bounds.getTopRight()).x;
-  return [[point(left, y), point(right, y)]];
+/** A horizontal line through the middle of an area. */
+function getAreaAxis({ bounds: area }: Shape): Point[] {
+  const { y } = area.getCenter();
+  return [point(area.getTopLeft().x, y), point(area.getTopRight().x, y)];
 }
 
-/** The visible straight parts of a street, longest first. */
-function getLineBaselines(shape: Shape, viewport: Viewport): Baseline[] {
+/** The visible straight parts of `path`, longest first. */
+function getBaselines(path: Point[], viewport: Viewport): Baseline[] {
   const visibleArea = bounds(
     [EDGE_MARGIN_PX, EDGE_MARGIN_PX],
     viewport.size.subtract([EDGE_MARGIN_PX, EDGE_MARGIN_PX]),
   );
   const vertices = LineUtil.simplify(
-    shape.paths.flat().map(viewport.toPixel),
+    path.map(viewport.toPixel),
     STRAIGHTNESS_TOLERANCE_PX,
   );
   return vertices
@@ -110,10 +109,10 @@ export function drawLabels(
     ({ minZoom }) => viewport.zoom >= minZoom,
   );
   for (const { layer, isArea } of layers) {
-    const getBaselines = isArea ? getAreaBaselines : getLineBaselines;
     for (const shape of shapes) {
       if (shape.layer === layer && shape.name && !drawnNames.has(shape.name)) {
-        drawLabel(shape.name, getBaselines(shape, viewport));
+        const path = isArea ? getAreaAxis(shape) : shape.paths.flat();
+        drawLabel(shape.name, getBaselines(path, viewport));
       }
     }
   }

@@ -10,6 +10,8 @@ import type { AddressRow, Locality } from './tables';
 export interface NamedPlace extends Coordinates, Locality {
   kind: PlaceKind;
   name: string;
+  /** Only for an address. */
+  street?: string;
 }
 
 export function nameAddress(address: AddressRow): NamedPlace {

@@ -22,7 +22,7 @@ const postalDistricts = sql`
   GROUP BY postcode
 `;
 
-/** One feature per name and square kilometer, with the locality of the nearest address. */
+/** One feature per name and square kilometer, with the locality of the nearest address within 1 km. */
 const locatedFeatures = sql`
   SELECT kind, name, aliases,
     coalesce(postcode, '') AS postcode, coalesce(town, '') AS town, lat, lng
@@ -32,12 +32,12 @@ const locatedFeatures = sql`
     ORDER BY kind, name, round(lat * 100), round(lng * 56), cardinality(aliases) DESC
   ) AS feature
   LEFT JOIN LATERAL (
-    SELECT postcode, town,
-      point(lng * 0.56, lat) <-> point(feature.lng * 0.56, feature.lat) AS distance_degrees
-    FROM maps_staging.addresses
-    ORDER BY distance_degrees
+    SELECT postcode, town FROM maps_staging.addresses
+    WHERE postcode <> ''
+      AND point(lng * 0.56, lat) <@ circle(point(feature.lng * 0.56, feature.lat), 0.01)
+    ORDER BY point(lng * 0.56, lat) <-> point(feature.lng * 0.56, feature.lat)
     LIMIT 1
-  ) AS address ON kind <> 'town' AND distance_degrees < 0.01
+  ) AS address ON kind <> 'town'
 `;
 
 const places = sql`

@@ -1,10 +1,10 @@
-import {
-  getDistanceM,
-  type PlaceSearchHit,
-  type PlaceSearchRequest,
+import type {
+  Coordinates,
+  PlaceSearchHit,
+  PlaceSearchRequest,
 } from '@bavn/protocol';
 import type { Database } from '../../db/database';
-import { describePlace, type NamedPlace } from '../namedPlace';
+import { describePlace } from '../namedPlace';
 import { findTown } from '../towns';
 import {
   type Candidate,
@@ -12,12 +12,12 @@ import {
   findCandidates,
 } from './findCandidates';
 import { parseSearchText, type SearchQuery } from './parseSearchText';
+import { removeRedundantDestinations } from './removeRedundantDestinations';
 import { getTypoKeys, toSearchKey } from './searchKey';
 
 const MAX_HIT_COUNT = 8;
 const MIN_TYPO_NAME_LENGTH = 4;
 const MAX_TYPO_NAME_LENGTH = 40;
-const DUPLICATE_RADIUS_M = 3000;
 
 function compareCandidates(a: Candidate, b: Candidate): number {
   const prefer = (predicate: (candidate: Candidate) => boolean) =>
@@ -41,15 +41,6 @@ function isConclusive(candidate: Candidate): boolean {
   );
 }
 
-function isSamePlace(a: NamedPlace, b: NamedPlace): boolean {
-  return (
-    a.kind === b.kind &&
-    a.name === b.name &&
-    a.postcode === b.postcode &&
-    getDistanceM(a, b) <= DUPLICATE_RADIUS_M
-  );
-}
-
 /** Yields every interpretation as typed, and then every interpretation with one typo. */
 function* generateAttempts(queries: SearchQuery[]) {
   for (const query of queries) {
@@ -63,42 +54,51 @@ function* generateAttempts(queries: SearchQuery[]) {
   }
 }
 
+function findNamedTowns(
+  queries: SearchQuery[],
+  near: Coordinates,
+): Destination[] {
+  return queries
+    .flatMap(({ townWords }) => findTown(townWords, near) ?? [])
+    .map(place => ({ place, unknownHouseNumber: null }));
+}
+
 async function findDestinations(
   db: Database,
   { text, near }: PlaceSearchRequest,
 ): Promise<Destination[]> {
   const queries = parseSearchText(text);
-  let partialMatches: Candidate[] = [];
+  const distantMatches: Candidate[][] = [];
+  const partialMatches: Candidate[][] = [];
   for (const { query, keys } of generateAttempts(queries)) {
     const candidates = await findCandidates(db, query, keys, near);
     candidates.sort(compareCandidates);
-    if (candidates.some(isConclusive)) {
-      return candidates;
+    const conclusiveCandidates = candidates.filter(isConclusive);
+    if (conclusiveCandidates.some(candidate => candidate.isInRange)) {
+      // The best match of an earlier, more literal attempt stays first.
+      const [earlierMatches = []] = distantMatches;
+      return [...earlierMatches.slice(0, 1), ...candidates, ...earlierMatches];
     }
-    // Without a number, nothing shows that the last words were a town and not part of the name.
-    if (partialMatches.length === 0 && (query.houseNumber ?? query.postcode)) {
-      partialMatches = candidates;
+    if (conclusiveCandidates.length > 0) {
+      distantMatches.push(candidates);
+    } else if (candidates.length > 0 && (query.houseNumber ?? query.postcode)) {
+      partialMatches.push(candidates);
     }
   }
-
   // A town without the street is closer to the intent than the street in another town.
-  const [town] = queries.flatMap(
-    ({ townWords }) => findTown(townWords, near) ?? [],
+  return (
+    distantMatches[0] ?? [
+      ...findNamedTowns(queries, near),
+      ...(partialMatches[0] ?? []),
+    ]
   );
-  return town
-    ? [{ place: town, unknownHouseNumber: null }, ...partialMatches]
-    : partialMatches;
 }
 
 export async function searchPlaces(
   db: Database,
   request: PlaceSearchRequest,
 ): Promise<PlaceSearchHit[]> {
-  const destinations = await findDestinations(db, request);
-  const isFirstOccurrence = ({ place }: Destination, index: number) =>
-    destinations.findIndex(other => isSamePlace(other.place, place)) === index;
-  return destinations
-    .filter(isFirstOccurrence)
+  return removeRedundantDestinations(await findDestinations(db, request))
     .slice(0, MAX_HIT_COUNT)
     .map(({ place, unknownHouseNumber }) => ({
       ...describePlace(place, request.near),
