@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatFailure } from '../../i18n/formatFailure';
 import type { CopySource } from '../../services/recording/saveCopy';
-import { radii, sizes, space } from '../../theme/metrics';
-import { usePalette } from '../../theme/usePalette';
+import { sizes, space } from '../../theme/metrics';
 import { Button, type ButtonVariant } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { IconButton } from '../common/IconButton';
+import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 import { useSaveCopy } from './useSaveCopy';
 
@@ -20,7 +20,6 @@ interface Props {
 /** Turns into a progress bar while the archive is built. */
 export function SaveCopyButton({ source, label, variant }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { percent, failure, startSaving, cancelSaving } = useSaveCopy(source);
   useAnnouncement(percent === null ? null : t('recording.copy.preparing'));
 
@@ -48,29 +47,17 @@ export function SaveCopyButton({ source, label, variant }: Props) {
   }
   return (
     <View style={styles.row}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('recording.copy.preparing')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.progress}
-      >
+      <View style={styles.progress}>
         <View style={styles.labels}>
           <Text variant="detailStrong">{t('recording.copy.preparing')}</Text>
           <Text variant="detail" tabular>
             {t('recording.copy.progress', { percent })}
           </Text>
         </View>
-        <View style={[styles.bar, { backgroundColor: palette.line }]}>
-          <View
-            style={[
-              styles.bar,
-              { width: `${percent}%`, backgroundColor: palette.action },
-            ]}
-          />
-        </View>
+        <ProgressBar
+          label={t('recording.copy.preparing')}
+          fraction={percent / 100}
+        />
       </View>
       <IconButton
         icon="close"
@@ -95,5 +82,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  bar: { height: 6, borderRadius: radii.round },
 });
