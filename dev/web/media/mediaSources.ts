@@ -35,7 +35,7 @@ function generateTone(): CaptureSource {
   return { stream: destination.stream, release: () => void context.close() };
 }
 
-/** The device's clock, inside a ring that fills every 10 seconds. */
+/** The device's clock, below a ring that fills every 10 seconds. */
 function generatePicture(device: SimulatedDevice): CaptureSource {
   const canvas = document.createElement('canvas');
   canvas.width = FRAME_WIDTH;
@@ -59,7 +59,7 @@ function generatePicture(device: SimulatedDevice): CaptureSource {
     context.arc(
       FRAME_WIDTH / 2,
       FRAME_HEIGHT / 2,
-      90,
+      60,
       0,
       2 * Math.PI * ringFraction,
     );
@@ -68,7 +68,7 @@ function generatePicture(device: SimulatedDevice): CaptureSource {
     context.fillText(
       new Date(timeMs).toLocaleTimeString('en-GB'),
       FRAME_WIDTH / 2,
-      FRAME_HEIGHT / 2,
+      FRAME_HEIGHT * 0.85,
     );
   }
 

@@ -11,9 +11,8 @@ import { LiveMap } from '../map/LiveMap';
 
 export function AlarmTrail({ trail }: { trail: Position[] }) {
   const { t } = useTranslation();
-  const firstPosition = trail[0];
   const lastPosition = trail.at(-1);
-  if (!firstPosition || !lastPosition) {
+  if (!lastPosition) {
     return null;
   }
   return (
@@ -28,9 +27,7 @@ export function AlarmTrail({ trail }: { trail: Position[] }) {
         </View>
         <Text variant="detail" style={styles.summary}>
           {t('history.trail.summary', {
-            count: trail.length,
-            startTime: formatClockTime(t, firstPosition.at),
-            endTime: formatClockTime(t, lastPosition.at),
+            time: formatClockTime(t, lastPosition.at),
             coordinates: formatCoordinates(t, lastPosition),
           })}
         </Text>

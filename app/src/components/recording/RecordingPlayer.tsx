@@ -2,7 +2,7 @@ import type { StoredChunk } from '@bavn/protocol';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../i18n/formatTime';
 import {
   createPlaybackState,
@@ -26,6 +26,9 @@ import { PlayerOverlay } from './PlayerOverlay';
 import { SeekBar } from './SeekBar';
 import { SegmentPlayers } from './SegmentPlayers';
 
+/** Leaves the seek bar in view on a small screen. */
+const ENLARGED_HEIGHT_FRACTION = 0.52;
+
 interface Props {
   alarmId: string;
   chunks: StoredChunk[];
@@ -42,6 +45,7 @@ export function RecordingPlayer({ alarmId, chunks }: Props) {
     createPlaybackState,
   );
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const { height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
   const isForeground = useAppSelector(state => state.device.isForeground);
 
@@ -65,7 +69,14 @@ export function RecordingPlayer({ alarmId, chunks }: Props) {
   return (
     <ColorSchemeContext value="dark">
       <Card style={styles.card}>
-        <View style={[styles.picture, isEnlarged && styles.enlarged]}>
+        <View
+          style={[
+            styles.picture,
+            isEnlarged
+              ? { height: windowHeight * ENLARGED_HEIGHT_FRACTION }
+              : styles.regularSize,
+          ]}
+        >
           <SegmentPlayers
             alarmId={alarmId}
             timeline={timeline}
@@ -148,8 +159,8 @@ export function RecordingPlayer({ alarmId, chunks }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  picture: { aspectRatio: 16 / 9, backgroundColor: brandColors.banner },
-  enlarged: { aspectRatio: 3 / 4 },
+  picture: { backgroundColor: brandColors.banner },
+  regularSize: { aspectRatio: 16 / 9 },
   sizeButton: {
     position: 'absolute',
     right: space.sm,

@@ -43,8 +43,6 @@ export const history: typeof en.history = {
   safeWith: 'I sikkerhed hos {{name}}',
   trail: {
     title: 'Her var du',
-    summary_one: '1 position kl. {{endTime}}: {{coordinates}}.',
-    summary_other:
-      '{{count}} positioner fra {{startTime}} til {{endTime}}. Den sidste var {{coordinates}}.',
+    summary: 'Din sidste position, kl. {{time}}, var {{coordinates}}.',
   },
 };

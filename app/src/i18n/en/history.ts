@@ -35,8 +35,6 @@ export const history = {
   safeWith: 'Safe with {{name}}',
   trail: {
     title: 'Where you were',
-    summary_one: '1 position, at {{endTime}}: {{coordinates}}.',
-    summary_other:
-      '{{count}} positions from {{startTime}} to {{endTime}}. The last was {{coordinates}}.',
+    summary: 'Your last position, at {{time}}, was {{coordinates}}.',
   },
 };

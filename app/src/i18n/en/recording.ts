@@ -23,9 +23,8 @@ export const recording = {
     positionValue: '{{position}} of {{duration}}',
     audioOnly: 'Sound only',
     videoOnly: 'No sound',
-    gaps_one: '1 gap with nothing recorded ({{duration}}) is skipped',
-    gaps_other:
-      '{{count}} gaps with nothing recorded ({{duration}}) are skipped',
+    gaps_one: '1 gap in the recording · {{duration}}',
+    gaps_other: '{{count}} gaps in the recording · {{duration}}',
     failed: 'This part could not be played. Check your connection.',
     skip: 'Skip it',
   },

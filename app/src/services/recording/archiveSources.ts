@@ -18,7 +18,6 @@ import { CHUNK_TRANSFER_TIMEOUT_MS } from './sendChunk';
 import { getChunkSeq } from './sequence';
 
 const MAX_DOWNLOAD_ATTEMPTS = 3;
-const UNCACHED = { subscribe: false, forceRefetch: true };
 
 export interface Staging {
   directory: string;
@@ -129,11 +128,14 @@ export function stageAlarm(
       );
     }
     const { trail, ...alarm } = await dispatch(
-      historyApi.endpoints.getAlarmHistory.initiate(alarmId, UNCACHED),
+      historyApi.endpoints.getAlarmHistory.initiate(alarmId, {
+        subscribe: false,
+        forceRefetch: true,
+      }),
     ).unwrap();
     const storedChunks = await dispatch(
-      recordingsApi.endpoints.getChunks.initiate(alarmId, UNCACHED),
-    ).unwrap();
+      sendRequest(recordingsApi.endpoints.fetchChunks, alarmId),
+    );
 
     const copiedSeqs = new Set(chunks.map(({ seq }) => seq));
     const remoteChunks = storedChunks.filter(({ seq }) => !copiedSeqs.has(seq));
