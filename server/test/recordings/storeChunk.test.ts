@@ -200,3 +200,15 @@ test.each([
   expect((await putChunk(seq, body, headers)).status).toBe(expectedStatus);
   expect(listFilePaths()).toEqual([]);
 });
+
+test('a database failure during authentication answers 503', async () => {
+  const { putChunk } = await createRecordingAlarm(server);
+  const selectFrom = vi
+    .spyOn(server.context.db, 'selectFrom')
+    .mockImplementation(() => {
+      throw new Error('Connection terminated');
+    });
+  const response = await putChunk(1);
+  selectFrom.mockRestore();
+  expect(response.status).toBe(503);
+});

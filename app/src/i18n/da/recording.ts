@@ -35,9 +35,9 @@ export const recording: typeof en.recording = {
     message: 'Gem en kopi, hvis du kan få brug for den.',
   },
   uploading_one:
-    '1 del ligger stadig kun på denne telefon. Den sendes, så snart der er forbindelse.',
+    '1 del ligger stadig kun på denne telefon. Den sendes, når Bavn er åben og har forbindelse.',
   uploading_other:
-    '{{count}} dele ligger stadig kun på denne telefon. De sendes, så snart der er forbindelse.',
+    '{{count}} dele ligger stadig kun på denne telefon. De sendes, når Bavn er åben og har forbindelse.',
   incomplete: 'En del af optagelsen er ikke nået frem til Bavn.',
   none: 'Der er ingen optagelse af denne alarm.',
   expired: 'Optagelser slettes 48 timer efter, at alarmen begyndte.',

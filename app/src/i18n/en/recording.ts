@@ -33,9 +33,9 @@ export const recording = {
     message: 'Save a copy if you may need it.',
   },
   uploading_one:
-    '1 part is still only on this phone. It is uploaded as soon as the connection allows.',
+    '1 part is still only on this phone. It is uploaded while Bavn is open and online.',
   uploading_other:
-    '{{count}} parts are still only on this phone. They are uploaded as soon as the connection allows.',
+    '{{count}} parts are still only on this phone. They are uploaded while Bavn is open and online.',
   incomplete: 'Part of the recording has not reached Bavn.',
   none: 'There is no recording of this alarm.',
   expired: 'Recordings are deleted 48 hours after the alarm began.',

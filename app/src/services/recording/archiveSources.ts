@@ -2,6 +2,7 @@ import { getChunkUrlPath, type StoredChunk } from '@bavn/protocol';
 import { historyApi } from '../../api/historyApi';
 import { recordingsApi } from '../../api/recordingsApi';
 import type { RequestFailure } from '../../api/requestFailure';
+import { sendRequest } from '../../api/sendRequest';
 import type { FileStore, FileTransferRequest } from '../../ports/files';
 import type { AppThunk } from '../../store/createRuntime';
 import {

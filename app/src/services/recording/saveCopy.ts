@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@bavn/protocol';
 import { nanoid } from '@reduxjs/toolkit';
+import { toRequestFailure } from '../../api/requestFailure';
 import type { AppThunk } from '../../store/createRuntime';
 import type { LocalRecording } from '../../store/slices/uploadsSlice';
 import type { ThunkExtra } from '../../store/thunkExtra';
@@ -87,6 +88,9 @@ export function saveCopy(
       await files.share(archivePath, 'application/zip');
     } catch (error) {
       removeWorkDirectory();
+      if (!signal.aborted && toRequestFailure(error).code === 'internal') {
+        extra.ports.crashReporter.reportError(error);
+      }
       throw error;
     }
     setTimeout(removeWorkDirectory, ARCHIVE_LIFETIME_MS);

@@ -4,6 +4,7 @@ import { dialEmergencyNumber } from '../../../src/services/emergencyCall';
 import { buildTimeline } from '../../../src/services/recording/timeline';
 import { alarmFetched } from '../../../src/store/alarmActions';
 import { permissionsChecked } from '../../../src/store/slices/permissionsSlice';
+import { chunkCaptured } from '../../../src/store/slices/uploadsSlice';
 import { createEndEvent, createOwnAlarm } from '../../support/alarmScenario';
 import { launchRecordingScenario } from '../../support/recordingScenario';
 import { advanceTime } from '../../support/testDevice';
@@ -105,4 +106,19 @@ test('an old attempt is not recorded while it awaits confirmation', async () => 
   await scenario.restartApp();
   await advanceTime(10_000);
   expect(scenario.audioCapture.isRunning).toBe(false);
+});
+
+test('a queue of 1,500 chunks pauses video but not audio', async () => {
+  await scenario.dispatch(raiseAlarm());
+  await advanceTime(10_000);
+  const { localId, queue } = scenario.getRecording();
+  await scenario.dispatch(dispatch => {
+    for (let count = queue.length; count < 1500; count += 1) {
+      dispatch(chunkCaptured({ localId, kind: 'audio', chunk: queue[0] }));
+    }
+  });
+  expect(scenario.getState().capture).toMatchObject({
+    audio: 'recording',
+    video: 'paused',
+  });
 });
