@@ -5,7 +5,7 @@ import { selectSnapshots, toSnapshot } from './alarmSnapshot';
 
 const MAX_LISTED_HELPERS = 20;
 
-function countRecipients(column: 'memberKeys' | 'reachedKeys') {
+export function countRecipients(column: 'memberKeys' | 'reachedKeys') {
   return sql<number>`(
     SELECT coalesce(sum(cardinality(${sql.ref(column)})), 0)::integer
     FROM alarm_recipients WHERE alarm_id = alarms.id

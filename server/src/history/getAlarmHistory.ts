@@ -1,5 +1,5 @@
 import type { AlarmHistory, HelperEvent } from '@bavn/protocol';
-import { sql } from 'kysely';
+import { countRecipients } from '../alarms/readOwnAlarm';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { Caller } from '../identity/sessions';
@@ -55,13 +55,9 @@ async function countAlertedMembers(
   alarmId: string,
 ): Promise<number> {
   const { count } = await db
-    .selectFrom('alarmRecipients')
-    .select(
-      sql<number>`coalesce(sum(cardinality(member_keys)), 0)::integer`.as(
-        'count',
-      ),
-    )
-    .where('alarmId', '=', alarmId)
+    .selectFrom('alarms')
+    .select(countRecipients('memberKeys').as('count'))
+    .where('id', '=', alarmId)
     .executeTakeFirstOrThrow();
   return count;
 }
