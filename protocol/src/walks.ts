@@ -13,7 +13,8 @@ export const WALK_EXTENSION_MIN = 10;
 export const WALK_CONTACT_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Time without a position after which a walk ends, not confirmed safe. */
 export const WALK_EXPIRY_MS = DAY_MS;
-export const MAX_DESTINATION_LABEL_LENGTH = 300;
+export const MAX_WALK_PATH_POINTS = 10_000;
+const MAX_DESTINATION_LABEL_LENGTH = 300;
 
 const walkStateSchema = z.enum(['active', 'overdue', 'arrived', 'ended']);
 export type WalkState = z.infer<typeof walkStateSchema>;
@@ -36,9 +37,10 @@ export type Destination = z.infer<typeof destinationSchema>;
 export const walkRequestSchema = z.object({
   /** Generated on the device; the idempotency key. */
   id: idSchema,
-  /** The start of the route; `null` without a fix. */
-  origin: coordinatesSchema.nullable(),
   destination: destinationSchema,
+  /** The route that the walker was shown; empty without a fix. */
+  path: z.array(coordinatesSchema).max(MAX_WALK_PATH_POINTS).default([]),
+  isPathEstimated: z.boolean().default(true),
   durationMin: z.int().min(1).max(MAX_WALK_DURATION_MIN),
   graceMin: z
     .int()

@@ -1,5 +1,6 @@
 import {
   idParamsSchema,
+  MAX_WALK_PATH_POINTS,
   pinRequestSchema,
   trailSchema,
   walkListSchema,
@@ -11,6 +12,8 @@ import type { HttpServer } from '../http/createHttpServer';
 import { confirmArrival, extendWalk } from './pinActions';
 import { listOpenWalks, readWalk, readWalkTrail } from './readWalks';
 import { startWalk } from './startWalk';
+
+const MAX_POINT_BYTES = 64;
 
 export function registerWalkRoutes(
   server: HttpServer,
@@ -25,6 +28,7 @@ export function registerWalkRoutes(
   server.post(
     '/walks',
     {
+      bodyLimit: MAX_WALK_PATH_POINTS * MAX_POINT_BYTES,
       schema: {
         summary: 'Start a walk',
         body: walkRequestSchema,

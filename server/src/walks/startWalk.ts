@@ -26,25 +26,13 @@ async function assertSubscribed(
     );
 }
 
-async function planWalk(
-  context: ServerContext,
-  { origin, destination }: WalkRequest,
-) {
-  return {
-    destination,
-    path: origin ? [origin, destination] : [],
-    isPathEstimated: true,
-  };
-}
-
 /** Inserts nothing if `request.id` is taken or the member has a running walk. */
 async function insertWalk(
   context: ServerContext,
   walkerKey: number,
   request: WalkRequest,
 ): Promise<void> {
-  const { id, durationMin, graceMin } = request;
-  const plan = await planWalk(context, request);
+  const { id, durationMin, graceMin, ...plan } = request;
   await commitWalkChange(context, async ({ transaction, now, addNotice }) => {
     if (
       await transaction
@@ -86,6 +74,8 @@ async function insertWalk(
       await addNotice('walk.started', walk);
     }
   });
+  // The device must start tracking even if the HTTP response is lost.
+  context.hub.publish([walkerKey], { type: 'walk.updated', walkId: id });
 }
 
 /** Idempotent on `request.id`. */

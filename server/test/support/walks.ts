@@ -11,7 +11,7 @@ import type { TestServer } from './testServer';
 export function createWalkRequest(overrides: Partial<WalkRequest> = {}) {
   return {
     id: randomUUID(),
-    origin: offsetCoordinates(COPENHAGEN, { northM: 800 }),
+    path: [offsetCoordinates(COPENHAGEN, { northM: 800 }), COPENHAGEN],
     destination: { ...COPENHAGEN, label: 'Elmegade 14' },
     durationMin: 10,
     ...overrides,

@@ -47,7 +47,7 @@ test("an alarm's id is refused as a walk's id", async () => {
 test('a walk starts with an empty circle and no fix', async () => {
   const response = await (
     await createMember(server)
-  ).post('/walks', createWalkRequest({ origin: null }));
+  ).post('/walks', createWalkRequest({ path: undefined }));
   expect(response.body).toMatchObject({
     state: 'active',
     followers: [],

@@ -57,6 +57,19 @@ export function WalkSetupView() {
     setSearchText('');
   }
 
+  function submitDraft(selection: Destination): void {
+    runCommand(
+      startWalk({
+        id,
+        destination: selection,
+        path: route?.path ?? [],
+        isPathEstimated: route?.estimated ?? true,
+        durationMin,
+        graceMin,
+      }),
+    );
+  }
+
   return (
     <View style={styles.fill}>
       <TitleBar title={t('walk.setup.title')} />
@@ -118,17 +131,7 @@ export function WalkSetupView() {
                       durationMin > MAX_WALK_DURATION_MIN
                     }
                     busy={isPending}
-                    onPress={() =>
-                      runCommand(
-                        startWalk({
-                          id,
-                          origin,
-                          destination,
-                          durationMin,
-                          graceMin,
-                        }),
-                      )
-                    }
+                    onPress={() => submitDraft(destination)}
                   />
                 </>
               )
