@@ -9,6 +9,7 @@ export * from './history';
 export * from './identity';
 export * from './locations';
 export * from './members';
+export * from './paths';
 export * from './pin';
 export * from './places';
 export * from './realtime';

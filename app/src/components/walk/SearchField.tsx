@@ -1,4 +1,5 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@bavn/protocol';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { elevations, radii, sizes, space } from '../../theme/metrics';
@@ -20,11 +21,15 @@ interface Props {
 export function SearchField({ text, onChangeText, onClear }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       style={[
         styles.field,
-        { backgroundColor: palette.card, borderColor: palette.line },
+        {
+          backgroundColor: palette.card,
+          borderColor: isFocused ? palette.action : palette.line,
+        },
       ]}
     >
       <Icon name="search" color={palette.quietText} />
@@ -39,7 +44,8 @@ export function SearchField({ text, onChangeText, onClear }: Props) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         enterKeyHint="search"
-        selectTextOnFocus
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: palette.text }]}
       />
       {text !== '' && (
@@ -74,6 +80,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     height: sizes.touchTarget,
     paddingHorizontal: space.xs,
     fontFamily: fontFamilies.regular,

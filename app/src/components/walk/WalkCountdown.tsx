@@ -1,5 +1,6 @@
 import type { Walk } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFacts } from '../../i18n/formatList';
 import { formatClockTime, formatEstimate } from '../../i18n/formatTime';
@@ -10,6 +11,7 @@ import { Text } from '../common/Text';
 export function WalkCountdown({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isCompact = useIsCompactScreen();
   // The clock offset is approximate, so the start bounds the time left.
   const remainingMs =
     Date.parse(walk.etaAt) -
@@ -21,7 +23,7 @@ export function WalkCountdown({ walk }: { walk: Walk }) {
     <>
       <Text
         role="heading"
-        variant={isLate ? 'title' : 'display'}
+        variant={isLate || isCompact ? 'title' : 'display'}
         color={isLate ? palette.caution.foreground : undefined}
       >
         {t(isLate ? 'walk.active.late' : 'walk.active.remaining', { duration })}

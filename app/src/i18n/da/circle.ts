@@ -34,7 +34,7 @@ export const circle: typeof en.circle = {
     },
     owner: {
       message:
-        'Hvis du fjerner personen, stopper kredsens alarmer og dine ture for vedkommende med det samme. Personen får ikke besked.',
+        'Hvis du fjerner personen, kan vedkommende ikke følge dine ture og får kun dine alarmer, når I er tæt på hinanden. Personen får ikke besked.',
       action: 'Fjern fra min kreds',
     },
     contact: {

@@ -16,7 +16,7 @@ export const walk: typeof en.walk = {
     ended: 'Ikke meldt i sikkerhed',
   },
   tile: {
-    startDetail: 'Din kreds følger med',
+    startDetail: 'Kredsen følger med',
     nameAndOthers: '{{name}} +{{count}}',
   },
   search: {

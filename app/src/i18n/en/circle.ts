@@ -32,7 +32,7 @@ export const circle = {
     },
     owner: {
       message:
-        'If you remove them, they stop getting your circle’s alarms and your walks at once. They are not notified.',
+        'If you remove them, they can no longer follow your walks, and get your alarms only when they are nearby. They are not notified.',
       action: 'Remove from my circle',
     },
     contact: {

@@ -67,7 +67,7 @@ export const walk = {
     progress: 'Progress along the route',
     sharedWith: 'Shared with {{names}}',
     positionSent: 'Position sent {{age}}',
-    positionStale: 'Their last position of you is from {{age}}',
+    positionStale: 'Position last sent {{age}}',
     noPositionSent: 'No position sent yet',
     overdue:
       'You are overdue, and Bavn has sent word to your circle. Add time or end the walk if you are fine.',

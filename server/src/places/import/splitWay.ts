@@ -1,4 +1,4 @@
-import { getPathLengthM } from '../routing/geometry';
+import { getPathLengthM } from '@bavn/protocol';
 import type { Edge } from '../routing/networkTiles';
 import type { WayNode } from './NodeIndex';
 

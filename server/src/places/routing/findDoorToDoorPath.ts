@@ -1,9 +1,10 @@
 import {
   type Coordinates,
   getDistanceM,
+  getPathLengthM,
+  projectOntoSegment,
   type WalkingRouteRequest,
 } from '@bavn/protocol';
-import { getPathLengthM, projectOntoSegment } from './geometry';
 import type { Edge } from './networkTiles';
 import { WalkingGraph } from './WalkingGraph';
 

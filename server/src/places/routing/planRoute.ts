@@ -1,6 +1,7 @@
 import {
   type Coordinates,
   getDistanceM,
+  getPathLengthM,
   MAX_ROUTED_DISTANCE_M,
   WALKING_SPEED_M_PER_S,
   type WalkingRoute,
@@ -8,7 +9,6 @@ import {
 } from '@bavn/protocol';
 import type { Database } from '../../db/database';
 import { findDoorToDoorPath, MAX_SNAP_DISTANCE_M } from './findDoorToDoorPath';
-import { getPathLengthM } from './geometry';
 import { loadEdges } from './loadEdges';
 
 /** Typical ratio of walking distance to straight-line distance in a town. */
