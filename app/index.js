@@ -1,5 +1,5 @@
-// Must load before uuid and bcryptjs: Hermes has no crypto.getRandomValues.
-import 'react-native-get-random-values';
+// Must be the first import.
+import './src/device/polyfills';
 import { AppRegistry } from 'react-native';
 import appConfig from './app.json';
 import { createApp } from './src/createApp';

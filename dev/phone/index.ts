@@ -1,5 +1,5 @@
-// Must load before uuid and bcryptjs: Hermes has no crypto.getRandomValues.
-import 'react-native-get-random-values';
+// Must be the first import.
+import '@bavn/app/src/device/polyfills';
 import appConfig from '@bavn/app/app.json';
 import { createApp } from '@bavn/app/src/createApp';
 import { readBuildSettings } from '@bavn/app/src/device/buildSettings';
