@@ -46,7 +46,7 @@ async function revokeSessions(
   await db
     .deleteFrom('sessions')
     .where('memberKey', '=', memberKey)
-    .where(({ not }) => not(hasOpenUploads(clock.now())))
+    .where(expression => expression.not(hasOpenUploads(clock.now())))
     .execute();
   return sessions.map(({ id }) => id);
 }

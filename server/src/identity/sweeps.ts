@@ -9,6 +9,6 @@ export const identitySweeps = {
     db
       .deleteFrom('sessions')
       .where('isUploadOnly', '=', true)
-      .where(({ not }) => not(hasOpenUploads(clock.now())))
+      .where(expression => expression.not(hasOpenUploads(clock.now())))
       .execute(),
 };

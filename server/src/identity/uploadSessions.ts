@@ -5,9 +5,10 @@ import type { Tables } from '../db/database';
 
 /** A condition on `sessions`: it raised an alarm that still accepts points or chunks. */
 export function hasOpenUploads(now: Date) {
-  const { exists, selectFrom } = expressionBuilder<Tables, 'sessions'>();
-  return exists(
-    selectFrom('alarms')
+  const expression = expressionBuilder<Tables, 'sessions'>();
+  return expression.exists(
+    expression
+      .selectFrom('alarms')
       .select('alarms.id')
       .whereRef('alarms.sessionId', '=', 'sessions.id')
       .where(condition =>

@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@bavn/protocol';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { TEST_CPR_NUMBER } from '../../../dev/broker/testIdentities';
 import { raiseAlarm } from '../support/alarms';
+import { dumpDatabase } from '../support/dumpDatabase';
 import { createMember } from '../support/members';
 import {
   authorizeAtBroker,
@@ -42,6 +44,25 @@ describe('sign-in', () => {
       alertRadiusKm: 2,
       subscription: { status: 'trial' },
     });
+  });
+
+  test('stores and logs nothing of the CPR number that the broker sends', async () => {
+    const responseBodies: string[] = [];
+    const originalFetch = fetch;
+    const fetchSpy = vi
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (...parameters) => {
+        const response = await originalFetch(...parameters);
+        responseBodies.push(await response.clone().text());
+        return response;
+      });
+    onTestFinished(() => fetchSpy.mockRestore());
+    await signIn(server, 'newMember');
+    expect(responseBodies.join()).toContain(TEST_CPR_NUMBER);
+    expect(await dumpDatabase(server.context.db)).not.toContain(
+      TEST_CPR_NUMBER,
+    );
+    expect(server.logLines.join()).not.toContain(TEST_CPR_NUMBER);
   });
 
   test('recognizes a returning member', async () => {

@@ -33,8 +33,8 @@ export const pin = {
   },
   reset: {
     title: 'Forgot your PIN?',
-    message: 'Show with MitID that it is you, then choose a new PIN.',
-    stillRunning: 'An alarm or walk that is running carries on meanwhile.',
+    message: 'Confirm with MitID that it is you, and then choose a new PIN.',
+    stillRunning: 'A running alarm or walk carries on meanwhile.',
     saved: 'Your new PIN is saved. Enter it to go on.',
   },
   change: {
