@@ -34,7 +34,7 @@ export type StackParams = {
   Permissions: undefined;
   ChangePin: undefined;
   Subscription: undefined;
-  Paywall: undefined;
+  Paywall: { isAfterSos: boolean } | undefined;
   ExportData: undefined;
   DeleteAccount: undefined;
   ProblemReport: undefined;

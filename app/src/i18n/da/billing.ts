@@ -1,3 +1,70 @@
 import type { en } from '../en';
 
-export const billing: typeof en.billing = {};
+export const billing: typeof en.billing = {
+  title: 'Abonnement',
+  plans: {
+    monthly: {
+      name: 'Månedsabonnement',
+      title: 'Månedligt',
+      detail: 'Fornyes hver måned',
+    },
+    yearly: {
+      name: 'Årsabonnement',
+      title: 'Årligt',
+      detail: 'Fornyes hvert år',
+    },
+  },
+  summary: {
+    trial: 'Gratis til {{date}}',
+    cancelled: 'Udløber {{date}}',
+    expired: 'Intet abonnement',
+  },
+  trialDays_one: 'Sidste gratis dag',
+  trialDays_other: 'Gratis i {{count}} dage endnu',
+  status: {
+    trial:
+      'Efter den {{date}} kræver det abonnement at slå alarm og dele ture. Du betaler først fra den dag, du selv tegner det.',
+    active:
+      'Dit abonnement fornyes den {{date}}. Opsiger du det, beholder du det hele indtil da.',
+    cancelled:
+      'Dit abonnement er opsagt og bliver ikke fornyet. Du kan slå alarm og dele ture indtil den {{date}}.',
+    expired:
+      'Tegn abonnement for at slå alarm og dele ture. Du kan stadig hjælpe andre og følge din kreds.',
+  },
+  warning: {
+    trial: 'Gratisperioden slutter snart',
+    cancelled: 'Abonnementet udløber',
+    expired: 'SOS kræver abonnement',
+    endingDetail: 'Tegn abonnement senest {{date}}, så du beholder SOS og ture',
+    expiredDetail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
+  },
+  paywall: {
+    inDanger: 'Er du i fare lige nu?',
+    noAlarmSent: 'Der er ikke sendt alarm. Er du i fare nu?',
+    trialEnded: 'Din gratisperiode er slut',
+    planEnded: 'Dit abonnement er udløbet',
+    subscribed: 'Du kan igen slå alarm og dele ture.',
+  },
+  renewalTerms:
+    'Du betaler via {{storeName}}. Abonnementet fornyes automatisk, og du kan opsige det når som helst.',
+  subscribe: 'Tegn abonnement',
+  restore: 'Gendan køb',
+  storeLink: {
+    cancel: 'Opsig i {{storeName}}',
+    resume: 'Genoptag i {{storeName}}',
+  },
+  storeUnreachable:
+    'Der er ingen forbindelse til butikken, så priserne kan ikke vises. Tjek dit netværk, og prøv igen.',
+  failure: {
+    storeFailed:
+      'Butikken afviste eller svarede ikke. Dit abonnement er uændret. Tjek netværk og betalingsmetode, og prøv igen.',
+    notFound:
+      'Butikken har intet løbende Bavn-abonnement for kontoen på denne telefon.',
+    invalid:
+      'Butikken bekræftede ikke købet. Har du betalt, så skriv til os under “Meld et problem” i Indstillinger.',
+    inUse:
+      'Købet tilhører allerede et andet Bavn-medlem. Hvert medlem skal have sit eget.',
+    unconfirmed:
+      'Bavn har endnu ikke kunnet bekræfte dit køb. Betal ikke igen, men tryk på “Gendan køb” om lidt.',
+  },
+};

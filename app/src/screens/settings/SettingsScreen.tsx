@@ -1,5 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
+import { AccountSection } from '../../components/settings/AccountSection';
+import { HelpingSection } from '../../components/settings/HelpingSection';
+import { ProfileCard } from '../../components/settings/ProfileCard';
+import { SignOutButton } from '../../components/settings/SignOutButton';
+import { VersionLabel } from '../../components/settings/VersionLabel';
+import { useAppSelector } from '../../store/hooks';
 
 export function SettingsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const member = useAppSelector(state => state.session.member);
+  if (!member) {
+    return null;
+  }
+  return (
+    <Screen>
+      <Text role="heading" variant="title">
+        {t('common.tabs.settings')}
+      </Text>
+      <ProfileCard member={member} />
+      <HelpingSection member={member} />
+      <AccountSection member={member} />
+      <SignOutButton />
+      <VersionLabel />
+    </Screen>
+  );
 }

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePalette } from '../../theme/usePalette';
+import { Card } from '../common/Card';
+import { EmergencyCallButton } from '../common/EmergencyCallButton';
+import { Text } from '../common/Text';
+
+export function EmergencyCallCard({ isAfterSos }: { isAfterSos: boolean }) {
+  const { t } = useTranslation();
+  const { tint, foreground } = usePalette().danger;
+  const message = t(
+    isAfterSos ? 'billing.paywall.noAlarmSent' : 'billing.paywall.inDanger',
+  );
+  useAnnouncement(isAfterSos ? message : null);
+  return (
+    <Card style={{ backgroundColor: tint, borderColor: tint }}>
+      <Text variant="label" color={foreground}>
+        {message}
+      </Text>
+      <EmergencyCallButton />
+    </Card>
+  );
+}

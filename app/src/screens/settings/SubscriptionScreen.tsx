@@ -1,0 +1,55 @@
+import type { Member } from '@bavn/protocol';
+import { useTranslation } from 'react-i18next';
+import { PurchaseForm } from '../../components/billing/PurchaseForm';
+import { StoreLinkButton } from '../../components/billing/StoreLinkButton';
+import { IconTile } from '../../components/common/IconTile';
+import { Text } from '../../components/common/Text';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { formatEntitlement } from '../../i18n/formatEntitlement';
+import { formatDate } from '../../i18n/formatTime';
+import { useAppSelector } from '../../store/hooks';
+
+const APPEARANCE_BY_STATUS = {
+  trial: { icon: 'card-giftcard', tone: 'info' },
+  active: { icon: 'verified-user', tone: 'safe' },
+  cancelled: { icon: 'event', tone: 'info' },
+  expired: { icon: 'lock', tone: 'caution' },
+} as const;
+
+function SubscriptionDetails({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  const entitlement = useEntitlement(member);
+  const { status, periodEndMs, needsAttention } = entitlement;
+  const { icon, tone } = APPEARANCE_BY_STATUS[status];
+  const title = formatEntitlement(t, entitlement);
+  useAnnouncement(title);
+  return (
+    <>
+      <IconTile hero icon={icon} tone={needsAttention ? 'caution' : tone} />
+      <Text role="heading" variant="title" centered>
+        {title}
+      </Text>
+      <Text variant="detail" centered>
+        {t(`billing.status.${status}`, {
+          date: formatDate(t, periodEndMs, 'dateWithYear'),
+        })}
+      </Text>
+      {status === 'active' && <StoreLinkButton action="cancel" />}
+      {status === 'cancelled' && <StoreLinkButton action="resume" />}
+      {(status === 'trial' || status === 'expired') && <PurchaseForm />}
+    </>
+  );
+}
+
+export function SubscriptionScreen() {
+  const { t } = useTranslation();
+  const member = useAppSelector(state => state.session.member);
+  return (
+    <Screen header={<TitleBar title={t('billing.title')} />}>
+      {member && <SubscriptionDetails member={member} />}
+    </Screen>
+  );
+}
