@@ -5,6 +5,7 @@ import { combineUnsubscribes } from '../subscriptions';
 import { startAlarmSync } from './alarmSync';
 import { startSosFeedback } from './sosFeedback';
 import { startSosSender } from './sosSender';
+import { startUploadOnlySignOut } from './uploadOnlySession';
 
 export function startAlarmServices(runtime: Runtime): Unsubscribe {
   runtime.store.dispatch(sosRestored({ nowMs: runtime.ports.clock.now() }));
@@ -12,5 +13,6 @@ export function startAlarmServices(runtime: Runtime): Unsubscribe {
     startSosSender(runtime),
     startAlarmSync(runtime),
     startSosFeedback(runtime),
+    startUploadOnlySignOut(runtime),
   );
 }

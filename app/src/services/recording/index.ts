@@ -6,7 +6,6 @@ import { startCallPauseTimeout, startCapture } from './capture';
 import { startHistoryRefresh } from './historyRefresh';
 import { startPurge } from './purge';
 import { startDeletionReminders } from './reminders';
-import { startUploadOnlySessionEnd } from './uploadOnlySession';
 import { startUploader } from './uploader';
 
 export function startRecordingServices(runtime: Runtime): Unsubscribe {
@@ -17,7 +16,6 @@ export function startRecordingServices(runtime: Runtime): Unsubscribe {
     startCapture(runtime, 'video'),
     startCallPauseTimeout(runtime),
     startUploader(runtime),
-    startUploadOnlySessionEnd(runtime),
     startDeletionReminders(runtime),
     startHistoryRefresh(runtime),
   );

@@ -8,9 +8,11 @@ import { toRequestFailure } from '../../api/requestFailure';
 import { sendRequest } from '../../api/sendRequest';
 import { sessionEnded } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
-import { selectHasPendingUploads } from '../../store/recordingSelectors';
 import { selectIsSocketOpen } from '../../store/slices/connectionSlice';
-import { selectIsSessionReplaced } from '../../store/slices/sosSlice';
+import {
+  alarmEndedElsewhere,
+  selectIsSessionReplaced,
+} from '../../store/slices/sosSlice';
 import {
   frameSendRequested,
   locationFrameAnswered,
@@ -55,12 +57,8 @@ function sendByHttp(report: LocationReport): AppThunk<Promise<void>> {
       const receipt = await dispatch(
         sendRequest(locationsApi.endpoints.putLocation, report),
       );
-      if (
-        isUploadOnly &&
-        !receipt.isAlarmActive &&
-        !selectHasPendingUploads(getState())
-      ) {
-        dispatch(sessionEnded('revoked'));
+      if (isUploadOnly && !receipt.isAlarmActive) {
+        dispatch(alarmEndedElsewhere());
       }
     } catch (error) {
       const isRevoked = toRequestFailure(error).code === 'unauthenticated';

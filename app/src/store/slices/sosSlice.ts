@@ -69,6 +69,9 @@ export const sosSlice = createSlice({
         state.isExpiryConfirmed = true;
       }
     },
+    alarmEndedElsewhere(state) {
+      state.hasEndedElsewhere = true;
+    },
     sessionReplaced(state) {
       state.isSessionReplaced = true;
     },
@@ -146,6 +149,7 @@ export const {
   oldAttemptConfirmed,
   sosStopped,
   sosRefused,
+  alarmEndedElsewhere,
   sessionReplaced,
   paywallOpened,
   sosResultDismissed,

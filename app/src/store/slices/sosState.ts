@@ -42,6 +42,8 @@ export interface SosState {
   isExpiryConfirmed: boolean;
   /** She signed in elsewhere during the alarm; this device's token may only upload. */
   isSessionReplaced: boolean;
+  /** With `isSessionReplaced`: a location receipt reported the end of the alarm. */
+  hasEndedElsewhere: boolean;
 }
 
 export const initialSosState: SosState = {
@@ -54,6 +56,7 @@ export const initialSosState: SosState = {
   isPaywallRequested: false,
   isExpiryConfirmed: false,
   isSessionReplaced: false,
+  hasEndedElsewhere: false,
 };
 
 export function isUnsentPhase(phase: SosPhase | undefined): boolean {

@@ -234,6 +234,22 @@ describe('a revoked token', () => {
     expect(scenario.getState().sos.isSessionReplaced).toBe(true);
   });
 
+  test('an upload-only session sends its backlog before it ends', async () => {
+    await scenario.raiseActiveAlarm();
+    await revokeToken();
+    await scenario.deliverFix();
+    await advanceTime(5 * SECOND_MS);
+    await scenario.deliverFix();
+    scenario.http.clearRequests();
+
+    scenario.http.setHandler('PUT /me/location', () => ({
+      isAlarmActive: false,
+    }));
+    await advanceTime(10 * SECOND_MS);
+
+    expect(scenario.http.getRequestBodies('PUT /me/location')).toHaveLength(2);
+  });
+
   test.each([
     ['the alarm has ended', () => ({ isAlarmActive: false })],
     ['uploads are refused', () => createErrorResponse('unauthenticated')],
