@@ -1,5 +1,10 @@
 import type { ReportedPoint } from '@bavn/protocol';
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  current,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { sosAcknowledged } from '../alarmActions';
 import { sosRefused, sosStopped } from './sosSlice';
 
@@ -25,37 +30,39 @@ function getPointKey({ parentId, at }: ReportedPoint): string {
   return `${parentId ?? ''}/${at}`;
 }
 
+function removePoints(state: TrackingState, points: ReportedPoint[]): void {
+  const keys = new Set(points.map(getPointKey));
+  // `current` avoids creating an Immer draft for each point of a long queue.
+  state.queue = current(state.queue).filter(
+    point => !keys.has(getPointKey(point)),
+  );
+}
+
 export const trackingSlice = createSlice({
   name: 'tracking',
   initialState,
   reducers: {
     /** A point without `parentId` belongs to no trail, so any newer point replaces it. */
     pointQueued(state, { payload }: PayloadAction<ReportedPoint>) {
-      if (state.queue.at(-1)?.parentId === undefined) {
-        state.queue.pop();
-      }
-      state.queue.push(payload);
+      const queue = current(state.queue);
+      const trailPoints = queue.at(-1)?.parentId ? queue : queue.slice(0, -1);
+      state.queue = [...trailPoints, payload].slice(-MAX_QUEUED_POINT_COUNT);
       state.isNewestPointSent = false;
-      if (state.queue.length > MAX_QUEUED_POINT_COUNT) {
-        state.queue.shift();
-      }
     },
     pointsAcknowledged(state, { payload }: PayloadAction<ReportedPoint[]>) {
-      const keys = new Set(payload.map(getPointKey));
       const newestPoint = state.queue.at(-1);
       if (
         !state.isNewestPointSent &&
         newestPoint &&
-        keys.has(getPointKey(newestPoint))
+        payload.map(getPointKey).includes(getPointKey(newestPoint))
       ) {
         state.isNewestPointSent = true;
         state.lastReportedAtMs = Date.parse(newestPoint.at);
       }
-      state.queue = state.queue.filter(point => !keys.has(getPointKey(point)));
+      removePoints(state, payload);
     },
     pointsDiscarded(state, { payload }: PayloadAction<ReportedPoint[]>) {
-      const keys = new Set(payload.map(getPointKey));
-      state.queue = state.queue.filter(point => !keys.has(getPointKey(point)));
+      removePoints(state, payload);
     },
   },
   extraReducers: builder => {
