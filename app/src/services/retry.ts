@@ -1,10 +1,12 @@
 import type { Unsubscribe } from '../ports/common';
-import { retryRequested } from '../store/actions';
+import { resyncRequested, retryRequested } from '../store/actions';
 import type { Runtime } from '../store/createRuntime';
 
 export interface BackoffPolicy {
   initialDelayMs: number;
   maxDelayMs: number;
+  /** After a reconnect, retries only once the alarm and the newest point have been sent. */
+  isLowPriority?: boolean;
 }
 
 /** Doubles from `failureCount` 1. The jitter of up to 50% spreads out devices that failed together. */
@@ -19,24 +21,30 @@ export function getBackoffDelayMs(
   return Math.round(delayMs * (1 - Math.random() / 2));
 }
 
-/** Calls `retry` once: after `delayMs`, or earlier on `retryRequested`. */
+/** Calls `retry` once: after `delayMs`, or earlier when the network may be back. */
 export function scheduleRetry(
   { startListening }: Runtime,
   delayMs: number,
   retry: () => void,
+  { isLowPriority }: Pick<BackoffPolicy, 'isLowPriority'> = {},
 ): Unsubscribe {
+  let isPending = true;
   const timer = setTimeout(runRetry, delayMs);
   const stopListening = startListening({
-    actionCreator: retryRequested,
+    type: isLowPriority ? resyncRequested.type : retryRequested.type,
     effect: runRetry,
   });
   function cancelRetry(): void {
+    isPending = false;
     clearTimeout(timer);
     stopListening();
   }
   function runRetry(): void {
-    cancelRetry();
-    retry();
+    // A listener that is removed during a dispatch still runs for that action.
+    if (isPending) {
+      cancelRetry();
+      retry();
+    }
   }
   return cancelRetry;
 }
@@ -59,6 +67,7 @@ export function retryUntilResolved(
           runtime,
           getBackoffDelayMs(attemptNumber, policy),
           () => void runAttempt(attemptNumber + 1),
+          policy,
         );
       }
     }

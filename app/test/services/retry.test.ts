@@ -4,7 +4,7 @@ import {
   getBackoffDelayMs,
   retryUntilResolved,
 } from '../../src/services/retry';
-import { retryRequested } from '../../src/store/actions';
+import { resyncRequested, retryRequested } from '../../src/store/actions';
 import { createRuntime } from '../../src/store/createRuntime';
 
 const POLICY = { initialDelayMs: 1000, maxDelayMs: 8000 };
@@ -43,6 +43,16 @@ test('retryRequested skips the delay', async () => {
 
   runtime.store.dispatch(retryRequested());
 
+  expect(operation).toHaveBeenCalledTimes(2);
+});
+
+test('a low-priority retry waits for resyncRequested', async () => {
+  retryUntilResolved(runtime, { ...POLICY, isLowPriority: true }, operation);
+  await jest.advanceTimersByTimeAsync(0);
+
+  runtime.store.dispatch(retryRequested());
+  expect(operation).toHaveBeenCalledTimes(1);
+  runtime.store.dispatch(resyncRequested());
   expect(operation).toHaveBeenCalledTimes(2);
 });
 

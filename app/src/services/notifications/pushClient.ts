@@ -17,6 +17,7 @@ import { describeEvent } from './describeEvent';
 const REGISTRATION_BACKOFF = {
   initialDelayMs: 2 * SECOND_MS,
   maxDelayMs: 5 * MINUTE_MS,
+  isLowPriority: true,
 };
 
 function registerPushToken(

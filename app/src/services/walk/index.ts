@@ -11,7 +11,11 @@ import { retryUntilResolved } from '../retry';
 import { combineUnsubscribes } from '../subscriptions';
 import { fetchOpenWalks } from './walkCommands';
 
-const FETCH_BACKOFF = { initialDelayMs: SECOND_MS, maxDelayMs: 30 * SECOND_MS };
+const FETCH_BACKOFF = {
+  initialDelayMs: SECOND_MS,
+  maxDelayMs: 30 * SECOND_MS,
+  isLowPriority: true,
+};
 
 /** A walk event may be a late replay, so it triggers a fetch and changes no state itself. */
 export function startWalkServices(runtime: Runtime): Unsubscribe {
