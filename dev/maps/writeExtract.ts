@@ -49,20 +49,18 @@ function encodeDenseNodes(nodes: OsmNode[], strings: StringTable): Uint8Array {
   });
 }
 
-function encodeWay(way: OsmWay, strings: StringTable): Uint8Array {
+function writeWay(message: Pbf, way: OsmWay, strings: StringTable): void {
   const tags = encodeTags(way.tags, strings);
-  return encodeMessage(message => {
-    message.writeVarintField(1, way.id);
-    message.writePackedVarint(
-      2,
-      tags.map(([key]) => key),
-    );
-    message.writePackedVarint(
-      3,
-      tags.map(([, value]) => value),
-    );
-    message.writePackedSVarint(8, encodeDeltas(way.refs));
-  });
+  message.writeVarintField(1, way.id);
+  message.writePackedVarint(
+    2,
+    tags.map(([key]) => key),
+  );
+  message.writePackedVarint(
+    3,
+    tags.map(([, value]) => value),
+  );
+  message.writePackedSVarint(8, encodeDeltas(way.refs));
 }
 
 function encodePrimitiveBlock(elements: OsmElement[]): Uint8Array {
@@ -73,7 +71,9 @@ function encodePrimitiveBlock(elements: OsmElement[]): Uint8Array {
     group.writeBytesField(2, encodeDenseNodes(nodes, strings)),
   );
   const wayGroup = encodeMessage(group =>
-    ways.forEach(way => group.writeBytesField(3, encodeWay(way, strings))),
+    ways.forEach(way =>
+      group.writeMessage(3, () => writeWay(group, way, strings), way),
+    ),
   );
   const stringTable = encodeMessage(table =>
     [...strings.keys()].forEach(text => table.writeStringField(1, text)),

@@ -4,6 +4,9 @@ import { drawBasemap } from './drawBasemap';
 import type { MapColors } from './mapStyle';
 import type { Shape } from './projectBasemap';
 
+/** A new line or marker can displace a street name. */
+const REDRAW_EVENTS = 'move resize layeradd';
+
 interface Props {
   map: LeafletMap;
   shapes: Shape[];
@@ -23,10 +26,10 @@ export function BasemapCanvas({ map, shapes, colors }: Props) {
       );
     };
     scheduleDraw();
-    map.on('move resize', scheduleDraw);
+    map.on(REDRAW_EVENTS, scheduleDraw);
     return () => {
       cancelAnimationFrame(frameId);
-      map.off('move resize', scheduleDraw);
+      map.off(REDRAW_EVENTS, scheduleDraw);
     };
   }, [map, shapes, colors]);
   return <canvas ref={canvasRef} className="map-basemap" />;

@@ -1,4 +1,11 @@
-import { bounds, type Map as LeafletMap, type Point } from 'leaflet';
+import {
+  bounds,
+  type LatLng,
+  type Map as LeafletMap,
+  Marker,
+  type Point,
+  Polyline,
+} from 'leaflet';
 import { drawLabels } from './drawLabels';
 import { AREA_LAYERS, LINE_STYLES, type MapColors } from './mapStyle';
 import {
@@ -8,6 +15,20 @@ import {
 } from './projectBasemap';
 
 const MIN_BUILDING_ZOOM = 13.5;
+
+function getOverlayPaths(map: LeafletMap): Point[][] {
+  const paths: LatLng[][] = [];
+  map.eachLayer(layer => {
+    if (layer instanceof Marker) {
+      paths.push([layer.getLatLng()]);
+    } else if (layer instanceof Polyline) {
+      paths.push(layer.getLatLngs() as LatLng[]);
+    }
+  });
+  return paths.map(path =>
+    path.map(position => map.latLngToContainerPoint(position)),
+  );
+}
 
 /** Draws the part of `shapes` that is in the viewport of `map`. */
 export function drawBasemap(
@@ -63,5 +84,6 @@ export function drawBasemap(
     size,
     zoom: map.getZoom(),
     toPixel,
+    overlayPaths: getOverlayPaths(map),
   });
 }

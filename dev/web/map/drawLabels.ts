@@ -4,6 +4,7 @@ import type { Shape } from './projectBasemap';
 
 export const LABEL_FONT = '10px Inter-Regular';
 const MIN_LABEL_GAP_PX = 26;
+const MIN_OVERLAY_GAP_PX = 14;
 const EDGE_MARGIN_PX = 8;
 /** A part of a street that deviates less than this from a straight line can carry a label. */
 const STRAIGHTNESS_TOLERANCE_PX = 2.5;
@@ -21,6 +22,8 @@ interface Viewport {
   size: Point;
   zoom: number;
   toPixel: (shapePoint: Point) => Point;
+  /** The app's lines, and its markers as paths of one point, in pixels. */
+  overlayPaths: Point[][];
 }
 
 /** A straight segment, in pixels, whose middle can carry a label. */
@@ -61,6 +64,14 @@ function sampleLabel([left, right]: Baseline, widthPx: number): Point[] {
   );
 }
 
+function isNearPath(sample: Point, path: Point[]): boolean {
+  return path.some(
+    (end, index) =>
+      LineUtil.pointToSegmentDistance(sample, path[index - 1] ?? end, end) <
+      MIN_OVERLAY_GAP_PX,
+  );
+}
+
 function drawText(
   context: CanvasRenderingContext2D,
   text: string,
@@ -74,7 +85,7 @@ function drawText(
   context.restore();
 }
 
-/** Draws each name at most once, where it fits and is clear of the other names. */
+/** Draws each name at most once, where it fits and is clear of other names and overlays. */
 export function drawLabels(
   context: CanvasRenderingContext2D,
   shapes: Shape[],
@@ -91,7 +102,9 @@ export function drawLabels(
   const drawnNames = new Set<string>();
   const occupiedPoints: Point[] = [];
   const isClear = (sample: Point) =>
-    occupiedPoints.every(other => other.distanceTo(sample) > MIN_LABEL_GAP_PX);
+    occupiedPoints.every(
+      other => other.distanceTo(sample) > MIN_LABEL_GAP_PX,
+    ) && !viewport.overlayPaths.some(path => isNearPath(sample, path));
 
   const drawLabel = (name: string, baselines: Baseline[]) => {
     const { width } = context.measureText(name);
