@@ -7,13 +7,13 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useNearestPlace } from '../../hooks/useNearestPlace';
 import { useRouteToSender } from '../../hooks/useRouteToSender';
 import {
   formatCoordinates,
   formatDistanceAndDirection,
 } from '../../i18n/formatDistance';
-import { formatFacts } from '../../i18n/formatList';
 import { formatNearestPlace } from '../../i18n/formatPlace';
 import { formatEstimate } from '../../i18n/formatTime';
 import type { AlarmSummary } from '../../store/helperSelectors';
@@ -34,6 +34,7 @@ import { EmergencyLocationCard } from './EmergencyLocationCard';
 export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isCompact = useIsCompactScreen();
   const { ownPosition, senderPosition, route } = useRouteToSender(alarm);
   const place = useNearestPlace(senderPosition);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -46,8 +47,7 @@ export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
       return null;
     }
     const durationS = route?.durationS ?? distanceM / WALKING_SPEED_M_PER_S;
-    const isRouted = route !== null && !route.estimated;
-    return t(`alarm.detail.${isRouted ? 'onFoot' : 'estimatedOnFoot'}`, {
+    return t('alarm.travelTime', {
       duration: formatEstimate(t, durationS * SECOND_MS),
     });
   }
@@ -59,17 +59,19 @@ export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
     <>
       <Touchable onPress={() => setIsSheetOpen(true)}>
         <Card style={styles.card}>
-          <IconTile icon="near-me" />
+          {!isCompact && <IconTile icon="near-me" />}
           <View style={styles.texts}>
-            <Text variant="label">{location}</Text>
             {ownPosition && (
-              <Text variant="detail" color={palette.text}>
-                {formatFacts(
-                  formatDistanceAndDirection(t, ownPosition, senderPosition),
-                  getTravelTime(getDistanceM(ownPosition, senderPosition)),
-                )}
-              </Text>
+              <View style={styles.headline}>
+                <Text variant="label">
+                  {formatDistanceAndDirection(t, ownPosition, senderPosition)}
+                </Text>
+                <Text variant="detail">
+                  {getTravelTime(getDistanceM(ownPosition, senderPosition))}
+                </Text>
+              </View>
             )}
+            <Text variant={ownPosition ? 'body' : 'label'}>{location}</Text>
             <PositionAgeText position={senderPosition} mode="alarm" />
           </View>
           <Icon name="chevron-right" color={palette.quietText} />
@@ -94,7 +96,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: space.md,
-    paddingRight: space.sm,
+    paddingRight: space.xs,
   },
   texts: { flex: 1 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
 });

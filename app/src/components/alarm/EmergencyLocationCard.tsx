@@ -22,9 +22,8 @@ export function EmergencyLocationCard({
   return (
     <Card style={styles.card}>
       <Text variant="overline">{t('alarm.location.title')}</Text>
-      {place && (
-        <Text variant="heading">{formatNearestPlace(t, place, 'label')}</Text>
-      )}
+      {place && <Text variant="heading">{formatNearestPlace(t, place)}</Text>}
+      {place?.locality ? <Text>{place.locality}</Text> : null}
       {position ? (
         <>
           <Text variant={place ? 'body' : 'heading'} selectable>

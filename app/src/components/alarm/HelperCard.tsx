@@ -41,8 +41,7 @@ function HelperDistance({ location }: { location: Position | null }) {
     (distanceM / WALKING_SPEED_M_PER_S) * SECOND_MS,
   );
   const travelTime =
-    distanceM < MAX_ROUTED_DISTANCE_M &&
-    t('alarm.helper.travelTime', { duration });
+    distanceM < MAX_ROUTED_DISTANCE_M && t('alarm.travelTime', { duration });
   return (
     <Text variant="detail">
       {formatFacts(
@@ -64,6 +63,10 @@ export function HelperCard({ helper, isEmphasized, onConfirm }: Props) {
   const palette = usePalette();
   const name = formatName(t, helper.displayName);
   const hasArrived = helper.state === 'arrived';
+  // Spoken prompts are silent under a screen reader, so the first helper is announced here.
+  useAnnouncement(
+    isEmphasized && !hasArrived ? t('prompts.helperComing', { name }) : null,
+  );
   useAnnouncement(hasArrived ? `${name}. ${t('alarm.helper.arrived')}` : null);
   return (
     <Card style={styles.card}>

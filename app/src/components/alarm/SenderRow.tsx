@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFacts } from '../../i18n/formatList';
 import { formatAge } from '../../i18n/formatTime';
@@ -23,7 +24,9 @@ function AlarmProgress({ alarm }: { alarm: AlarmSummary }) {
     <Text variant="detail">
       {formatFacts(
         t('alarm.detail.raised', { age: formatAge(t, wholeMinutesMs) }),
-        t('alarm.goingCount', { count: alarm.goingCount }),
+        alarm.goingCount === 0
+          ? t('alarm.detail.nobodyGoing')
+          : t('alarm.goingCount', { count: alarm.goingCount }),
       )}
     </Text>
   );
@@ -35,10 +38,11 @@ function SenderPositionPill({ alarmId }: { alarmId: string }) {
 }
 
 export function SenderRow({ alarm }: { alarm: AlarmSummary }) {
+  const isCompact = useIsCompactScreen();
   const { displayName } = alarm.sender;
   return (
     <View style={styles.row}>
-      <Avatar displayName={displayName} tone="danger" />
+      {!isCompact && <Avatar displayName={displayName} tone="danger" />}
       <View style={styles.texts}>
         <VerifiedName displayName={displayName} />
         <AlarmProgress alarm={alarm} />

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -20,7 +20,6 @@ export function TopSlot() {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { width, fontScale } = useWindowDimensions();
   const alarmIds = useAppSelector(selectHomeAlarmIds, shallowEqual);
   const [firstId, ...otherIds] = alarmIds;
@@ -32,7 +31,7 @@ export function TopSlot() {
   const hasOthers = otherIds.length > 0;
   const moreColors = palette[hasOtherActiveAlarm ? 'danger' : 'neutral'];
 
-  if (isListOpen && !(isFocused && hasOthers)) {
+  if (isListOpen && !hasOthers) {
     setIsListOpen(false);
   }
 

@@ -10,6 +10,7 @@ interface Props {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  primaryAction?: 'confirm' | 'cancel';
   onConfirm: () => void;
   onClose: () => void;
   busy?: boolean;
@@ -23,6 +24,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
+  primaryAction = 'confirm',
   onConfirm,
   onClose,
   busy,
@@ -37,9 +39,14 @@ export function ConfirmSheet({
       {errorMessage !== undefined && (
         <Callout announced message={errorMessage} />
       )}
-      <Button label={confirmLabel} busy={busy} onPress={onConfirm} />
       <Button
-        variant="outlined"
+        variant={primaryAction === 'confirm' ? 'primary' : 'outlined'}
+        label={confirmLabel}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button
+        variant={primaryAction === 'cancel' ? 'primary' : 'outlined'}
         label={cancelLabel ?? t('common.cancel')}
         onPress={onClose}
       />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { elevations, radii, space } from '../../theme/metrics';
+import { elevations, radii } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { ScrollingBody } from './ScrollingBody';
 
 interface Props {
   header?: ReactNode;
@@ -27,13 +28,7 @@ export function MapSheetScreen({ header, map, footer, children }: Props) {
           { backgroundColor: palette.page, paddingBottom: insets.bottom },
         ]}
       >
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <ScrollingBody footer={footer}>{children}</ScrollingBody>
       </View>
     </View>
   );
@@ -50,6 +45,4 @@ const styles = StyleSheet.create({
     boxShadow: elevations.sheet,
     overflow: 'hidden',
   },
-  content: { gap: space.md, padding: space.lg, paddingBottom: space.sm },
-  footer: { gap: space.md, padding: space.lg, paddingTop: space.sm },
 });

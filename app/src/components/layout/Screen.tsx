@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { ScrollingBody } from './ScrollingBody';
 
 interface Props {
   header?: ReactNode;
@@ -27,19 +27,11 @@ export function Screen({ header, footer, children }: Props) {
       ]}
     >
       {header}
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <ScrollingBody footer={footer}>{children}</ScrollingBody>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, gap: space.md, padding: space.lg },
-  footer: { gap: space.md, padding: space.lg, paddingTop: space.sm },
 });

@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,13 +10,17 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, space } from '../../theme/metrics';
 import { brandColors, palettes } from '../../theme/palette';
 import { ColorSchemeContext } from '../../theme/usePalette';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { SetOpenSheetCountContext } from './SheetHost';
+
+const ENTERING_ANIMATION = FadeInDown.duration(150);
 
 interface Props {
   title: string;
@@ -29,7 +34,15 @@ export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const colorScheme = useContext(ColorSchemeContext);
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+  const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
+
+  // It would otherwise cover the next screen, such as one that a notification opens.
+  useEffect(
+    () => navigation?.addListener('blur', () => onClose()),
+    [navigation, onClose],
+  );
 
   useEffect(() => {
     setOpenSheetCount?.(count => count + 1);
@@ -60,7 +73,8 @@ export function Sheet({ title, onClose, children }: Props) {
             onPress={onClose}
             style={styles.backdrop}
           />
-          <View
+          <Animated.View
+            entering={ENTERING_ANIMATION}
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onClose}
@@ -68,6 +82,7 @@ export function Sheet({ title, onClose, children }: Props) {
               styles.sheet,
               {
                 backgroundColor: palettes[colorScheme].page,
+                borderColor: palettes[colorScheme].line,
                 paddingBottom: insets.bottom,
               },
             ]}
@@ -85,7 +100,7 @@ export function Sheet({ title, onClose, children }: Props) {
             <ScrollView contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-          </View>
+          </Animated.View>
         </View>
       </ColorSchemeContext>
     </Portal>
@@ -97,6 +112,7 @@ const styles = StyleSheet.create({
   backdrop: { flexGrow: 1, minHeight: space.xl },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

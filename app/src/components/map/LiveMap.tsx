@@ -100,7 +100,11 @@ export function LiveMap({
       <View
         style={[
           styles.recenter,
-          { top: topInset + space.sm, backgroundColor: palette.card },
+          {
+            top: topInset + space.sm,
+            backgroundColor: palette.card,
+            borderColor: palette.line,
+          },
         ]}
       >
         <IconButton
@@ -119,6 +123,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.sm,
     borderRadius: radii.round,
+    borderWidth: 1,
     boxShadow: elevations.floating,
   },
 });

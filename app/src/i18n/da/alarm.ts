@@ -8,6 +8,7 @@ export const alarm: typeof en.alarm = {
     countdownStarted: 'Alarm om 3 sekunder. Aktivér igen for at stoppe.',
   },
   distanceAway: '{{distance}} væk',
+  travelTime: 'ca. {{duration}}',
   goingCount: '{{count}} på vej',
   location: {
     title: 'Læs dette op for 112',
@@ -46,7 +47,7 @@ export const alarm: typeof en.alarm = {
     waiting: 'Venter på, at nogen svarer',
     nobodyAlerted: 'Ring 112. Ingen har fået alarmen.',
     nobodyComing: 'Ring 112. Ingen er på vej endnu.',
-    stillLooking: 'Bavn alarmerer dem, der kommer i nærheden.',
+    stillLooking: 'Bavn leder stadig efter folk i nærheden.',
     going_one: '{{count}} person er på vej',
     going_other: '{{count}} personer er på vej',
     alerted: '{{count}} alarmeret',
@@ -62,7 +63,6 @@ export const alarm: typeof en.alarm = {
       'Du er logget på en anden telefon. Se dine hjælpere, og afslut alarmen der. Denne telefon sender fortsat sin position.',
   },
   helper: {
-    travelTime: 'ca. {{duration}}',
     noPosition: 'På vej · ukendt afstand',
     arrived: 'Melder at være hos dig',
     code: 'Spørg efter koden {{code}}',
@@ -88,8 +88,7 @@ export const alarm: typeof en.alarm = {
     titles: { nearby: 'Alarm i nærheden', circle: 'Alarm i din kreds' },
     raised: 'Startet {{age}}',
     position: 'Position',
-    onFoot: '{{duration}} til fods',
-    estimatedOnFoot: 'ca. {{duration}} til fods',
+    nobodyGoing: 'ingen på vej',
     awaitingPosition:
       'Ingen position endnu. Den vises, så snart telefonen finder den.',
     positionHidden: 'Positionen er skjult, indtil du tager af sted.',

@@ -70,7 +70,7 @@ export const home: typeof en.home = {
   },
   result: {
     endedTitle: 'Din alarm er afsluttet',
-    resolved_pin: 'Du afsluttede den med din pinkode',
+    resolved_pin: 'Du brugte din pinkode',
     resolved_contact: 'Du og en hjælper har bekræftet, at du er i sikkerhed',
     safeWith: 'I sikkerhed hos {{name}}',
     expiredTitle: 'Din alarm er udløbet',

@@ -6,6 +6,7 @@ export const alarm = {
     countdownStarted: 'Alarm in 3 seconds. Activate again to stop.',
   },
   distanceAway: '{{distance}} away',
+  travelTime: 'about {{duration}}',
   goingCount: '{{count}} going',
   location: {
     title: 'Read this to 112',
@@ -44,7 +45,7 @@ export const alarm = {
     waiting: 'Waiting for someone to answer',
     nobodyAlerted: 'Call 112. Nobody has been alerted.',
     nobodyComing: 'Call 112. Nobody is on the way yet.',
-    stillLooking: 'Bavn alerts members who come within range.',
+    stillLooking: 'Bavn keeps looking for members nearby.',
     going_one: '{{count}} person is on the way',
     going_other: '{{count}} people are on their way',
     alerted: '{{count}} alerted',
@@ -60,7 +61,6 @@ export const alarm = {
       'You have signed in on another phone. See your helpers and end the alarm there. This phone keeps sending its position.',
   },
   helper: {
-    travelTime: 'about {{duration}}',
     noPosition: 'On the way · distance unknown',
     arrived: 'Says they are with you',
     code: 'Ask for the code {{code}}',
@@ -86,8 +86,7 @@ export const alarm = {
     titles: { nearby: 'Alarm nearby', circle: 'Alarm in your circle' },
     raised: 'Raised {{age}}',
     position: 'Position',
-    onFoot: '{{duration}} on foot',
-    estimatedOnFoot: 'about {{duration}} on foot',
+    nobodyGoing: 'nobody going',
     awaitingPosition:
       'No position yet. It appears as soon as the phone finds it.',
     positionHidden: 'The position is hidden until you set off.',

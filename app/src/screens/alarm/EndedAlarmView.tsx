@@ -6,7 +6,7 @@ import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatSubjectName } from '../../i18n/formatName';
+import { formatShortName } from '../../i18n/formatName';
 import { formatClockTime } from '../../i18n/formatTime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type EndedAlarm, endNoticeRead } from '../../store/slices/alarmsSlice';
@@ -19,7 +19,7 @@ export function EndedAlarmView({ alarm }: { alarm: EndedAlarm }) {
   const isForeground = useAppSelector(state => state.device.isForeground);
   const isVisible = useIsFocused() && isForeground;
   const message = t(`alarm.end.messages.${alarm.state}`, {
-    name: formatSubjectName(t, alarm.sender.displayName),
+    name: formatShortName(t, alarm.sender.displayName),
     time: formatClockTime(t, alarm.endedAt),
   });
   useAnnouncement(message);

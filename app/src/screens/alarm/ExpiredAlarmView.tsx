@@ -18,13 +18,14 @@ interface Props {
   message: string;
 }
 
-/** The server gives the trail to the circle only, and answers other recipients with 404. */
+/** The server gives the trail to the circle only. */
 export function ExpiredAlarmView({ alarm, message }: Props) {
   const { t } = useTranslation();
   const trailQuery = useGetAlarmTrailQuery(alarm.id, {
     refetchOnMountOrArgChange: true,
   });
-  const isDenied = toRequestFailure(trailQuery.error).code === 'not_found';
+  const { code } = toRequestFailure(trailQuery.error);
+  const isDenied = code === 'forbidden' || code === 'not_found';
   const trail = isDenied ? [] : (trailQuery.data?.points ?? []);
   const position = trail.at(-1);
   const { displayName } = alarm.sender;

@@ -46,6 +46,7 @@ export function NotSentView() {
           message={t('alarm.notSent.stopMessage')}
           confirmLabel={t('alarm.notSent.stopConfirm')}
           cancelLabel={t('alarm.notSent.keepTrying')}
+          primaryAction="cancel"
           onConfirm={() => dispatch(stopTrying())}
           onClose={() => setIsStopSheetOpen(false)}
         >

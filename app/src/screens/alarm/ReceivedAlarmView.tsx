@@ -59,6 +59,9 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const responseState = alarm.response.state;
+  // A short screen shows only the first card: the directions until the two have met.
+  const isConfirming =
+    responseState === 'arrived' || alarm.response.isConfirmedBySender;
   return (
     <MapSheetScreen
       header={<TitleBar title={t(`alarm.detail.titles.${alarm.role}`)} />}
@@ -74,8 +77,9 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
     >
       <SenderRow alarm={alarm} />
       <OfflineCallout message={t('alarm.detail.offline')} />
-      <ResponseStatus alarm={alarm} />
+      {isConfirming && <ResponseStatus alarm={alarm} />}
       <DirectionsCard alarm={alarm} />
+      {!isConfirming && <ResponseStatus alarm={alarm} />}
       <View style={styles.advice}>
         <Icon name="info" color={palette.quietText} size={20} />
         <Text variant="detail" style={styles.adviceText}>

@@ -91,7 +91,7 @@ test('an expired alarm shows the circle its last position', async () => {
 test('an expired alarm is "not confirmed safe" for a member with no trail', async () => {
   const app = await renderAlarmDetail();
   app.http.setHandler(`GET ${ALARM_PATH}/trail`, () =>
-    createErrorResponse('not_found'),
+    createErrorResponse('forbidden'),
   );
   await app.receiveEvent(createEndEvent({ state: 'expired' }));
   await advanceRenderedTime(SECOND_MS);
@@ -99,4 +99,17 @@ test('an expired alarm is "not confirmed safe" for a member with no trail', asyn
     screen.getByText('No contact for 2 hours, not confirmed safe'),
   ).toBeVisible();
   expect(screen.queryByText('Try again')).toBeNull();
+});
+
+test('a position update does not re-render the actions', async () => {
+  const app = await renderAlarmDetail();
+  const initialProps = screen.getByText('I’m going').props;
+  await app.receiveEvent({
+    type: 'location.updated',
+    parentType: 'alarm',
+    parentId: RECEIVED_ALARM_ID,
+    location: createPosition({ northM: 200 }),
+  });
+  expect(screen.getByText('about 3 min')).toBeVisible();
+  expect(screen.getByText('I’m going').props).toBe(initialProps);
 });

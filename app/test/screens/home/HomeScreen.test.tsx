@@ -68,7 +68,7 @@ describe('the top slot', () => {
     expect(screen.getByText('Ida Skov needs help')).toBeVisible();
     await pressButton(/^1 more/);
     await pressButton(/Karen Lund needs help/);
-    expect(screen.getByText('900 m north')).toBeVisible();
+    expect(screen.getByRole('button', { name: /900 m north/ })).toBeVisible();
   });
 
   test('puts an unanswered alarm before a nearer, declined one', async () => {
@@ -77,6 +77,20 @@ describe('the top slot', () => {
     await app.receiveEvent(createAlarmEvent('Ida Skov', 300, { response }));
     await app.receiveEvent(createAlarmEvent('Karen Lund', 900));
     expect(screen.getByText('Karen Lund needs help')).toBeVisible();
+  });
+
+  test('updates a distance without re-rendering SOS', async () => {
+    const app = await renderSignedIn();
+    await app.receiveEvent(createAlarmEvent('Ida Skov', 300));
+    const initialProps = screen.getByText('SOS').props;
+    await app.receiveEvent({
+      type: 'location.updated',
+      parentType: 'alarm',
+      parentId: createId(300),
+      location: createPosition({ northM: 200 }),
+    });
+    expect(screen.getByText(/^200 m away/)).toBeVisible();
+    expect(screen.getByText('SOS').props).toBe(initialProps);
   });
 
   test('shows an end notice until it is closed', async () => {

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+
+interface Props {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Scrolling content above a pinned footer. A divider shows that content continues under the footer. */
+export function ScrollingBody({ footer, children }: Props) {
+  const palette = usePalette();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - viewportHeight > space.sm;
+  return (
+    <>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          Boolean(footer) && styles.aboveFooter,
+        ]}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
+        {children}
+      </ScrollView>
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { borderColor: isOverflowing ? palette.line : palette.page },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  aboveFooter: { paddingBottom: space.sm },
+  footer: {
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+  },
+});
