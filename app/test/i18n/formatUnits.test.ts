@@ -49,7 +49,7 @@ test.each([
 
 test.each([
   [-3000, 'just now', 'lige nu'],
-  [59_999, '59 seconds ago', 'for 59 sekunder siden'],
+  [59_999, '59 seconds ago', 'for 59 sek. siden'],
   [MINUTE_MS, '1 min ago', 'for 1 min. siden'],
   [HOUR_MS, '1 hour ago', 'for 1 time siden'],
   [65 * MINUTE_MS, '1 h 5 min ago', 'for 1 t. 5 min. siden'],

@@ -42,7 +42,10 @@ function ignoreKeyEvents(handler: () => void) {
   };
 }
 
-/** Keep it out of scroll views, which would take over a drifting touch. */
+/**
+ * Keep it out of scroll views, which would take over a drifting touch.
+ * A second finger on the button fails the long press and resets the ring.
+ */
 export function SosButton({
   diameter = COMPACT_DIAMETER,
   onHoldCompleted,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAcceptedContacts } from '../../hooks/useAcceptedContacts';
 import type { HoldSource } from '../../hooks/useSosHold';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
@@ -18,6 +19,17 @@ interface Props {
   onHoldChange: (source: HoldSource | null) => void;
 }
 
+function RecipientSummary() {
+  const { t } = useTranslation();
+  const count = useAcceptedContacts()?.length;
+  if (count === undefined) {
+    return t('home.recipients.unknownCircle');
+  }
+  return t(`home.recipients.${count > 0 ? 'withCircle' : 'emptyCircle'}`, {
+    count,
+  });
+}
+
 /** SOS and its caption, sized to the space between Home's fixed slots. */
 export function SosPanel({ fontScale, holdSource, onHoldChange }: Props) {
   const { t } = useTranslation();
@@ -25,7 +37,6 @@ export function SosPanel({ fontScale, holdSource, onHoldChange }: Props) {
   const [panelHeight, setPanelHeight] = useState(Infinity);
   const captionHeight = CAPTION_HEIGHT * fontScale;
   const availableHeight = panelHeight - captionHeight - space.lg;
-  const holdState = holdSource ?? 'idle';
   return (
     <View
       style={styles.panel}
@@ -44,10 +55,14 @@ export function SosPanel({ fontScale, holdSource, onHoldChange }: Props) {
       />
       <View style={[styles.caption, { height: captionHeight }]}>
         <Text variant="heading" centered numberOfLines={1}>
-          {t(`home.hold.${holdState}.title`)}
+          {t(`home.hold.${holdSource ?? 'idle'}.title`)}
         </Text>
         <Text variant="detail" centered numberOfLines={1} adjustsFontSizeToFit>
-          {t(`home.hold.${holdState}.detail`)}
+          {holdSource ? (
+            t(`home.hold.${holdSource}.detail`)
+          ) : (
+            <RecipientSummary />
+          )}
         </Text>
       </View>
     </View>

@@ -1,27 +1,39 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { elevations, radii } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { ScrollingBody } from './ScrollingBody';
 
+const MIN_MAP_HEIGHT_RATIO = 0.27;
+
 interface Props {
   header?: ReactNode;
   /** A `LiveMap`, followed by any controls that float over it. */
   map: ReactNode;
+  /** Height of a control over the top of the map. It is added to the map's minimum height. */
+  mapTopInset?: number;
   /** The main actions, pinned below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A map under a sheet. The sheet grows with its content, then scrolls. */
-export function MapSheetScreen({ header, map, footer, children }: Props) {
+export function MapSheetScreen({
+  header,
+  map,
+  mapTopInset = 0,
+  footer,
+  children,
+}: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const minHeight =
+    useWindowDimensions().height * MIN_MAP_HEIGHT_RATIO + mapTopInset;
   return (
     <View style={[styles.screen, { backgroundColor: palette.page }]}>
       {header}
-      <View style={styles.map}>{map}</View>
+      <View style={[styles.map, { minHeight }]}>{map}</View>
       <View
         style={[
           styles.sheet,
@@ -36,7 +48,7 @@ export function MapSheetScreen({ header, map, footer, children }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  map: { flexGrow: 1, minHeight: '30%', overflow: 'hidden' },
+  map: { flexGrow: 1, overflow: 'hidden' },
   sheet: {
     flexShrink: 1,
     marginTop: -radii.sheet,

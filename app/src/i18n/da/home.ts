@@ -2,15 +2,17 @@ import type { en } from '../en';
 
 export const home: typeof en.home = {
   hold: {
-    idle: {
-      title: 'Hold nede i 3 sekunder',
-      detail: 'Alarmerer folk i nærheden og din kreds',
-    },
+    idle: { title: 'Hold nede i 3 sekunder' },
     touch: { title: 'Bliv ved med at holde', detail: 'Slip for at fortryde' },
     assistive: {
       title: 'Tæller ned',
       detail: 'Tryk på SOS igen for at fortryde',
     },
+  },
+  recipients: {
+    unknownCircle: 'Alarmerer folk i nærheden og din kreds',
+    withCircle: 'Alarmerer folk nær dig og {{count}} i din kreds',
+    emptyCircle: 'Alarmerer folk i nærheden',
   },
   subscription: {
     trial_one: 'Sidste gratis dag',

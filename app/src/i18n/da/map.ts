@@ -10,5 +10,5 @@ export const map: typeof en.map = {
   distanceFromPlace: '{{distance}} fra {{place}}',
   live: 'Live',
   accuracyAndAge: 'Inden for {{accuracy}} · {{age}}',
-  stalePosition: 'Seneste position {{age}}, inden for {{accuracy}}',
+  stalePosition: 'Sidst set {{age}}, inden for {{accuracy}}',
 };

@@ -1,11 +1,13 @@
 export const home = {
   hold: {
-    idle: {
-      title: 'Hold for 3 seconds',
-      detail: 'Alerts members nearby and your circle',
-    },
+    idle: { title: 'Hold for 3 seconds' },
     touch: { title: 'Keep holding', detail: 'Let go to cancel' },
     assistive: { title: 'Counting down', detail: 'Press SOS again to cancel' },
+  },
+  recipients: {
+    unknownCircle: 'Alerts members nearby and your circle',
+    withCircle: 'Alerts members nearby and {{count}} in your circle',
+    emptyCircle: 'Alerts members nearby',
   },
   subscription: {
     trial_one: 'Last free day',

@@ -1,11 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
-import { useCommand } from '../../hooks/useCommand';
+import { useFetchOnMount } from '../../hooks/useFetchOnMount';
 import type { ScreenProps } from '../../navigation/routes';
 import { fetchAlarm } from '../../services/alarm/alarmCommands';
 import { selectEndedAlarm } from '../../store/alarmSelectors';
@@ -22,13 +21,7 @@ export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
     shallowEqual,
   );
   const endedAlarm = useAppSelector(state => selectEndedAlarm(state, alarmId));
-  const { runCommand, isPending, failure } = useCommand();
-  const [wasLoaded, setWasLoaded] = useState(false);
-  const refetch = useCallback(
-    () => runCommand(fetchAlarm(alarmId), () => setWasLoaded(true)),
-    [alarmId, runCommand],
-  );
-  useEffect(refetch, [refetch]);
+  const query = useFetchOnMount(fetchAlarm, alarmId);
 
   if (endedAlarm) {
     return <EndedAlarmView alarm={endedAlarm} />;
@@ -38,7 +31,7 @@ export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
   }
   return (
     <Screen header={<TitleBar title={t('alarm.detail.title')} />}>
-      {failure?.code === 'not_found' || wasLoaded ? (
+      {query.error?.code === 'not_found' || query.isSuccess ? (
         <StatusMessage
           icon="notifications-off"
           tone="neutral"
@@ -46,9 +39,7 @@ export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
           message={t('alarm.detail.unavailableMessage')}
         />
       ) : (
-        <QueryStatus
-          query={{ error: failure, isFetching: isPending, refetch }}
-        />
+        <QueryStatus query={query} />
       )}
     </Screen>
   );

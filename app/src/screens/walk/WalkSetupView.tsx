@@ -92,6 +92,7 @@ export function WalkSetupView() {
           </Screen>
         ) : (
           <MapSheetScreen
+            mapTopInset={SEARCH_FIELD_INSET}
             map={
               <LiveMap
                 markers={markers}
