@@ -11,3 +11,14 @@ export const subscriptionSchema = z.object({
   renewsAt: timestampSchema.nullable(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
+
+/** Body of `PUT /me/subscription`. */
+export const purchaseRequestSchema = z.object({
+  /** The store's purchase token or signed transaction. */
+  proof: z
+    .string()
+    .regex(
+      /^[\x20-\x7e]{1,16384}$/,
+      'must be 1 to 16384 printable ASCII characters',
+    ),
+});

@@ -7,6 +7,7 @@ export * from './errors';
 export * from './geo';
 export * from './history';
 export * from './identity';
+export * from './legal';
 export * from './locations';
 export * from './members';
 export * from './paths';

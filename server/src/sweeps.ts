@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@bavn/protocol';
-import { accountSweeps } from './account/sweeps';
 import { alarmSweeps } from './alarms/sweeps';
 import { billingSweeps } from './billing/sweeps';
 import { circleSweeps } from './circle/sweeps';
@@ -25,7 +24,6 @@ const sweeps: Record<string, Sweep> = {
   ...circleSweeps,
   ...walkSweeps,
   ...billingSweeps,
-  ...accountSweeps,
   ...realtimeSweeps,
 };
 

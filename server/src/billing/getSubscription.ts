@@ -5,10 +5,11 @@ function getStatus(member: MemberRow, now: Date): Subscription['status'] {
   if (member.accessEndsAt <= now) {
     return 'expired';
   }
-  if (member.subscriptionPlan === null) {
-    return 'trial';
+  if (member.subscriptionWillRenew) {
+    return 'active';
   }
-  return member.subscriptionWillRenew ? 'active' : 'cancelled';
+  const paidUntil = member.subscriptionRenewsAt;
+  return paidUntil && paidUntil > now ? 'cancelled' : 'trial';
 }
 
 export function getSubscription(member: MemberRow, now: Date): Subscription {
