@@ -82,7 +82,9 @@ test('only the member can reset a forgotten PIN, and the alarm stays active mean
       .selectFrom('alarms')
       .select(['state', 'sessionId'])
       .execute();
-  const phone = await openFreshPhone({ permissions: { location: 'granted' } });
+  const phone = await openFreshPhone({
+    permissions: { location: 'granted', microphone: 'granted' },
+  });
   await signInAs(phone, 'Freja Lund');
   await phone.holdSos();
   await phone.tapButton('Cancel with PIN');
@@ -98,6 +100,11 @@ test('only the member can reset a forgotten PIN, and the alarm stays active mean
   expect(await readAlarms()).toEqual([
     { state: 'active', sessionId: expect.any(String) },
   ]);
+  for (const table of ['locationPoints', 'recordings'] as const) {
+    const countRows = async () =>
+      (await server.context.db.selectFrom(table).selectAll().execute()).length;
+    await expect.poll(countRows).toBeGreaterThan(await countRows());
+  }
 
   await phone.typePin('2580');
   await phone.tapButton('End the alarm');
