@@ -1,8 +1,9 @@
 import type { BrowserContext } from '@playwright/test';
 
 const LOCAL_HOSTNAMES = ['', 'localhost', '127.0.0.1'];
+const ASSET_TYPES = ['script', 'stylesheet', 'font', 'image', 'media'];
 
-/** Collects console errors and warnings, page errors and requests to outside hosts. */
+/** Collects console errors and warnings, page errors, missing assets and requests to outside hosts. */
 export class BrowserMonitor {
   private readonly problems: string[] = [];
   /** Chromium logs every 4xx response, also an expected one such as a wrong PIN. */
@@ -23,6 +24,12 @@ export class BrowserMonitor {
       this.problems.push(`page error: ${stack || message}`);
     });
     context.on('request', request => this.checkHost(request.url()));
+    context.on('response', response => {
+      const isAsset = ASSET_TYPES.includes(response.request().resourceType());
+      if (isAsset && response.status() >= 400) {
+        this.problems.push(`missing asset: ${response.url()}`);
+      }
+    });
     context.on('page', page =>
       page.on('websocket', socket => this.checkHost(socket.url())),
     );
