@@ -5,7 +5,7 @@ import { getDevDatabaseUrl } from './databaseAdmin';
 export class PrerequisiteError extends Error {}
 
 /** Returns one line for a missing prerequisite, or `undefined` for any other error. */
-export function describeStartupError(error: unknown): string | undefined {
+function describeStartupError(error: unknown): string | undefined {
   if (error instanceof PrerequisiteError || error instanceof MapImportError) {
     return error.message;
   }

@@ -6,9 +6,9 @@ import { HOUR_MS } from '@bavn/protocol';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import type { TestServer } from '../support/testServer';
+import type { TemporaryDevServer } from '@bavn/dev/test/support/temporaryDevServer';
 
-function listStoredChunks(server: TestServer) {
+function listStoredChunks(server: TemporaryDevServer) {
   return server.context.db
     .selectFrom('recordings')
     .selectAll()
