@@ -4,8 +4,9 @@ import appConfig from '@bavn/app/app.json';
 import { createApp } from '@bavn/app/src/createApp';
 import { readBuildSettings } from '@bavn/app/src/device/buildSettings';
 import { createDevicePorts } from '@bavn/app/src/device/createDevicePorts';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { createLocalBilling } from '../billing/localBilling';
 import { createLocalPushChannel } from '../push/localPushChannel';
 
 /** `npm run android` forwards this port to the development machine. */
@@ -13,11 +14,12 @@ const DEV_SERVER_URL = 'http://localhost:3000';
 
 const settings = readBuildSettings();
 const serverUrl = settings.serverUrl || DEV_SERVER_URL;
+const devicePorts = createDevicePorts({ ...settings, serverUrl });
 
 const App = createApp({
-  ...createDevicePorts({ ...settings, serverUrl }),
+  ...devicePorts,
   pushChannel: createLocalPushChannel({ serverUrl, pushToken: createUuid() }),
-  billing: null,
+  billing: createLocalBilling(devicePorts.network, Platform.OS),
 });
 
 AppRegistry.registerComponent(appConfig.name, () => App);

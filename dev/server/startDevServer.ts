@@ -2,6 +2,8 @@ import type { Writable } from 'node:stream';
 import { buildServer } from '@bavn/server/src/buildServer';
 import type { Settings } from '@bavn/server/src/settings';
 import { scheduleSweeps } from '@bavn/server/src/sweeps';
+import { LocalStore } from '../billing/LocalStore';
+import { registerStoreRoutes } from '../billing/storeRoutes';
 import { mountBroker } from '../broker/mountBroker';
 import { installDevMap } from '../maps/installDevMap';
 import { PushRelay } from '../push/pushRelay';
@@ -30,6 +32,7 @@ export async function startDevServer(options: DevServerOptions) {
   const url = `http://localhost:${options.port}`;
   const clock = new OffsetClock();
   const pushRelay = new PushRelay();
+  const localStore = new LocalStore(clock);
   const { server, context } = await buildServer({
     settings: createDevSettings({
       DATABASE_URL: options.databaseUrl,
@@ -39,15 +42,17 @@ export async function startDevServer(options: DevServerOptions) {
     }),
     clock,
     pushSender: pushRelay,
-    purchaseVerifier: null,
+    purchaseVerifier: localStore,
     logStream: options.logStream,
   });
 
   await clock.loadOffset(context.db);
+  await localStore.loadSubscriptions(context.db);
   await seedTestMembers(context);
   await installDevMap(server, context, options.mapExtractPath);
   mountBroker(server, context.settings);
   pushRelay.registerRoute(server);
+  registerStoreRoutes(server, context, localStore);
   registerDevRoutes(server, context, clock);
   if (options.webMiddleware) {
     registerBrowserBridge(server, url, options.webMiddleware);

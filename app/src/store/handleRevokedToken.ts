@@ -1,13 +1,18 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { sessionEnded } from './actions';
+import type { SessionState } from './slices/sessionSlice';
 import { sessionReplaced } from './slices/sosSlice';
 import type { SosState } from './slices/sosState';
 
 /** Ends the session, except on the device that raised the active alarm: that one keeps uploading. */
 export function handleRevokedToken() {
-  return (dispatch: Dispatch, getState: () => { sos: SosState }): void => {
+  return (
+    dispatch: Dispatch,
+    getState: () => { session: SessionState; sos: SosState },
+  ): void => {
     const { attempt } = getState().sos;
     const isUploading = attempt?.phase === 'active' && attempt.isRaisedHere;
-    dispatch(isUploading ? sessionReplaced() : sessionEnded('revoked'));
+    const reason = getState().session.isDeletionPending ? 'deleted' : 'revoked';
+    dispatch(isUploading ? sessionReplaced() : sessionEnded(reason));
   };
 }

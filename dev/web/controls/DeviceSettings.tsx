@@ -4,6 +4,7 @@ import type { SimulatedDevice } from '../device/SimulatedDevice';
 import { useDeviceState } from '../device/useDeviceState';
 import { Field } from '../Field';
 import { PermissionList } from '../systemUi/PermissionList';
+import { StoreControls } from './StoreControls';
 
 interface Props {
   device: SimulatedDevice;
@@ -46,6 +47,7 @@ export function DeviceSettings({ device, onClose }: Props) {
             }
           />
         </Field>
+        <StoreControls device={device} />
       </div>
       <div className="button-row">
         <button onClick={onClose}>Back</button>

@@ -1,5 +1,6 @@
 import appManifest from '@bavn/app/package.json';
 import type { Ports } from '@bavn/app/src/ports';
+import { createLocalBilling } from '../../billing/localBilling';
 import { isAppFocused } from '../device/deviceState';
 import type { OperatingSystem } from '../device/startOperatingSystem';
 import { createMediaPorts } from '../media/createMediaPorts';
@@ -34,7 +35,7 @@ export function createBrowserPorts(system: OperatingSystem): Ports {
     tokenStore: createTokenStore(storage),
     identityBroker: createIdentityBroker(system),
     pushChannel: createPushChannel(system),
-    billing: null,
+    billing: createLocalBilling(network, device.preset.id),
     notifier: createNotifier(system),
     location: createLocationProvider(device),
     permissions: createPermissionsPort(device),

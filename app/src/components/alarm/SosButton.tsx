@@ -31,6 +31,8 @@ interface Props {
   diameter?: number;
   onHoldCompleted: () => void;
   onHoldChange?: (source: HoldSource | null) => void;
+  /** When set, the first touch calls it and no hold starts. */
+  onBlockedTouch?: () => void;
 }
 
 /** The gesture also reports key presses, which `onPress` handles. */
@@ -50,19 +52,21 @@ export function SosButton({
   diameter = COMPACT_DIAMETER,
   onHoldCompleted,
   onHoldChange,
+  onBlockedTouch,
 }: Props) {
   const { t } = useTranslation();
   const { hold, startHold, cancelHold, completeHold } =
     useSosHold(onHoldCompleted);
   const holdSource = hold?.source ?? null;
   const isAssistiveHold = holdSource === 'assistive';
+  const handleTouch = onBlockedTouch ?? startHold;
   const gesture = useLongPressGesture({
     testID: 'sos-hold',
     minDuration: HOLD_DURATION_MS,
     maxDistance: MAX_DRIFT_DISTANCE,
     shouldCancelWhenOutside: false,
     disableReanimated: true,
-    onBegin: ignoreKeyEvents(() => startHold('touch')),
+    onBegin: ignoreKeyEvents(() => handleTouch('touch')),
     onActivate: ignoreKeyEvents(completeHold),
     onFinalize: ignoreKeyEvents(cancelHold),
   });
@@ -76,7 +80,7 @@ export function SosButton({
     if (hold) {
       cancelHold();
     } else {
-      startHold('assistive');
+      handleTouch('assistive');
     }
   }
 

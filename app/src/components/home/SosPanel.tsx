@@ -17,6 +17,7 @@ interface Props {
   fontScale: number;
   holdSource: HoldSource | null;
   onHoldChange: (source: HoldSource | null) => void;
+  onBlockedTouch?: () => void;
 }
 
 function RecipientSummary() {
@@ -31,7 +32,12 @@ function RecipientSummary() {
 }
 
 /** SOS and its caption, sized to the space between Home's fixed slots. */
-export function SosPanel({ fontScale, holdSource, onHoldChange }: Props) {
+export function SosPanel({
+  fontScale,
+  holdSource,
+  onHoldChange,
+  onBlockedTouch,
+}: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [panelHeight, setPanelHeight] = useState(Infinity);
@@ -51,6 +57,7 @@ export function SosPanel({ fontScale, holdSource, onHoldChange }: Props) {
           MAX_DIAMETER,
         )}
         onHoldChange={onHoldChange}
+        onBlockedTouch={onBlockedTouch}
         onHoldCompleted={() => dispatch(raiseAlarm())}
       />
       <View style={[styles.caption, { height: captionHeight }]}>

@@ -1,36 +1,41 @@
-import { DAY_MS, MINUTE_MS } from '@bavn/protocol';
+import type { Member } from '@bavn/protocol';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useServerTime } from '../../hooks/useServerTime';
-import { formatDate } from '../../i18n/formatTime';
+import { StyleSheet } from 'react-native';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { formatEntitlement } from '../../i18n/formatEntitlement';
 import { useAppSelector } from '../../store/hooks';
 import { Pill } from '../common/Pill';
+import { Touchable } from '../common/Touchable';
 
-const WARNING_DAY_COUNT = 7;
-
-export function SubscriptionPill() {
+function EntitlementPill({ member }: { member: Member }) {
   const { t } = useTranslation();
-  const member = useAppSelector(state => state.session.member);
-  const nowMs = useServerTime(MINUTE_MS);
-  if (!member) {
-    return null;
-  }
-  const { status, plan, renewsAt } = member.subscription;
-  if (status === 'active') {
-    return plan && <Pill label={t(`home.subscription.${plan}`)} />;
-  }
-  const endsAt = (status === 'cancelled' && renewsAt) || member.trialEndsAt;
-  const daysLeft = Math.ceil((Date.parse(endsAt) - nowMs) / DAY_MS);
-  if (status === 'expired' || daysLeft <= 0) {
-    return <Pill tone="caution" label={t('home.subscription.expired')} />;
-  }
+  const entitlement = useEntitlement(member);
   return (
     <Pill
-      tone={daysLeft <= WARNING_DAY_COUNT ? 'caution' : 'info'}
+      tone={entitlement.needsAttention ? 'caution' : 'info'}
       label={
-        status === 'trial'
-          ? t('home.subscription.trial', { count: daysLeft })
-          : t('home.subscription.cancelled', { date: formatDate(t, endsAt) })
+        entitlement.status === 'trial'
+          ? t('billing.trialDays', { count: entitlement.remainingDayCount })
+          : formatEntitlement(t, entitlement)
       }
     />
   );
 }
+
+export function SubscriptionPill() {
+  const navigation = useNavigation();
+  const member = useAppSelector(state => state.session.member);
+  return (
+    member && (
+      <Touchable
+        onPress={() => navigation.navigate('Subscription')}
+        style={styles.button}
+      >
+        <EntitlementPill member={member} />
+      </Touchable>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ button: { justifyContent: 'center' } });

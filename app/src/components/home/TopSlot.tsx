@@ -12,6 +12,7 @@ import { Touchable } from '../common/Touchable';
 import { Sheet } from '../layout/Sheet';
 import { CoverageCard } from './CoverageCard';
 import { type AlarmRouteName, HomeAlarmCard } from './HomeAlarmCard';
+import { SubscriptionWarning } from './SubscriptionWarning';
 
 const MIN_REGULAR_WIDTH = 370;
 
@@ -40,7 +41,12 @@ export function TopSlot() {
   }
 
   if (firstId === undefined) {
-    return <CoverageCard isNarrow={isNarrow} />;
+    return (
+      <SubscriptionWarning
+        isNarrow={isNarrow}
+        fallback={<CoverageCard isNarrow={isNarrow} />}
+      />
+    );
   }
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePorts } from '../../hooks/usePorts';
+import { useExternalLink } from '../../hooks/useExternalLink';
 import { useAppDispatch } from '../../store/hooks';
 import { languageSelected } from '../../store/slices/preferencesSlice';
 import { Button } from '../common/Button';
@@ -9,17 +9,12 @@ import { Callout } from '../common/Callout';
 
 const OFFICIAL_SOURCES = ['emergency', 'mitId'] as const;
 
-/** The official sources, and the switch to the other language. */
+/** The official sources, the privacy text, and the switch to the other language. */
 export function WelcomeLinks() {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
-  const { externalApps } = usePorts();
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-
-  function openUrl(url: string): void {
-    setFailedUrl(null);
-    externalApps.openUrl(url).catch(() => setFailedUrl(url));
-  }
+  const navigation = useNavigation();
+  const { openUrl, errorMessage } = useExternalLink();
 
   return (
     <>
@@ -36,15 +31,21 @@ export function WelcomeLinks() {
         <Button
           variant="link"
           size="small"
+          label={t('about.privacy')}
+          onPress={() =>
+            navigation.navigate('LegalDocument', { document: 'privacy' })
+          }
+        />
+        <Button
+          variant="link"
+          size="small"
           label={t('join.otherLanguage')}
           onPress={() =>
             dispatch(languageSelected(i18n.language === 'da' ? 'en' : 'da'))
           }
         />
       </View>
-      {failedUrl !== null && (
-        <Callout announced message={t('join.linkFailed', { url: failedUrl })} />
-      )}
+      {errorMessage !== null && <Callout announced message={errorMessage} />}
     </>
   );
 }

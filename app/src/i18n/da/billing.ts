@@ -26,17 +26,22 @@ export const billing: typeof en.billing = {
       'Efter den {{date}} kræver det abonnement at slå alarm og dele ture. Du betaler først fra den dag, du selv tegner det.',
     active:
       'Dit abonnement fornyes den {{date}}. Opsiger du det, beholder du det hele indtil da.',
+    renewalDue:
+      'Butikken har endnu ikke bekræftet din fornyelse. Alt virker imens, men tjek din betalingsmetode i butikken.',
     cancelled:
       'Dit abonnement er opsagt og bliver ikke fornyet. Du kan slå alarm og dele ture indtil den {{date}}.',
     expired:
       'Tegn abonnement for at slå alarm og dele ture. Du kan stadig hjælpe andre og følge din kreds.',
   },
   warning: {
-    trial: 'Gratisperioden slutter snart',
-    cancelled: 'Abonnementet udløber',
-    expired: 'SOS kræver abonnement',
-    endingDetail: 'Tegn abonnement senest {{date}}, så du beholder SOS og ture',
-    expiredDetail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
+    ending: {
+      title: 'SOS stopper {{date}}',
+      detail: 'Tegn abonnement, så du fortsat kan slå alarm og dele ture',
+    },
+    expired: {
+      title: 'SOS kræver abonnement',
+      detail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
+    },
   },
   paywall: {
     inDanger: 'Er du i fare lige nu?',

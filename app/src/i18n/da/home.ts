@@ -14,14 +14,6 @@ export const home: typeof en.home = {
     withCircle: 'Alarmerer folk nær dig og {{count}} i din kreds',
     emptyCircle: 'Alarmerer folk i nærheden',
   },
-  subscription: {
-    trial_one: 'Sidste gratis dag',
-    trial_other: 'Gratis i {{count}} dage endnu',
-    monthly: 'Månedsabonnement',
-    yearly: 'Årsabonnement',
-    cancelled: 'Udløber {{date}}',
-    expired: 'Intet abonnement',
-  },
   coverage: {
     ready: {
       title: 'Du er klar',

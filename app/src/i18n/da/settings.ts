@@ -50,6 +50,7 @@ export const settings: typeof en.settings = {
       'Filen kan vise, hvor du har været, så del den med omtanke. Linkene virker kun med dit eget login. Vil du beholde en optagelse, så gem en kopi under Historik.',
     pinMessage: 'Kun du kan eksportere dine data.',
     submit: 'Eksportér',
+    again: 'Eksportér igen',
     done: 'Din fil blev oprettet. Fik du den ikke gemt, kan du eksportere igen.',
   },
   deletion: {
@@ -77,7 +78,7 @@ export const settings: typeof en.settings = {
     attached:
       'Sendes fra din konto sammen med appens version ({{appVersion}}).',
     empty: 'Beskriv først problemet.',
-    tooLong: 'Forkort teksten til {{maxLength}} tegn. Den er på {{length}}.',
+    tooLong: 'Forkort teksten til {{maxLength}} tegn.',
     notSent: 'Din besked blev ikke sendt, men teksten er gemt. {{reason}}',
     submit: 'Send besked',
     sentTitle: 'Tak for hjælpen',

@@ -24,17 +24,22 @@ export const billing = {
       'After {{date}}, you need a subscription to raise alarms and share walks. You pay nothing until you subscribe, and from the day you do.',
     active:
       'Your plan renews on {{date}}. If you cancel, you keep everything until then.',
+    renewalDue:
+      'The store has not confirmed your renewal yet. Everything works in the meantime, but check your payment method in the store.',
     cancelled:
       'Your plan is cancelled and will not renew. You can raise alarms and share walks until {{date}}.',
     expired:
       'Subscribe to raise alarms and share walks. You can still help others and follow your circle.',
   },
   warning: {
-    trial: 'Your free months end soon',
-    cancelled: 'Your plan ends soon',
-    expired: 'SOS needs a subscription',
-    endingDetail: 'Subscribe by {{date}} to keep SOS and walks',
-    expiredDetail: 'You can still help others. In danger, call 112.',
+    ending: {
+      title: 'SOS ends {{date}}',
+      detail: 'Subscribe to keep raising alarms and sharing walks',
+    },
+    expired: {
+      title: 'SOS needs a subscription',
+      detail: 'You can still help others. In danger, call 112.',
+    },
   },
   paywall: {
     inDanger: 'In danger right now?',

@@ -9,14 +9,6 @@ export const home = {
     withCircle: 'Alerts members nearby and {{count}} in your circle',
     emptyCircle: 'Alerts members nearby',
   },
-  subscription: {
-    trial_one: 'Last free day',
-    trial_other: 'Free for {{count}} more days',
-    monthly: 'Monthly plan',
-    yearly: 'Yearly plan',
-    cancelled: 'Ends {{date}}',
-    expired: 'No subscription',
-  },
   coverage: {
     ready: {
       title: 'You are ready',

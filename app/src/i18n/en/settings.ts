@@ -48,6 +48,7 @@ export const settings = {
       'The file can show where you have been, so share it with care. The links only work with your own sign-in. To keep a recording, save a copy from History.',
     pinMessage: 'Only you can export your data.',
     submit: 'Export',
+    again: 'Export again',
     done: 'Your file was created. If you did not save it, export again.',
   },
   deletion: {
@@ -74,7 +75,7 @@ export const settings = {
     placeholder: 'What did you do, and what did you expect?',
     attached: 'Sent from your account, with the app version ({{appVersion}}).',
     empty: 'Describe the problem first.',
-    tooLong: 'Shorten the text to {{maxLength}} characters. It has {{length}}.',
+    tooLong: 'Shorten the text to {{maxLength}} characters.',
     notSent: 'Your report was not sent, and the text is kept. {{reason}}',
     submit: 'Send report',
     sentTitle: 'Thank you',

@@ -8,6 +8,7 @@ import { SosPanel } from '../../components/home/SosPanel';
 import { TopSlot } from '../../components/home/TopSlot';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { HoldSource } from '../../hooks/useSosHold';
+import { useSosPaywall } from '../../hooks/useSosPaywall';
 import { space } from '../../theme/metrics';
 
 /** Home does not scroll, so larger text would crowd out SOS. */
@@ -22,6 +23,7 @@ export function HomeScreen() {
   const systemFontScale = useWindowDimensions().fontScale;
   const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
   const [holdSource, setHoldSource] = useState<HoldSource | null>(null);
+  const openPaywall = useSosPaywall();
   const slotStyle = [styles.slot, holdSource !== null && styles.dimmed];
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
@@ -34,6 +36,7 @@ export function HomeScreen() {
           fontScale={fontScale}
           holdSource={holdSource}
           onHoldChange={setHoldSource}
+          onBlockedTouch={openPaywall}
         />
         <View style={[slotStyle, { height: heights.bottomSlot * fontScale }]}>
           <BottomSlot />

@@ -1,21 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { StatusMessage } from '../../components/common/StatusMessage';
-import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { NewPinForm } from '../../components/pin/NewPinForm';
 import { PinEntry } from '../../components/pin/PinEntry';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { ScreenProps } from '../../navigation/routes';
+import { SuccessScreen } from '../../components/settings/SuccessScreen';
 import { requestPinGrant } from '../../services/pin/savePin';
 import { useAppDispatch } from '../../store/hooks';
 
-export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
+export function ChangePinScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<'current' | 'new' | 'saved'>('current');
-  useAnnouncement(step === 'saved' ? t('pin.change.savedTitle') : null);
 
   async function submitCurrentPin(pin: string): Promise<void> {
     await dispatch(requestPinGrant({ pin }));
@@ -43,21 +38,10 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
       );
     case 'saved':
       return (
-        <Screen
-          footer={
-            <Button
-              label={t('common.done')}
-              onPress={() => navigation.goBack()}
-            />
-          }
-        >
-          <StatusMessage
-            icon="check"
-            tone="safe"
-            title={t('pin.change.savedTitle')}
-            message={t('pin.change.savedMessage')}
-          />
-        </Screen>
+        <SuccessScreen
+          title={t('pin.change.savedTitle')}
+          message={t('pin.change.savedMessage')}
+        />
       );
   }
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmergencyCallCard } from '../../components/billing/EmergencyCallCard';
 import { PurchaseForm } from '../../components/billing/PurchaseForm';
@@ -7,23 +7,28 @@ import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRefreshedMember } from '../../hooks/useRefreshedMember';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsExpiryConfirmed } from '../../store/slices/sosSlice';
 
 /** Closes itself when the server reports access again. */
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const isExpired = useAppSelector(selectIsExpiryConfirmed);
-  const plan = useAppSelector(state => state.session.member?.subscription.plan);
-  useAnnouncement(isExpired ? null : t('billing.paywall.subscribed'));
+  const member = useRefreshedMember();
+  // The stored member may predate the refusal that opened this screen.
+  const [memberAtMount] = useState(member);
+  const hasAccess =
+    member !== null &&
+    member !== memberAtMount &&
+    member.subscription.status !== 'expired';
+  const plan = member?.subscription.plan;
+  useAnnouncement(hasAccess ? t('billing.paywall.subscribed') : null);
 
   useEffect(() => {
-    if (isFocused && !isExpired) {
+    if (isFocused && hasAccess) {
       navigation.goBack();
     }
-  }, [isExpired, isFocused, navigation]);
+  }, [hasAccess, isFocused, navigation]);
 
   return (
     <Screen header={<TitleBar dismissal="close" />}>

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { AccountSection } from '../../components/settings/AccountSection';
+import { DataSection } from '../../components/settings/DataSection';
 import { HelpingSection } from '../../components/settings/HelpingSection';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { SignOutButton } from '../../components/settings/SignOutButton';
+import { SupportSection } from '../../components/settings/SupportSection';
 import { VersionLabel } from '../../components/settings/VersionLabel';
 import { useAppSelector } from '../../store/hooks';
 
@@ -22,6 +24,8 @@ export function SettingsScreen() {
       <ProfileCard member={member} />
       <HelpingSection member={member} />
       <AccountSection member={member} />
+      <DataSection />
+      <SupportSection />
       <SignOutButton />
       <VersionLabel />
     </Screen>

@@ -8,9 +8,9 @@ import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useRefreshedMember } from '../../hooks/useRefreshedMember';
 import { formatEntitlement } from '../../i18n/formatEntitlement';
 import { formatDate } from '../../i18n/formatTime';
-import { useAppSelector } from '../../store/hooks';
 
 const APPEARANCE_BY_STATUS = {
   trial: { icon: 'card-giftcard', tone: 'info' },
@@ -25,6 +25,8 @@ function SubscriptionDetails({ member }: { member: Member }) {
   const { status, periodEndMs, needsAttention } = entitlement;
   const { icon, tone } = APPEARANCE_BY_STATUS[status];
   const title = formatEntitlement(t, entitlement);
+  const isRenewalDue =
+    status === 'active' && entitlement.remainingDayCount <= 0;
   useAnnouncement(title);
   return (
     <>
@@ -33,7 +35,7 @@ function SubscriptionDetails({ member }: { member: Member }) {
         {title}
       </Text>
       <Text variant="detail" centered>
-        {t(`billing.status.${status}`, {
+        {t(`billing.status.${isRenewalDue ? 'renewalDue' : status}`, {
           date: formatDate(t, periodEndMs, 'dateWithYear'),
         })}
       </Text>
@@ -46,7 +48,7 @@ function SubscriptionDetails({ member }: { member: Member }) {
 
 export function SubscriptionScreen() {
   const { t } = useTranslation();
-  const member = useAppSelector(state => state.session.member);
+  const member = useRefreshedMember();
   return (
     <Screen header={<TitleBar title={t('billing.title')} />}>
       {member && <SubscriptionDetails member={member} />}

@@ -18,7 +18,7 @@ import { ARCHIVES_DIRECTORY } from './paths';
 /** The part of the progress that staging takes; zipping takes the rest. */
 const STAGING_FRACTION = 0.9;
 /** The receiving app may read the archive after the share sheet has closed. */
-const ARCHIVE_LIFETIME_MS = 30 * MINUTE_MS;
+export const ARCHIVE_LIFETIME_MS = 30 * MINUTE_MS;
 
 export type CopySource =
   { alarmId: string } | { unsentRecording: LocalRecording };

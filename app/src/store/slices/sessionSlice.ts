@@ -6,10 +6,12 @@ import {
   sessionStarted,
 } from '../actions';
 
-interface SessionState {
+export interface SessionState {
   /** Persisted, so that Home and SOS need no request at launch. */
   member: Member | null;
   endReason: SessionEndReason | null;
+  /** `DELETE /me` was sent, and its outcome is unknown. */
+  isDeletionPending?: boolean;
 }
 
 const initialState: SessionState = { member: null, endReason: null };
@@ -24,7 +26,11 @@ export const sessionSlice = createSlice({
         // A PIN is never removed, so `hasPin: false` after PIN Setup is a late response.
         const hasPin = state.member.hasPin || action.payload.hasPin;
         state.member = { ...action.payload, hasPin };
+        state.isDeletionPending = false;
       }
+    },
+    deletionPendingChanged(state, action: PayloadAction<boolean>) {
+      state.isDeletionPending = action.payload;
     },
   },
   extraReducers: builder => {
@@ -40,4 +46,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { memberReceived } = sessionSlice.actions;
+export const { memberReceived, deletionPendingChanged } = sessionSlice.actions;

@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { serverEventReceived, sessionStarted } from '../actions';
 import { alarmFetched, alarmRemoved, sosAcknowledged } from '../alarmActions';
 import { pickNewerPosition } from '../alarmSnapshots';
+import { foregroundChanged } from './deviceSlice';
 import { memberReceived } from './sessionSlice';
 import {
   applyAlarmEnd,
@@ -120,6 +121,12 @@ export const sosSlice = createSlice({
             state.alarm.lastLocation,
             event.location,
           );
+        }
+      })
+      .addCase(foregroundChanged, (state, { payload: isForeground }) => {
+        // The store may renew the plan before the member returns.
+        if (!isForeground) {
+          state.isExpiryConfirmed = false;
         }
       })
       .addMatcher(isAnyOf(memberReceived, sessionStarted), (state, action) => {
