@@ -15,6 +15,8 @@ import {
 
 /** Left free for PostgreSQL and logs, which may share the volume. */
 const RESERVED_DISK_BYTES = 256 * 1024 ** 2;
+/** Lets several segments share one write call. */
+const WRITE_BUFFER_BYTES = 4 * ENCRYPTED_SEGMENT_BYTES;
 
 /** Both offsets are inclusive, as in HTTP. */
 export interface ByteRange {
@@ -61,7 +63,11 @@ export async function writeMediaFile(
   const file = await open(path, 'wx', 0o600);
   await pipeline(
     encryptSegments(deriveFileKey(keys.media, storageKey), plaintext),
-    createWriteStream(path, { fd: file, flush: true }),
+    createWriteStream(path, {
+      fd: file,
+      flush: true,
+      highWaterMark: WRITE_BUFFER_BYTES,
+    }),
   );
   await syncDirectory(directory);
 }
