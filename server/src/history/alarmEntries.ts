@@ -9,14 +9,15 @@ function selectEndedAlarms({ db, clock }: ServerContext, caller: Caller) {
   return db
     .selectFrom('alarms')
     .leftJoin('members as helper', 'helper.key', 'alarms.resolvedByHelperKey')
-    .select(({ selectFrom }) => [
+    .select(builder => [
       'alarms.id',
       'alarms.state',
       'alarms.startedAt',
       'alarms.endedAt',
       'helper.id as helperId',
       'helper.displayName as helperName',
-      selectFrom('recordings')
+      builder
+        .selectFrom('recordings')
         .select('recordings.deleteAt')
         .whereRef('recordings.alarmId', '=', 'alarms.id')
         .where('recordings.deleteAt', '>', clock.now())
