@@ -2,17 +2,7 @@ import { TEST_CPR_NUMBER } from '@bavn/dev/broker/testIdentities';
 import { dumpDatabase } from '@bavn/server/test/support/dumpDatabase';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-
-async function chooseAtBroker(phone: Phone, scenarioLabel: string) {
-  await phone.systemBrowser
-    .getByRole('button', { name: scenarioLabel })
-    .click({ noWaitAfter: true });
-}
-
-async function signInAs(phone: Phone, scenarioLabel: string) {
-  await phone.tapButton('Log on with MitID');
-  await chooseAtBroker(phone, scenarioLabel);
-}
+import { chooseAtBroker, signInAs } from '../support/signIn';
 
 async function choosePin(phone: Phone, pin: string) {
   await phone.typePin(pin);

@@ -6,6 +6,7 @@ import { HOUR_MS } from '@bavn/protocol';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { signInAs } from '../support/signIn';
 import type { TemporaryDevServer } from '@bavn/dev/test/support/temporaryDevServer';
 
 function listStoredChunks(server: TemporaryDevServer) {
@@ -141,10 +142,7 @@ test('a lost phone uploads after a sign-in on another, where its chunks then pla
     const phone = await openFreshPhone({
       permissions: createPermissions('granted'),
     });
-    await phone.tapButton('Log on with MitID');
-    await phone.systemBrowser
-      .getByRole('button', { name: 'Freja Lund' })
-      .click();
+    await signInAs(phone, 'Freja Lund');
     return phone;
   }
   const countChunks = async () => (await listStoredChunks(server)).length;
