@@ -43,6 +43,8 @@ export type Helper = z.infer<typeof helperSchema>;
 const alarmProgressSchema = z.object({
   /** Helpers in state `going` or `arrived`. */
   goingCount: z.int(),
+  /** When the sender last entered her duress PIN. */
+  duressAt: timestampSchema.optional(),
 });
 
 const alarmBaseSchema = alarmProgressSchema.extend({
@@ -65,6 +67,8 @@ export const ownAlarmSchema = alarmBaseSchema.extend({
   reachedCount: z.int(),
   /** The nearest helpers. `goingCount` holds the total. */
   helpers: z.array(helperSchema),
+  /** The alarm is active although `state` is `resolved_pin`. The device reports on, and shows nothing. */
+  isConcealed: z.boolean().optional(),
 });
 export type OwnAlarm = z.infer<typeof ownAlarmSchema>;
 
@@ -109,6 +113,13 @@ export const alarmEventSchemas = [
     alarmId: idSchema,
     readAt: timestampSchema,
     progress: alarmProgressSchema,
+  }),
+  /** To going helpers and the circle: the sender entered her duress PIN. */
+  z.object({
+    type: z.literal('alarm.duress'),
+    noticeId: idSchema,
+    alarmId: idSchema,
+    sender: memberSummarySchema,
   }),
   /** Has a `noticeId` for going helpers and the circle; silent for the rest. */
   z.object({

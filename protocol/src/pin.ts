@@ -15,3 +15,9 @@ export const pinSchema = z
   );
 
 export const pinRequestSchema = z.object({ pin: pinSchema });
+
+export const duressPinRequestSchema = pinRequestSchema.extend({
+  /** `null` removes the duress PIN. */
+  duressPin: pinSchema.nullable(),
+});
+export type DuressPinRequest = z.infer<typeof duressPinRequestSchema>;

@@ -15,6 +15,8 @@ export const MAX_CHUNK_DURATION_MS = 10 * MINUTE_MS;
 /** The quota of one alarm. Either limit holds over 14 hours of audio and video. */
 export const MAX_RECORDING_BYTES = 4 * 1024 ** 3;
 export const MAX_RECORDING_CHUNKS = 20_000;
+/** Added to the `seq` of a chunk that is captured while its alarm is concealed. */
+export const CONCEALED_SEQ_OFFSET = 500_000_000;
 
 /** In upload order. */
 export const MEDIA_KINDS = ['audio', 'video'] as const;

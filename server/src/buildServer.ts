@@ -6,6 +6,7 @@ import type { ServerContext } from './context';
 import { connectDatabase, connectReservedDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
+import { registerDuressRoutes } from './duress/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer } from './http/createHttpServer';
@@ -73,6 +74,7 @@ export async function buildServer(dependencies: ServerDependencies) {
   registerReportRoutes(server, context);
   registerAccountRoutes(server, context);
   registerSafetyRoutes(server, context);
+  registerDuressRoutes(server, context);
   registerRealtimeRoutes(server, context);
 
   return { server, context };

@@ -28,6 +28,7 @@ export function selectSnapshots(db: Database, now: Date) {
       'alarms.startedAt',
       'alarms.endedAt',
       'alarms.goingCount',
+      'alarms.duressAt',
       'sender.id as senderId',
       'sender.displayName',
       'resolver.id as resolvedByHelperId',
@@ -47,6 +48,7 @@ export function toSnapshot(row: SnapshotRow, readAt: Date): AlarmSnapshot {
     resolvedByHelperId: row.resolvedByHelperId,
     lastLocation: row.lastLocation,
     goingCount: row.goingCount,
+    duressAt: row.duressAt?.toISOString(),
     readAt: readAt.toISOString(),
   };
 }

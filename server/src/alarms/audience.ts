@@ -11,10 +11,11 @@ interface Audience {
   livePositionKeys: number[];
 }
 
-/** SQL expression on `alarms`: those of `circle_keys` whose link still exists. */
+/** SQL expression on `alarms`: those of `circle_keys` whose link still exists or is retained. */
 export const linkedCircleKeys = sql<number[]>`ARRAY(
   SELECT contact_key FROM circle_links
   WHERE owner_key = alarms.sender_key AND status = 'accepted' AND contact_key = ANY(alarms.circle_keys)
+  UNION (SELECT unnest(alarms.retained_contact_keys) INTERSECT SELECT unnest(alarms.circle_keys))
 )`;
 
 export async function readAudience(

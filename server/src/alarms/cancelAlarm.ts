@@ -1,10 +1,25 @@
 import type { Alarm } from '@bavn/protocol';
 import type { ServerContext } from '../context';
+import { padDuration } from '../duress/padDuration';
+import { concealAlarm } from '../duress/reportDuress';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { verifyPin } from '../members/verifyPin';
+import { identifyPin } from '../members/verifyPin';
 import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
 import { getAlarm } from './readAlarms';
+
+async function resolveAlarm(
+  context: ServerContext,
+  alarmId: string,
+): Promise<void> {
+  const endedAt = context.clock.now();
+  const events = await context.db
+    .transaction()
+    .execute(transaction =>
+      storeAlarmEnd(transaction, { alarmId, state: 'resolved_pin', endedAt }),
+    );
+  await publishAlarmEnd(context, events);
+}
 
 /** An alarm that has already ended is returned as it is, and `pin` is not checked. */
 export async function cancelAlarm(
@@ -20,13 +35,11 @@ export async function cancelAlarm(
   if (alarm.state !== 'active') {
     return alarm;
   }
-  await verifyPin(context, caller.memberKey, pin);
-  const endedAt = context.clock.now();
-  const events = await context.db
-    .transaction()
-    .execute(transaction =>
-      storeAlarmEnd(transaction, { alarmId, state: 'resolved_pin', endedAt }),
-    );
-  await publishAlarmEnd(context, events);
+  const pinKind = await identifyPin(context, caller.memberKey, pin);
+  await padDuration(() =>
+    pinKind === 'duress'
+      ? concealAlarm(context, caller, alarmId)
+      : resolveAlarm(context, alarmId),
+  );
   return getAlarm(context, caller, alarmId);
 }

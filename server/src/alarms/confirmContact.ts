@@ -51,13 +51,14 @@ function updatePairing(
     );
 }
 
-/** Returns `null` if the alarm had already ended. */
+/** Returns `null` if the alarm had already ended, or is concealed from the confirming sender. */
 async function storeConfirmation(
   transaction: Database,
   confirmation: Confirmation,
 ) {
   const { alarmId, now } = confirmation;
-  if (!(await lockActiveAlarm(transaction, alarmId))) {
+  const alarm = await lockActiveAlarm(transaction, alarmId);
+  if (!alarm || (alarm.concealedAt && confirmation.isBySender)) {
     return null;
   }
   const { helperKey, state, isConfirmedBySender } = await updatePairing(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AlarmEndState, ServerEventOf } from '@bavn/protocol';
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { endTrail } from '../locations/trails';
@@ -47,6 +48,12 @@ export async function storeAlarmEnd(
     .set({ isSharingLocation: false, location: null })
     .where('alarmId', '=', alarmId)
     .where('isSharingLocation', '=', true)
+    .execute();
+  // An undelivered duress notice must not ring after the end.
+  await transaction
+    .deleteFrom('notices')
+    .where('subjectKey', '=', sender.key)
+    .where(sql`event ->> 'type'`, '=', 'alarm.duress')
     .execute();
 
   const { circleKeys, nearbyKeys, helperKeys } = await readAudience(

@@ -26,7 +26,8 @@ export async function getAlarmTrail(
     .where('parentId', '=', alarmId)
     .where('deleteAt', '<=', clock.now())
     .executeTakeFirst();
-  const points = expiredTrail ? [] : await readTrail(db, alarmId);
+  const source = role === 'sender' ? 'senderLocationPoints' : 'locationPoints';
+  const points = expiredTrail ? [] : await readTrail(db, alarmId, source);
   if (role === 'circle' && endedAt) {
     return { points: points.filter(point => point.at <= endedAt) };
   }

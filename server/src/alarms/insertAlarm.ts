@@ -8,7 +8,15 @@ import { isNearOrigin, selectContactKeys } from './matching';
 import { getExpiryTime } from './postponeAlarmExpiry';
 import { insertRecipients } from './recipients';
 
-interface InsertResult {
+interface NewAlarm {
+  id: string;
+  point: DatedPoint | null;
+  now: Date;
+  /** Raised by the duress PIN. It needs no subscription. */
+  isConcealed?: boolean;
+}
+
+export interface InsertResult {
   hasAccess: boolean;
   /** `false` without access, with an active alarm, or if the id is in use. */
   isInserted: boolean;
@@ -22,9 +30,10 @@ interface InsertResult {
 export async function insertAlarm(
   db: Database,
   { memberKey, sessionId }: Caller,
-  { id, point, now }: { id: string; point: DatedPoint | null; now: Date },
+  { id, point, now, isConcealed = false }: NewAlarm,
 ): Promise<InsertResult | undefined> {
   const deviceTimeMs = point?.deviceTimeMs ?? null;
+  const concealedAt = isConcealed ? now : null;
   const recipientKeys = sql`
     SELECT unnest(circle_keys) FROM alarm
     UNION ALL
@@ -34,7 +43,7 @@ export async function insertAlarm(
   const { rows } = await sql<InsertResult>`
     WITH sender AS (
       SELECT key, display_name,
-        access_ends_at > ${now}
+        access_ends_at > ${now} OR ${isConcealed}
           OR EXISTS (SELECT FROM walks WHERE walker_key = key AND ended_at IS NULL) AS has_access,
         coalesce(${point?.position ?? null}::jsonb, ${selectFreshPosition(memberKey, now)}) AS location,
         ARRAY(${selectContactKeys(memberKey)}) AS circle_keys
@@ -43,9 +52,10 @@ export async function insertAlarm(
       SELECT key AS sender_key, (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
       FROM sender
     ), alarm AS (
-      INSERT INTO alarms (id, sender_key, session_id, circle_keys, started_at, expires_at)
+      INSERT INTO alarms (id, sender_key, session_id, circle_keys, started_at, expires_at,
+        duress_at, concealed_at, is_unlisted)
       SELECT ${id}, key, (SELECT id FROM sessions WHERE id = ${sessionId} FOR KEY SHARE),
-        circle_keys, ${now}, ${getExpiryTime(now)}
+        circle_keys, ${now}, ${getExpiryTime(now)}, ${concealedAt}, ${concealedAt}, ${isConcealed}
       FROM sender
       WHERE has_access AND NOT EXISTS (SELECT FROM trails WHERE parent_id = ${id})
       ON CONFLICT DO NOTHING

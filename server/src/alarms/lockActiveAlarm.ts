@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 export function lockActiveAlarm(transaction: Database, alarmId: string) {
   return transaction
     .selectFrom('alarms')
-    .select(['senderKey', 'expiresAt'])
+    .select(['senderKey', 'expiresAt', 'concealedAt'])
     .where('id', '=', alarmId)
     .where('state', '=', 'active')
     .forNoKeyUpdate()

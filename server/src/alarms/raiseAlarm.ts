@@ -1,5 +1,6 @@
 import type { AlarmRequest, OwnAlarm } from '@bavn/protocol';
 import type { ServerContext } from '../context';
+import { revealAlarm } from '../duress/concealment';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { datePoint, isFreshAt } from '../locations/datePoint';
@@ -7,11 +8,11 @@ import { reportLocation } from '../locations/reportLocation';
 import type { AlarmSnapshot } from './alarmSnapshot';
 import { deliverAlarm } from './deliverAlarm';
 import { findActiveAlarm } from './findActiveAlarm';
-import { insertAlarm } from './insertAlarm';
+import { insertAlarm, type InsertResult } from './insertAlarm';
 import { postponeAlarmExpiry } from './postponeAlarmExpiry';
 import { readOwnAlarm } from './readOwnAlarm';
 
-/** The alarm that `request` repeats: the caller's alarm with its id, else her active one. */
+/** The alarm that `request` repeats: the caller's alarm with its id, else her active one, which it reveals. */
 async function findRepeatedAlarm(
   context: ServerContext,
   caller: Caller,
@@ -21,6 +22,7 @@ async function findRepeatedAlarm(
   if (alarmWithSameId?.sender.id === caller.memberId) {
     return alarmWithSameId;
   }
+  await revealAlarm(context.db, caller.memberKey, request.id);
   const activeAlarm = await findActiveAlarm(context.db, caller.memberKey);
   return activeAlarm && readOwnAlarm(context, activeAlarm.id);
 }
@@ -42,6 +44,38 @@ async function applyRepeatedRequest(
   return (await readOwnAlarm(context, alarm.id)) ?? alarm;
 }
 
+/** Alerts the recipients of a committed alarm, without reading it back. */
+export function publishNewAlarm(
+  context: ServerContext,
+  caller: Caller,
+  result: InsertResult,
+  { id, now, duressAt }: { id: string; now: Date; duressAt?: Date },
+): OwnAlarm {
+  const { circleKeys } = result;
+  const recipientKeys = result.recipientBuckets.flat();
+  const nearbyKeys = recipientKeys.filter(key => !circleKeys.includes(key));
+  const snapshot: AlarmSnapshot = {
+    id,
+    state: 'active',
+    sender: { id: caller.memberId, displayName: result.displayName },
+    startedAt: now.toISOString(),
+    endedAt: null,
+    resolvedByHelperId: null,
+    lastLocation: result.location,
+    goingCount: 0,
+    duressAt: duressAt?.toISOString(),
+    readAt: now.toISOString(),
+  };
+  deliverAlarm(context, snapshot, { circleKeys, nearbyKeys });
+  return {
+    ...snapshot,
+    role: 'sender',
+    alertedCount: recipientKeys.length,
+    reachedCount: 0,
+    helpers: [],
+  };
+}
+
 /** Idempotent. Returns the caller's active alarm, under its own id, if she already has one. */
 export async function raiseAlarm(
   context: ServerContext,
@@ -59,28 +93,7 @@ export async function raiseAlarm(
   }
 
   if (result.isInserted) {
-    const { circleKeys } = result;
-    const recipientKeys = result.recipientBuckets.flat();
-    const nearbyKeys = recipientKeys.filter(key => !circleKeys.includes(key));
-    const snapshot: AlarmSnapshot = {
-      id,
-      state: 'active',
-      sender: { id: caller.memberId, displayName: result.displayName },
-      startedAt: now.toISOString(),
-      endedAt: null,
-      resolvedByHelperId: null,
-      lastLocation: result.location,
-      goingCount: 0,
-      readAt: now.toISOString(),
-    };
-    deliverAlarm(context, snapshot, { circleKeys, nearbyKeys });
-    return {
-      ...snapshot,
-      role: 'sender',
-      alertedCount: recipientKeys.length,
-      reachedCount: 0,
-      helpers: [],
-    };
+    return publishNewAlarm(context, caller, result, { id, now });
   }
 
   const repeatedAlarm = await findRepeatedAlarm(context, caller, request);

@@ -84,7 +84,7 @@ export async function listAlarms(
   });
   return {
     alarms:
-      ownAlarm?.state === 'active'
+      ownAlarm?.state === 'active' || ownAlarm?.isConcealed
         ? [ownAlarm, ...receivedAlarms]
         : receivedAlarms,
   };

@@ -28,6 +28,17 @@ const listedHelpers = sql<Helper[]>`to_json(ARRAY(
   ORDER BY is_half_confirmed DESC, distance_m, helper_key
 ))`;
 
+function toConcealedAlarm(alarm: OwnAlarm, concealedAt: Date): OwnAlarm {
+  return {
+    ...alarm,
+    state: 'resolved_pin',
+    endedAt: concealedAt.toISOString(),
+    duressAt: undefined,
+    helpers: [],
+    isConcealed: alarm.state === 'active',
+  };
+}
+
 /** The alarm as its sender reads it. The caller checks access. */
 export async function readOwnAlarm(
   { db, clock }: ServerContext,
@@ -39,6 +50,7 @@ export async function readOwnAlarm(
       countRecipients('memberKeys').as('alertedCount'),
       countRecipients('reachedKeys').as('reachedCount'),
       listedHelpers.as('helpers'),
+      'alarms.concealedAt',
     ])
     .where('alarms.id', '=', alarmId)
     .executeTakeFirst();
@@ -46,11 +58,12 @@ export async function readOwnAlarm(
     return undefined;
   }
   const { alertedCount, reachedCount, helpers } = row;
-  return {
+  const alarm: OwnAlarm = {
     ...toSnapshot(row, now),
     role: 'sender',
     alertedCount,
     reachedCount,
     helpers,
   };
+  return row.concealedAt ? toConcealedAlarm(alarm, row.concealedAt) : alarm;
 }

@@ -65,7 +65,8 @@ export async function eraseRecipientKey(
 ): Promise<void> {
   await sql`
     WITH alerted_alarms AS (
-      UPDATE alarms SET circle_keys = array_remove(circle_keys, ${memberKey})
+      UPDATE alarms SET circle_keys = array_remove(circle_keys, ${memberKey}),
+        retained_contact_keys = array_remove(retained_contact_keys, ${memberKey})
       WHERE ${wasAlerted(memberKey)}
       RETURNING id
     )

@@ -53,7 +53,10 @@ export function scheduleProgressUpdate(
         type: 'alarm.updated',
         alarmId,
         readAt: snapshot.readAt,
-        progress: { goingCount: snapshot.goingCount },
+        progress: {
+          goingCount: snapshot.goingCount,
+          duressAt: snapshot.duressAt,
+        },
       });
     },
   });

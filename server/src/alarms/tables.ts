@@ -17,6 +17,19 @@ export interface AlarmTables {
     expiresAt: Date;
     endedAt: Date | null;
     resolvedByHelperKey: number | null;
+    /** When the sender last entered her duress PIN. */
+    duressAt: Date | null;
+    /** While set, the sender reads the alarm as ended by PIN at this time. See `SenderViews`. */
+    concealedAt: Date | null;
+    alertedCountAtConcealment: number | null;
+    /** Concealed from its start, so it is absent from the sender's history. */
+    isUnlisted: Generated<boolean>;
+    /** The PIN was replaced during the concealment, so a PIN test does not end the alarm. */
+    isPinReplaced: Generated<boolean>;
+    /** The id in the `POST /alarms` that last revealed the alarm. */
+    revealRequestId: string | null;
+    /** Contacts who were removed during the concealment, and keep access to this alarm. */
+    retainedContactKeys: Generated<number[]>;
   };
   /** Every alerted member, hashed by key into a fixed number of rows per alarm. */
   alarmRecipients: {
@@ -34,6 +47,7 @@ export interface AlarmTables {
     alarmId: string;
     helperKey: number;
     state: Exclude<ResponseState, 'notified'>;
+    stateAtConcealment: Exclude<ResponseState, 'notified'> | null;
     isConfirmedBySender: Generated<boolean>;
     helperCode: string | null;
     /** Distance to the sender at `goingAt`. */

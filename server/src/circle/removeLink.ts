@@ -1,9 +1,28 @@
 import type { Circle } from '@bavn/protocol';
+import { sql } from 'kysely';
 import { withdrawHelper } from '../alarms/removeRecipient';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import type { Caller } from '../identity/sessions';
-import { assertNoAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
+import { assertNoVisibleAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
 import { createUnknownLinkError, readCircle } from './readCircle';
+
+/** A refusal would reveal a concealed alarm, so the contact keeps that alarm. Returns `false` without one. */
+async function retainContact(
+  transaction: Database,
+  { ownerKey, contactKey }: { ownerKey: number; contactKey: number },
+): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('alarms')
+    .set({
+      retainedContactKeys: sql`array_append(retained_contact_keys, ${contactKey})`,
+    })
+    .where('senderKey', '=', ownerKey)
+    .where('state', '=', 'active')
+    .where('concealedAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
 
 /** Declines, withdraws or removes a link, from either side. Nobody is notified. */
 export async function removeLink(
@@ -12,7 +31,7 @@ export async function removeLink(
   linkId: string,
 ): Promise<Circle> {
   const { db, hub } = context;
-  const { ownerKey, contactKey, status } = await db
+  const { ownerKey, contactKey, hasLostAccess } = await db
     .transaction()
     .execute(async transaction => {
       const link = await transaction
@@ -22,7 +41,10 @@ export async function removeLink(
         .returningAll()
         .executeTakeFirstOrThrow(() => createUnknownLinkError(linkId));
       if (link.ownerKey === memberKey && link.status === 'accepted') {
-        await assertNoAlarmOrWalk(transaction, memberKey);
+        await assertNoVisibleAlarmOrWalk(transaction, memberKey);
+        if (await retainContact(transaction, link)) {
+          return { ...link, hasLostAccess: false };
+        }
       }
       // Undelivered notices about the owner would outlast the contact's access.
       await transaction
@@ -30,10 +52,10 @@ export async function removeLink(
         .where('recipientKey', '=', link.contactKey)
         .where('subjectKey', '=', link.ownerKey)
         .execute();
-      return link;
+      return { ...link, hasLostAccess: link.status === 'accepted' };
     });
   hub.publish([ownerKey, contactKey], { type: 'circle.updated' });
-  if (status === 'accepted') {
+  if (hasLostAccess) {
     await withdrawHelper(context, contactKey, ownerKey);
   }
   return readCircle(db, memberKey);

@@ -9,6 +9,7 @@ import pg from 'pg';
 import type { AlarmTables } from '../alarms/tables';
 import type { BillingTables } from '../billing/tables';
 import type { CircleTables } from '../circle/tables';
+import type { SenderViews } from '../duress/tables';
 import type { IdentityTables } from '../identity/tables';
 import type { LocationTables } from '../locations/tables';
 import type { MemberTables } from '../members/tables';
@@ -31,7 +32,8 @@ export type Tables = MemberTables &
   WalkTables &
   BillingTables &
   ReportTables &
-  SafetyTables;
+  SafetyTables &
+  SenderViews;
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;

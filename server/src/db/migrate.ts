@@ -12,6 +12,7 @@ import * as walks from './migrations/009_walks';
 import * as billing from './migrations/010_billing';
 import * as reports from './migrations/011_reports';
 import * as safety from './migrations/012_safety';
+import * as duress from './migrations/013_duress';
 
 const migrations = {
   '001_members': members,
@@ -26,6 +27,7 @@ const migrations = {
   '010_billing': billing,
   '011_reports': reports,
   '012_safety': safety,
+  '013_duress': duress,
 };
 
 /** Kysely holds an advisory lock, so servers may start concurrently. */

@@ -7,7 +7,7 @@ import { createCursorFilter, SOURCE_ROW_LIMIT } from './paging';
 
 function selectEndedAlarms({ db, clock }: ServerContext, caller: Caller) {
   return db
-    .selectFrom('alarms')
+    .selectFrom('senderAlarms as alarms')
     .leftJoin('members as helper', 'helper.key', 'alarms.resolvedByHelperKey')
     .select(builder => [
       'alarms.id',
@@ -17,7 +17,7 @@ function selectEndedAlarms({ db, clock }: ServerContext, caller: Caller) {
       'helper.id as helperId',
       'helper.displayName as helperName',
       builder
-        .selectFrom('recordings')
+        .selectFrom('senderRecordings as recordings')
         .select('recordings.deleteAt')
         .whereRef('recordings.alarmId', '=', 'alarms.id')
         .where('recordings.deleteAt', '>', clock.now())

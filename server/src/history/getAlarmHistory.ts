@@ -1,5 +1,4 @@
 import type { AlarmHistory, HelperEvent } from '@bavn/protocol';
-import { countRecipients } from '../alarms/readOwnAlarm';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { Caller } from '../identity/sessions';
@@ -14,7 +13,7 @@ async function listHelperEvents(
   alarmId: string,
 ): Promise<HelperEvent[]> {
   const responses = await db
-    .selectFrom('alarmResponses')
+    .selectFrom('senderAlarmResponses as alarmResponses')
     .innerJoin('members', 'members.key', 'alarmResponses.helperKey')
     .select(['members.id', 'displayName', 'goingAt', 'arrivedAt', 'distanceKm'])
     .where('alarmId', '=', alarmId)
@@ -55,8 +54,8 @@ async function countAlertedMembers(
   alarmId: string,
 ): Promise<number> {
   const { count } = await db
-    .selectFrom('alarms')
-    .select(countRecipients('memberKeys').as('count'))
+    .selectFrom('senderAlarms')
+    .select('alertedCount as count')
     .where('id', '=', alarmId)
     .executeTakeFirstOrThrow();
   return count;

@@ -10,3 +10,8 @@ export class RequestError extends Error {
     super(message);
   }
 }
+
+/** A refusal that gives no cause, for one that would reveal a duress PIN or a concealed alarm. */
+export function createTryLaterError(): RequestError {
+  return new RequestError('unavailable', 'Try again later');
+}

@@ -1,7 +1,8 @@
 import type { AssertionRequest, Session } from '@bavn/protocol';
+import { findConcealedAlarm } from '../alarms/findActiveAlarm';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { assertNoAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
+import { assertNoVisibleAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
 import { getMember } from '../members/getMember';
 import { upsertMember } from '../members/upsertMember';
 import { redeemAssertion } from './assertions';
@@ -87,9 +88,14 @@ export async function endSession(
   await context.db.transaction().execute(async db => {
     await clearPushToken(db, memberKey);
     await clearPosition(db, memberKey);
-    await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    if (await findConcealedAlarm(db, memberKey)) {
+      // A refusal would reveal the alarm, so its session becomes upload-only.
+      await revokeSessions({ ...context, db }, memberKey);
+    } else {
+      await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    }
     // Checked last: the delete waits for an alarm that this session is inserting.
-    await assertNoAlarmOrWalk(db, memberKey);
+    await assertNoVisibleAlarmOrWalk(db, memberKey);
   });
   context.hub.closeSessions([sessionId]);
 }

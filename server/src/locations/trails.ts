@@ -42,9 +42,10 @@ export async function endTrail(
 export async function readTrail(
   db: Database,
   parentId: string,
+  source: 'senderLocationPoints' | 'locationPoints' = 'senderLocationPoints',
 ): Promise<Position[]> {
   const rows = await db
-    .selectFrom('locationPoints')
+    .selectFrom(source)
     .select(['lat', 'lng', 'accuracyM', 'at'])
     .where('parentId', '=', parentId)
     .orderBy('at')

@@ -5,12 +5,14 @@ import type {
   PinGrantRequest,
 } from '@bavn/protocol';
 import { addMinutes } from 'date-fns';
+import { findActiveAlarm } from '../alarms/findActiveAlarm';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import { redeemAssertion } from '../identity/assertions';
 import type { Caller } from '../identity/sessions';
+import { findRunningWalk } from '../walks/findRunningWalk';
 import { getMember } from './getMember';
-import { hashPin } from './pinHash';
+import { comparePin, hashPin } from './pinHash';
 import { verifyPin } from './verifyPin';
 
 const PIN_GRANT_TTL_MINUTES = 5;
@@ -55,11 +57,42 @@ export async function createPinGrant(
   return { expiresAt: expiresAt.toISOString() };
 }
 
+interface PinHashes {
+  pinHash?: string;
+  duressPinHash?: null;
+}
+
+/**
+ * Refusing a `pin` that equals the duress PIN would reveal it. During an alarm or a walk, when
+ * the change may be forced, both PINs stay as they are. Otherwise the duress PIN is removed.
+ */
+async function computePinHashes(
+  { db, keys }: ServerContext,
+  memberKey: number,
+  pin: string,
+): Promise<PinHashes> {
+  const pinHash = await hashPin(keys, pin);
+  const { duressPinHash } = await db
+    .selectFrom('members')
+    .select('duressPinHash')
+    .where('key', '=', memberKey)
+    .executeTakeFirstOrThrow();
+  // Also compares without a duress PIN, for an equal duration.
+  const isMatch = await comparePin(keys, pin, duressPinHash ?? pinHash);
+  if (!duressPinHash || !isMatch) {
+    return { pinHash };
+  }
+  const alarmOrWalk =
+    (await findActiveAlarm(db, memberKey)) ??
+    (await findRunningWalk(db, memberKey));
+  return alarmOrWalk ? {} : { pinHash, duressPinHash: null };
+}
+
 /** Spends the session's grant. Resolves `false` when the member has a PIN and there is no grant. */
-function storePinHash(
+function storePinHashes(
   { db, clock }: ServerContext,
   caller: Caller,
-  pinHash: string,
+  hashes: PinHashes,
 ): Promise<boolean> {
   return db.transaction().execute(async transaction => {
     const grant = await transaction
@@ -71,10 +104,19 @@ function storePinHash(
       .executeTakeFirst();
     const { numUpdatedRows } = await transaction
       .updateTable('members')
-      .set({ pinHash, pinAttemptCount: 0, pinLockedUntil: null })
+      .set({ ...hashes, pinAttemptCount: 0, pinLockedUntil: null })
       .where('key', '=', caller.memberKey)
       .$if(!grant, query => query.where('pinHash', 'is', null))
       .executeTakeFirstOrThrow();
+    if (grant && hashes.pinHash) {
+      await transaction
+        .updateTable('alarms')
+        .set({ isPinReplaced: true })
+        .where('senderKey', '=', caller.memberKey)
+        .where('state', '=', 'active')
+        .where('concealedAt', 'is not', null)
+        .execute();
+    }
     return numUpdatedRows > 0;
   });
 }
@@ -84,8 +126,8 @@ export async function setPin(
   caller: Caller,
   pin: string,
 ): Promise<Member> {
-  const pinHash = await hashPin(context.keys, pin);
-  if (!(await storePinHash(context, caller, pinHash))) {
+  const hashes = await computePinHashes(context, caller.memberKey, pin);
+  if (!(await storePinHashes(context, caller, hashes))) {
     // A retry after a lost response succeeds. Any other PIN counts towards the lockout.
     await verifyPin(context, caller.memberKey, pin).catch((error: unknown) => {
       throw error instanceof RequestError

@@ -10,6 +10,7 @@ export interface MemberTables {
     pseudonymId: string;
     displayName: string | null;
     pinHash: string | null;
+    duressPinHash: string | null;
     /** Attempts since the last correct PIN or the last lockout. */
     pinAttemptCount: Generated<number>;
     pinLockedUntil: Date | null;

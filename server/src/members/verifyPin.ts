@@ -1,7 +1,7 @@
 import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MS } from '@bavn/protocol';
 import { addMilliseconds } from 'date-fns';
 import type { ServerContext } from '../context';
-import { RequestError } from '../http/RequestError';
+import { createTryLaterError, RequestError } from '../http/RequestError';
 import { comparePin } from './pinHash';
 
 /** Counts the attempt before hashing, so concurrent requests cannot exceed `MAX_PIN_ATTEMPTS`. */
@@ -9,7 +9,7 @@ function reserveAttempt({ db, clock }: ServerContext, memberKey: number) {
   return db.transaction().execute(async transaction => {
     const member = await transaction
       .selectFrom('members')
-      .select(['pinHash', 'pinAttemptCount', 'pinLockedUntil'])
+      .select(['pinHash', 'duressPinHash', 'pinAttemptCount', 'pinLockedUntil'])
       .where('key', '=', memberKey)
       .forNoKeyUpdate()
       .executeTakeFirst();
@@ -39,21 +39,32 @@ function reserveAttempt({ db, clock }: ServerContext, memberKey: number) {
       .set({ pinAttemptCount, pinLockedUntil })
       .where('key', '=', memberKey)
       .execute();
-    return { pinHash: member.pinHash, pinAttemptCount, pinLockedUntil };
+    return {
+      pinHash: member.pinHash,
+      duressPinHash: member.duressPinHash,
+      pinAttemptCount,
+      pinLockedUntil,
+    };
   });
 }
 
 /**
+ * Both PINs take equal time, and reset the lockout counter alike.
  * Call it outside any transaction: a rollback would undo the counted attempt.
  * @throws RequestError `pin_wrong`, `pin_locked` or `pin_not_set`.
  */
-export async function verifyPin(
+export async function identifyPin(
   context: ServerContext,
   memberKey: number,
   pin: string,
-): Promise<void> {
+): Promise<'regular' | 'duress'> {
   const attempt = await reserveAttempt(context, memberKey);
-  if (!(await comparePin(context.keys, pin, attempt.pinHash))) {
+  // Always two comparisons, so that the duration does not tell whether a duress PIN exists.
+  const [isRegular, isDuress] = await Promise.all([
+    comparePin(context.keys, pin, attempt.pinHash),
+    comparePin(context.keys, pin, attempt.duressPinHash ?? attempt.pinHash),
+  ]);
+  if (!isRegular && !isDuress) {
     throw new RequestError('pin_wrong', 'pin does not match', {
       remainingAttempts: MAX_PIN_ATTEMPTS - attempt.pinAttemptCount,
       retryAt: attempt.pinLockedUntil?.toISOString(),
@@ -64,4 +75,19 @@ export async function verifyPin(
     .set({ pinAttemptCount: 0, pinLockedUntil: null })
     .where('key', '=', memberKey)
     .execute();
+  return isRegular ? 'regular' : 'duress';
+}
+
+/**
+ * Requires the regular PIN. Call it outside any transaction.
+ * @throws RequestError `unavailable` for the duress PIN, and the errors of `identifyPin`.
+ */
+export async function verifyPin(
+  context: ServerContext,
+  memberKey: number,
+  pin: string,
+): Promise<void> {
+  if ((await identifyPin(context, memberKey, pin)) === 'duress') {
+    throw createTryLaterError();
+  }
 }

@@ -39,7 +39,7 @@ export async function getSenderAlarm(
 
 function selectUnexpiredChunks({ db, clock }: ServerContext, alarmId: string) {
   return db
-    .selectFrom('recordings')
+    .selectFrom('senderRecordings')
     .selectAll()
     .where('alarmId', '=', alarmId)
     .where('deleteAt', '>', clock.now());

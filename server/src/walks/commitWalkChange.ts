@@ -3,6 +3,7 @@ import type { WalkNotice } from '@bavn/protocol';
 import { listAcceptedContacts } from '../circle/readCircle';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import type { Delivery } from '../realtime/hub';
 import { deliverNotice, type Notice, storeNotice } from '../realtime/notices';
 import type { WalkRow } from './tables';
 
@@ -26,6 +27,7 @@ async function buildNotice(
   db: Database,
   type: WalkNotice['type'],
   walk: WalkRow,
+  followerKeys: number[],
   now: Date,
 ): Promise<Notice> {
   const walker = await db
@@ -33,8 +35,6 @@ async function buildNotice(
     .select(['id', 'displayName'])
     .where('key', '=', walk.walkerKey)
     .executeTakeFirstOrThrow();
-  const followers = await listAcceptedContacts(db, walk.walkerKey);
-  const followerKeys = followers.map(({ key }) => key);
   return {
     recipientKeys: shouldNotifyWalker(type, walk)
       ? [...followerKeys, walk.walkerKey]
@@ -59,16 +59,36 @@ export async function commitWalkChange(
 ): Promise<void> {
   const now = context.clock.now();
   const notices: Notice[] = [];
+  const silentDeliveries: Delivery[] = [];
   await db.transaction().execute(transaction =>
     applyChange({
       transaction,
       now,
       async addNotice(type, walk) {
-        const notice = await buildNotice(transaction, type, walk, now);
+        const followers = await listAcceptedContacts(
+          transaction,
+          walk.walkerKey,
+        );
+        const followerKeys = followers.map(({ key }) => key);
+        if (walk.isHiddenFromFollowers) {
+          silentDeliveries.push({
+            memberKeys: followerKeys,
+            event: { type: 'walk.updated', walkId: walk.id },
+          });
+        }
+        const notifiedKeys = walk.isHiddenFromFollowers ? [] : followerKeys;
+        const notice = await buildNotice(
+          transaction,
+          type,
+          walk,
+          notifiedKeys,
+          now,
+        );
         await storeNotice(transaction, notice, now);
         notices.push(notice);
       },
     }),
   );
+  context.hub.publishAll(silentDeliveries);
   await Promise.all(notices.map(notice => deliverNotice(context, notice)));
 }

@@ -17,6 +17,20 @@ export async function finishWalk(
       endedAt: now,
       isContactLost: false,
     })
+    .set(eb => ({
+      isHiddenFromFollowers:
+        isConfirmedSafe &&
+        eb
+          .exists(
+            eb
+              .selectFrom('alarms')
+              .select('alarms.id')
+              .whereRef('senderKey', '=', 'walkerKey')
+              .where('alarms.state', '=', 'active')
+              .where('concealedAt', 'is not', null),
+          )
+          .$castTo<boolean>(),
+    }))
     .where('id', '=', walkId)
     .where('endedAt', 'is', null)
     .returningAll()

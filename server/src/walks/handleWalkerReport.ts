@@ -1,6 +1,6 @@
 import { type Position, WALK_CONTACT_TIMEOUT_MS } from '@bavn/protocol';
 import { differenceInMilliseconds, max } from 'date-fns';
-import { findActiveAlarm } from '../alarms/findActiveAlarm';
+import { hasVisibleAlarm } from '../alarms/findActiveAlarm';
 import { listAcceptedContacts } from '../circle/readCircle';
 import type { ServerContext } from '../context';
 import type { TrailUpdate } from '../locations/appendToTrail';
@@ -50,7 +50,7 @@ async function applyPositions(
 
   if (
     hasArrived(geofence) &&
-    !(await findActiveAlarm(transaction, walk.walkerKey))
+    !(await hasVisibleAlarm(transaction, walk.walkerKey))
   ) {
     await finishWalk(change, walk.id, 'geofence');
   } else if (isContactRestored) {

@@ -1,12 +1,14 @@
 import { type Walk, WALK_EXTENSION_MIN } from '@bavn/protocol';
 import { addMinutes, max } from 'date-fns';
-import { findActiveAlarm } from '../alarms/findActiveAlarm';
+import { hasVisibleAlarm } from '../alarms/findActiveAlarm';
 import { listAcceptedContacts } from '../circle/readCircle';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { padDuration } from '../duress/padDuration';
+import { raiseConcealedAlarm } from '../duress/reportDuress';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { verifyPin } from '../members/verifyPin';
+import { identifyPin, verifyPin } from '../members/verifyPin';
 import { commitWalkChange } from './commitWalkChange';
 import { finishWalk } from './finishWalk';
 import { readWalk } from './readWalks';
@@ -36,14 +38,21 @@ export async function confirmArrival(
   pin: string,
 ): Promise<Walk> {
   await getOwnWalk(context.db, caller, walkId);
-  await verifyPin(context, caller.memberKey, pin);
-  if (await findActiveAlarm(context.db, caller.memberKey)) {
+  const pinKind = await identifyPin(context, caller.memberKey, pin);
+  if (await hasVisibleAlarm(context.db, caller.memberKey)) {
     throw new RequestError(
       'alarm_active',
       'A walk cannot arrive during an active alarm',
     );
   }
-  await commitWalkChange(context, change => finishWalk(change, walkId, 'pin'));
+  await padDuration(async () => {
+    if (pinKind === 'duress') {
+      await raiseConcealedAlarm(context, caller, walkId);
+    }
+    await commitWalkChange(context, change =>
+      finishWalk(change, walkId, 'pin'),
+    );
+  });
   return readWalk(context, caller, walkId);
 }
 

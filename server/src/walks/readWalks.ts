@@ -21,6 +21,7 @@ function selectReadableWalks(db: Database, readerKey: number) {
     .selectAll('walks')
     .where('contactKey', '=', readerKey)
     .where('status', '=', 'accepted')
+    .where('isHiddenFromFollowers', '=', false)
     .where(eb =>
       eb.or([
         eb('endedAt', 'is', null),

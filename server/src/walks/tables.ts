@@ -16,6 +16,8 @@ export interface WalkTables {
     /** The time of the newest position, or the start. */
     lastContactAt: Date;
     isContactLost: Generated<boolean>;
+    /** It arrived during a concealed alarm, which followers must not read as safe. */
+    isHiddenFromFollowers: Generated<boolean>;
     batteryLevel: number | null;
     hasBeenOutsideGeofence: Generated<boolean>;
     geofenceFixCount: Generated<number>;

@@ -1,0 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const MIN_DURATION_MS = 250;
+
+/** Hides which branch ran: the PIN and the duress PIN cause different amounts of work. */
+export async function padDuration(
+  operation: () => Promise<void>,
+): Promise<void> {
+  await Promise.all([operation(), sleep(MIN_DURATION_MS)]);
+}
