@@ -15,7 +15,7 @@ export interface LiveMarker extends MarkerAppearance {
   position: Coordinates;
 }
 
-export interface LiveLine {
+interface LiveLine {
   id: string;
   path: Coordinates[];
   isDotted?: boolean;
