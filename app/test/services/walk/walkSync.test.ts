@@ -9,30 +9,10 @@ import {
   selectWalk,
 } from '../../../src/store/walkSelectors';
 import { createErrorResponse } from '../../support/fakeHttpServer';
-import { member } from '../../support/fixtures';
+import { runningWalk as walk } from '../../support/fixtures';
 import { advanceTime, createTestDevice } from '../../support/testDevice';
 
-const startedAt = '2027-01-07T01:14:00.000Z';
-const walk: Walk = {
-  id: '00000000-0000-4000-8000-0000000000a1',
-  role: 'walker',
-  walker: member,
-  state: 'active',
-  arrivalMethod: null,
-  destination: { lat: 55.68, lng: 12.57, label: 'Elmegade 14' },
-  path: [],
-  isPathEstimated: true,
-  startedAt,
-  etaAt: '2027-01-07T01:24:00.000Z',
-  graceMin: 10,
-  overdueAt: '2027-01-07T01:34:00.000Z',
-  endedAt: null,
-  lastLocation: null,
-  batteryLevel: null,
-  isContactLost: false,
-  followers: [],
-  readAt: startedAt,
-};
+const { startedAt } = walk;
 const arrivedWalk: Walk = {
   ...walk,
   state: 'arrived',
