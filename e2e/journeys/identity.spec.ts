@@ -2,7 +2,7 @@ import { TEST_CPR_NUMBER } from '@bavn/dev/broker/testIdentities';
 import { dumpDatabase } from '@bavn/server/test/support/dumpDatabase';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { chooseAtBroker, signInAs } from '../support/signIn';
+import { signInAs } from '../support/signIn';
 
 async function choosePin(phone: Phone, pin: string) {
   await phone.typePin(pin);

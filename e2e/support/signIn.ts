@@ -1,6 +1,6 @@
 import type { Phone } from './Phone';
 
-export async function chooseAtBroker(phone: Phone, scenarioLabel: string) {
+async function chooseAtBroker(phone: Phone, scenarioLabel: string) {
   await phone.systemBrowser
     .getByRole('button', { name: scenarioLabel })
     .click({ noWaitAfter: true });
