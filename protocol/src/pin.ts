@@ -16,7 +16,7 @@ export const pinSchema = z
 
 export const pinRequestSchema = z.object({ pin: pinSchema });
 
-export const duressPinRequestSchema = pinRequestSchema.extend({
+export const duressPinRequestSchema = z.object({
   /** `null` removes the duress PIN. */
   duressPin: pinSchema.nullable(),
 });

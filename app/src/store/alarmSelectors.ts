@@ -52,5 +52,6 @@ export function selectIsHelping(state: RootState): boolean {
 
 export function selectOpenAlarmIds({ alarms, sos }: RootState): string[] {
   const receivedIds = Object.keys(alarms.activeById);
-  return sos.alarm ? [sos.alarm.id, ...receivedIds] : receivedIds;
+  const ownAlarm = sos.alarm ?? sos.concealedAlarm;
+  return ownAlarm ? [ownAlarm.id, ...receivedIds] : receivedIds;
 }

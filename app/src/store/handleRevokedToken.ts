@@ -10,8 +10,9 @@ export function handleRevokedToken() {
     dispatch: Dispatch,
     getState: () => { session: SessionState; sos: SosState },
   ): void => {
-    const { attempt } = getState().sos;
-    const isUploading = attempt?.phase === 'active' && attempt.isRaisedHere;
+    const { attempt, concealedAlarm } = getState().sos;
+    const isUploading =
+      concealedAlarm ?? (attempt?.phase === 'active' && attempt.isRaisedHere);
     const reason = getState().session.isDeletionPending ? 'deleted' : 'revoked';
     dispatch(isUploading ? sessionReplaced() : sessionEnded(reason));
   };

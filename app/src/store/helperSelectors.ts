@@ -4,7 +4,13 @@ import type { RootState } from './rootReducer';
 
 export type AlarmSummary = Pick<
   ReceivedAlarm,
-  'id' | 'role' | 'sender' | 'startedAt' | 'goingCount' | 'response'
+  | 'id'
+  | 'role'
+  | 'sender'
+  | 'startedAt'
+  | 'goingCount'
+  | 'duressAt'
+  | 'response'
 >;
 
 /** Leaves out the position, so that with `shallowEqual` a position update causes no render. */
@@ -16,8 +22,8 @@ export function selectAlarmSummary(
   if (!alarm) {
     return null;
   }
-  const { id, role, sender, startedAt, goingCount, response } = alarm;
-  return { id, role, sender, startedAt, goingCount, response };
+  const { id, role, sender, startedAt, goingCount, duressAt, response } = alarm;
+  return { id, role, sender, startedAt, goingCount, duressAt, response };
 }
 
 export function selectAlarmPosition(

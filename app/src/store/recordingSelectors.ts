@@ -28,8 +28,22 @@ export const selectUnsentRecordings = createSelector(
 export const selectAlarmRecordings = createSelector(
   [selectOwnRecordings, (_state: RootState, alarmId: string) => alarmId],
   (recordings, alarmId) =>
-    recordings.filter(({ target }) => target?.alarmId === alarmId),
+    recordings.filter(
+      ({ target, isConcealed }) => target?.alarmId === alarmId && !isConcealed,
+    ),
 );
+
+export function selectConcealedRecording(
+  state: RootState,
+): LocalRecording | undefined {
+  const { concealedAlarm } = state.sos;
+  return concealedAlarm
+    ? selectOwnRecordings(state).find(
+        ({ target, isConcealed }) =>
+          isConcealed && target?.alarmId === concealedAlarm.id,
+      )
+    : undefined;
+}
 
 export function selectHasPendingUploads(state: RootState): boolean {
   return selectOwnRecordings(state).some(
@@ -37,12 +51,14 @@ export function selectHasPendingUploads(state: RootState): boolean {
   );
 }
 
-/** The recording of the running SOS attempt. An alarm raised on another device has none. */
+/** The recording of the running SOS attempt or the concealed alarm. An attempt made on another device has none. */
 export function selectCurrentRecording(
   state: RootState,
 ): LocalRecording | undefined {
   const { attempt } = state.sos;
-  return attempt ? state.uploads.recordings[attempt.localId] : undefined;
+  return attempt
+    ? state.uploads.recordings[attempt.localId]
+    : selectConcealedRecording(state);
 }
 
 /** The recording that capture should add to now. */

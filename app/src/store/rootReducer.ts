@@ -1,6 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { bavnApi } from '../api/bavnApi';
-import { sessionEnded } from './actions';
+import { sessionEnded, sessionStarted } from './actions';
 import { alarmsSlice } from './slices/alarmsSlice';
 import { captureSlice } from './slices/captureSlice';
 import { connectionSlice } from './slices/connectionSlice';
@@ -65,6 +65,9 @@ export function rootReducer(
   state: RootState | undefined,
   action: UnknownAction,
 ): RootState {
-  const shouldReset = state && sessionEnded.match(action);
+  const shouldReset =
+    state &&
+    (sessionEnded.match(action) ||
+      (sessionStarted.match(action) && state.sos.isSessionReplaced));
   return combinedReducer(shouldReset ? pickDeviceSlices(state) : state, action);
 }

@@ -14,7 +14,7 @@ export function registerDuressRoutes(
     '/me/duress-pin',
     {
       schema: {
-        summary: 'Set, replace or remove the duress PIN',
+        summary: 'Set, replace or remove the duress PIN under a grant',
         body: duressPinRequestSchema,
         response: { 204: z.undefined() },
       },

@@ -2,27 +2,34 @@ import type { DuressPinRequest } from '@bavn/protocol';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { hashPin } from '../members/pinHash';
-import { verifyPin } from '../members/verifyPin';
+import { comparePin, hashPin } from '../members/pinHash';
+import { spendPinGrant } from '../members/setPin';
 
-/** Write-only: no response tells whether the member has a duress PIN. */
+/** Write-only: no response tells whether the member has a duress PIN. A refusal keeps the grant. */
 export async function setDuressPin(
-  context: ServerContext,
-  { memberKey }: Caller,
-  { pin, duressPin }: DuressPinRequest,
+  { db, keys, clock }: ServerContext,
+  caller: Caller,
+  { duressPin }: DuressPinRequest,
 ): Promise<void> {
-  if (duressPin === pin) {
-    throw new RequestError(
-      'pin_not_distinct',
-      'duressPin must differ from pin',
-    );
-  }
-  await verifyPin(context, memberKey, pin);
-  const duressPinHash =
-    duressPin === null ? null : await hashPin(context.keys, duressPin);
-  await context.db
-    .updateTable('members')
-    .set({ duressPinHash })
-    .where('key', '=', memberKey)
-    .execute();
+  const duressPinHash = duressPin && (await hashPin(keys, duressPin));
+  await db.transaction().execute(async transaction => {
+    if (!(await spendPinGrant(transaction, caller, clock.now()))) {
+      throw new RequestError(
+        'forbidden',
+        'Setting the duress PIN requires POST /me/pin/grant',
+      );
+    }
+    const { pinHash } = await transaction
+      .updateTable('members')
+      .set({ duressPinHash })
+      .where('key', '=', caller.memberKey)
+      .returning('pinHash')
+      .executeTakeFirstOrThrow();
+    if (duressPin && pinHash && (await comparePin(keys, duressPin, pinHash))) {
+      throw new RequestError(
+        'pin_not_distinct',
+        'duressPin must differ from the PIN',
+      );
+    }
+  });
 }

@@ -7,6 +7,7 @@ import type {
 import { addMinutes } from 'date-fns';
 import { findActiveAlarm } from '../alarms/findActiveAlarm';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { RequestError } from '../http/RequestError';
 import { redeemAssertion } from '../identity/assertions';
 import type { Caller } from '../identity/sessions';
@@ -57,6 +58,22 @@ export async function createPinGrant(
   return { expiresAt: expiresAt.toISOString() };
 }
 
+/** Resolves `false` if the session has no unexpired grant. */
+export async function spendPinGrant(
+  transaction: Database,
+  caller: Caller,
+  now: Date,
+): Promise<boolean> {
+  const grant = await transaction
+    .updateTable('sessions')
+    .set({ pinGrantExpiresAt: null })
+    .where('id', '=', caller.sessionId)
+    .where('pinGrantExpiresAt', '>', now)
+    .returning('id')
+    .executeTakeFirst();
+  return grant !== undefined;
+}
+
 interface PinHashes {
   pinHash?: string;
   duressPinHash?: null;
@@ -95,20 +112,14 @@ function storePinHashes(
   hashes: PinHashes,
 ): Promise<boolean> {
   return db.transaction().execute(async transaction => {
-    const grant = await transaction
-      .updateTable('sessions')
-      .set({ pinGrantExpiresAt: null })
-      .where('id', '=', caller.sessionId)
-      .where('pinGrantExpiresAt', '>', clock.now())
-      .returning('id')
-      .executeTakeFirst();
+    const hasGrant = await spendPinGrant(transaction, caller, clock.now());
     const { numUpdatedRows } = await transaction
       .updateTable('members')
       .set({ ...hashes, pinAttemptCount: 0, pinLockedUntil: null })
       .where('key', '=', caller.memberKey)
-      .$if(!grant, query => query.where('pinHash', 'is', null))
+      .$if(!hasGrant, query => query.where('pinHash', 'is', null))
       .executeTakeFirstOrThrow();
-    if (grant && hashes.pinHash) {
+    if (hasGrant && hashes.pinHash) {
       await transaction
         .updateTable('alarms')
         .set({ isPinReplaced: true })

@@ -82,6 +82,30 @@ test("nothing that happens during the concealment changes the sender's history",
   expect(await readBodies()).toEqual(expectedBodies);
 });
 
+test('the export shows an end by PIN, and nothing from the concealment', async () => {
+  const { sender, helper, bystander, alarm, origin, putResponse } =
+    await createCancelledAlarm(server);
+  await reportPosition(server, sender, origin);
+  await putResponse(bystander, 'going');
+  await createChunkClient(server, sender.token, alarm.id).putChunk(
+    CONCEALED_SEQ_OFFSET,
+  );
+
+  const { body } = await sender.post('/me/export', { pin: PIN });
+
+  expect(body).toMatchObject({
+    alarms: [
+      {
+        state: 'resolved_pin',
+        helpers: [{ id: helper.id }],
+        trail: [alarm.lastLocation],
+      },
+    ],
+    recordings: [],
+  });
+  expect(JSON.stringify(body)).not.toMatch(/duress/i);
+});
+
 test("the sender's earlier confirmation does not let a helper end the alarm", async () => {
   const { sender, helper, putResponse, confirmContact, cancelAlarm } =
     await createAlarmScenario(server);

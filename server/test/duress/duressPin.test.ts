@@ -28,6 +28,24 @@ test('the duress PIN must differ from the PIN', async () => {
   );
 });
 
+test('setting the duress PIN requires a grant', async () => {
+  const member = await createMember(server, { pin: PIN });
+
+  const { status } = await member.put('/me/duress-pin', {
+    duressPin: DURESS_PIN,
+  });
+
+  expect(status).toBe(403);
+});
+
+test('deleting the account during a concealed alarm gets "try again later"', async () => {
+  const { sender } = await createCancelledAlarm(server);
+
+  expect(await sender.delete('/me', { pin: PIN })).toMatchObject(
+    TRY_LATER_RESPONSE,
+  );
+});
+
 test('a removed duress PIN is a wrong PIN', async () => {
   const member = await createMemberWithDuressPin();
   await setDuressPin(member, null);
@@ -48,16 +66,17 @@ test('the duress PIN resets the lockout counter', async () => {
 });
 
 test.each([
-  ['post', '/me/pin/grant', {}],
-  ['put', '/me/duress-pin', { duressPin: null }],
+  ['post', '/me/pin/grant'],
+  ['post', '/me/export'],
+  ['delete', '/me'],
 ])(
   '%s %s answers the duress PIN with "try again later"',
-  async (method, url, fields) => {
+  async (method, url) => {
     const member = await createMemberWithDuressPin();
 
-    expect(
-      await member[method](url, { pin: DURESS_PIN, ...fields }),
-    ).toMatchObject(TRY_LATER_RESPONSE);
+    expect(await member[method](url, { pin: DURESS_PIN })).toMatchObject(
+      TRY_LATER_RESPONSE,
+    );
     expect(await identifyPin(server.context, member.key, DURESS_PIN)).toBe(
       'duress',
     );

@@ -10,11 +10,12 @@ export const TRY_LATER_RESPONSE = {
   body: { error: { code: 'unavailable' } },
 };
 
-export function setDuressPin(
+export async function setDuressPin(
   member: TestMember,
   duressPin: string | null = DURESS_PIN,
 ) {
-  return member.put('/me/duress-pin', { pin: PIN, duressPin });
+  await member.post('/me/pin/grant', { pin: PIN });
+  return member.put('/me/duress-pin', { duressPin });
 }
 
 export async function listNoticeTypes(member: TestMember) {

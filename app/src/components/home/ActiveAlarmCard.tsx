@@ -31,9 +31,12 @@ export function ActiveAlarmCard({ alarm, isNarrow, onPress }: Props) {
     <SlotCard
       icon="campaign"
       tone={isDeclined ? 'neutral' : 'danger'}
-      title={t('home.alarmCard.title', {
-        name: formatShortName(t, alarm.sender.displayName),
-      })}
+      title={t(
+        alarm.duressAt ? 'duress.warning.title' : 'home.alarmCard.title',
+        {
+          name: formatShortName(t, alarm.sender.displayName),
+        },
+      )}
       detail={isDeclined ? t('home.alarmCard.declined') : facts}
       wrappingText="title"
       isNarrow={isNarrow}

@@ -1,17 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toRequestFailure } from '../../api/requestFailure';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatFailure } from '../../i18n/formatFailure';
-import { savePin } from '../../services/pin/savePin';
+import {
+  formatNewPinFailure,
+  type NewPinKind,
+} from '../../i18n/formatNewPinFailure';
+import { saveDuressPin, savePin } from '../../services/pin/savePin';
 import { useAppDispatch } from '../../store/hooks';
 import { Callout } from '../common/Callout';
 import { PinForm } from './PinForm';
 
 interface Props {
   header: ReactNode;
-  /** `first` is PIN Setup; `replacement` requires a PIN grant. */
-  kind: 'first' | 'replacement';
+  kind: NewPinKind;
   onSaved?: () => void;
 }
 
@@ -40,13 +41,10 @@ export function NewPinForm({ header, kind, onSaved }: Props) {
     setErrorMessage(null);
     setIsSaving(true);
     try {
-      await dispatch(savePin(pin));
+      await dispatch(kind === 'duress' ? saveDuressPin(pin) : savePin(pin));
       onSaved?.();
     } catch (error) {
-      const isRefused = toRequestFailure(error).code === 'pin_already_set';
-      setErrorMessage(
-        isRefused ? t(`pin.${kind}.refused`) : formatFailure(t, error),
-      );
+      setErrorMessage(formatNewPinFailure(t, kind, error));
       setIsSaving(false);
     }
   }
@@ -55,7 +53,7 @@ export function NewPinForm({ header, kind, onSaved }: Props) {
     chosenPin === null
       ? {
           title: t(`pin.${kind}.title`),
-          message: t('pin.advice'),
+          message: t(kind === 'duress' ? 'pin.duress.advice' : 'pin.advice'),
           submitLabel: t('common.continue'),
           onSubmit: () => startStep(pin),
         }

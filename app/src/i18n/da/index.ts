@@ -3,6 +3,7 @@ import { alarm } from './alarm';
 import { billing } from './billing';
 import { circle } from './circle';
 import { common } from './common';
+import { duress } from './duress';
 import { history } from './history';
 import { home } from './home';
 import { join } from './join';
@@ -25,6 +26,7 @@ export const da = {
   billing,
   circle,
   common,
+  duress,
   history,
   home,
   join,

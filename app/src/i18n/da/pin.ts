@@ -27,6 +27,14 @@ export const pin: typeof en.pin = {
     title: 'Vælg en ny pinkode',
     refused: 'Pinkoden kunne ikke gemmes. Gå tilbage, og begynd forfra.',
   },
+  duress: {
+    title: 'Vælg en nødkode',
+    advice:
+      '4 til 6 cifre, som du kan huske og ikke kommer til at taste ved en fejl.',
+    refused:
+      'Der gik for lang tid. Gå tilbage til Indstillinger, og begynd forfra.',
+    notDistinct: 'Det er din sædvanlige pinkode. Start forfra med andre cifre.',
+  },
   repeat: {
     title: 'Gentag din pinkode',
     message: 'Tast de samme cifre en gang til.',

@@ -4,6 +4,7 @@ export const settings: typeof en.settings = {
   verified: 'Bekræftet med MitID',
   sections: {
     helping: 'Hjælp andre',
+    safety: 'Sikkerhed',
     account: 'Konto',
     data: 'Dine data',
     support: 'Hjælp og information',

@@ -24,6 +24,13 @@ export const pin = {
     title: 'Choose a new PIN',
     refused: 'This PIN could not be saved. Go back and start again.',
   },
+  duress: {
+    title: 'Choose a duress PIN',
+    advice:
+      '4 to 6 digits that you will remember, and will not type by mistake.',
+    refused: 'That took too long. Go back to Settings and start again.',
+    notDistinct: 'That is your usual PIN. Start over with other digits.',
+  },
   repeat: {
     title: 'Repeat your PIN',
     message: 'Enter the same digits once more.',

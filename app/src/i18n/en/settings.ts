@@ -2,6 +2,7 @@ export const settings = {
   verified: 'Verified with MitID',
   sections: {
     helping: 'Helping',
+    safety: 'Safety',
     account: 'Account',
     data: 'Your data',
     support: 'Help and information',

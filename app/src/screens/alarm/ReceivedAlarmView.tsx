@@ -76,6 +76,17 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
       }
     >
       <SenderRow alarm={alarm} />
+      {alarm.duressAt !== undefined && (
+        <Callout
+          announced
+          tone="danger"
+          icon="warning"
+          title={t('duress.warning.title', {
+            name: formatFirstName(t, alarm.sender.displayName),
+          })}
+          message={t('duress.warning.message')}
+        />
+      )}
       <OfflineCallout message={t('alarm.detail.offline')} />
       {isConfirming && <ResponseStatus alarm={alarm} />}
       <DirectionsCard alarm={alarm} />

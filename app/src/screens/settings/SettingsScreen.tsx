@@ -5,6 +5,7 @@ import { AccountSection } from '../../components/settings/AccountSection';
 import { DataSection } from '../../components/settings/DataSection';
 import { HelpingSection } from '../../components/settings/HelpingSection';
 import { ProfileCard } from '../../components/settings/ProfileCard';
+import { SafetySection } from '../../components/settings/SafetySection';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SupportSection } from '../../components/settings/SupportSection';
 import { VersionLabel } from '../../components/settings/VersionLabel';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
       </Text>
       <ProfileCard member={member} />
       <HelpingSection member={member} />
+      <SafetySection />
       <AccountSection member={member} />
       <DataSection />
       <SupportSection />

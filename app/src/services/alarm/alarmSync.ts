@@ -54,7 +54,11 @@ export function startAlarmSync(runtime: Runtime): Unsubscribe {
       }
     }),
     runtime.startListening({
-      actionCreator: resyncRequested,
+      // A duress PIN also resets the helpers' pairings.
+      predicate: action =>
+        resyncRequested.match(action) ||
+        (serverEventReceived.match(action) &&
+          action.payload.type === 'alarm.duress'),
       effect: (_action, { dispatch }) => dispatch(fetchOpenAlarms()),
     }),
     // A new position may match a running alarm, and without a socket no event reports that.

@@ -7,6 +7,7 @@ import {
 } from '../../store/recordingSelectors';
 import type { RootState } from '../../store/rootReducer';
 import { selectIsRecording } from '../../store/slices/captureSlice';
+import { selectIsSessionHidden } from '../../store/slices/sosSlice';
 import { watchState } from '../subscriptions';
 
 /** An upload-only session can read nothing; only its receipts tell that the alarm has ended. */
@@ -27,7 +28,8 @@ function selectIsUploadFinished(state: RootState): boolean {
 export function startUploadOnlySignOut(runtime: Runtime): Unsubscribe {
   return watchState(runtime, selectIsUploadFinished, isFinished => {
     if (isFinished) {
-      runtime.store.dispatch(sessionEnded('revoked'));
+      const isHidden = selectIsSessionHidden(runtime.store.getState());
+      runtime.store.dispatch(sessionEnded(isHidden ? 'signedOut' : 'revoked'));
     }
   });
 }

@@ -2,7 +2,10 @@ import { getDistanceM, type ReceivedAlarm, SECOND_MS } from '@bavn/protocol';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatSubjectName } from '../../i18n/formatName';
 import type { Unsubscribe } from '../../ports/common';
-import { selectReceivedAlarm } from '../../store/alarmSelectors';
+import {
+  selectEndedAlarm,
+  selectReceivedAlarm,
+} from '../../store/alarmSelectors';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
@@ -45,6 +48,18 @@ export const alarmDescribers: EventDescribers = {
     body: formatAlarmBody(alarm, context),
     target: { kind: 'alarm', id: alarm.id },
   }),
+  'alarm.duress': ({ noticeId, alarmId, sender }, { t, state }) =>
+    selectEndedAlarm(state, alarmId)
+      ? null
+      : {
+          id: noticeId,
+          channel: 'urgent',
+          title: t('duress.warning.title', {
+            name: formatSubjectName(t, sender.displayName),
+          }),
+          body: t('duress.warning.notification'),
+          target: { kind: 'alarm', id: alarmId },
+        },
   'alarm.ended': (event, { t, state }) => {
     if (!event.noticeId || event.sender.id === state.session.member?.id) {
       return null;

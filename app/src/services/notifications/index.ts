@@ -2,6 +2,10 @@ import type { Unsubscribe } from '../../ports/common';
 import { sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
 import { notificationOpened } from '../../store/slices/noticesSlice';
+import {
+  selectIsSessionHidden,
+  sessionReplaced,
+} from '../../store/slices/sosSlice';
 import { combineUnsubscribes } from '../subscriptions';
 import { startAlarmNotificationCleanup } from './alarmNotifications';
 import { startAnnouncer } from './announcer';
@@ -14,7 +18,9 @@ export function startNotificationServices(runtime: Runtime): Unsubscribe {
     startAlarmNotificationCleanup(runtime),
     startPushClient(runtime),
     runtime.startListening({
-      actionCreator: sessionEnded,
+      predicate: (action, state) =>
+        sessionEnded.match(action) ||
+        (sessionReplaced.match(action) && selectIsSessionHidden(state)),
       effect: () => ports.notifier.cancelAll(),
     }),
     ports.notifier.onOpen(target => store.dispatch(notificationOpened(target))),

@@ -1,4 +1,5 @@
 import type { PinGrantRequest } from '@bavn/protocol';
+import { duressApi } from '../../api/duressApi';
 import { memberApi } from '../../api/memberApi';
 import { toRequestFailure } from '../../api/requestFailure';
 import { sendRequest } from '../../api/sendRequest';
@@ -26,5 +27,16 @@ export function savePin(pin: string): AppThunk<Promise<void>> {
       }
       throw error;
     }
+  };
+}
+
+/** Requires a grant. `null` removes the duress PIN. Rejects with a `RequestFailure`. */
+export function saveDuressPin(
+  duressPin: string | null,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(
+      sendRequest(duressApi.endpoints.setDuressPin, { duressPin }),
+    );
   };
 }

@@ -1,10 +1,14 @@
 import { RECORDING_RETENTION_MS } from '@bavn/protocol';
 import { isAnyOf } from '@reduxjs/toolkit';
+import { v4 as generateUuid } from 'uuid';
 import { historyApi } from '../../api/historyApi';
 import type { Unsubscribe } from '../../ports/common';
 import { sosAcknowledged } from '../../store/alarmActions';
 import type { Runtime } from '../../store/createRuntime';
-import { selectUnsentTrail } from '../../store/recordingSelectors';
+import {
+  selectConcealedRecording,
+  selectUnsentTrail,
+} from '../../store/recordingSelectors';
 import {
   selectOwnAlarm,
   sosRefused,
@@ -37,7 +41,27 @@ export function startAttemptSync(runtime: Runtime): Unsubscribe {
     }
   }
 
+  /** A separate recording, so that the visible one closes exactly as at a real end. */
+  function ensureConcealedRecording(): void {
+    const state = store.getState();
+    const { concealedAlarm } = state.sos;
+    const memberId = state.session.member?.id;
+    if (concealedAlarm && memberId && !selectConcealedRecording(state)) {
+      const localId = generateUuid();
+      const startedAtMs = runtime.ports.clock.now();
+      store.dispatch(
+        recordingStarted({ localId, startedAtMs, memberId, isConcealed: true }),
+      );
+      assignTarget(localId, concealedAlarm);
+    }
+  }
+
   return combineUnsubscribes(
+    watchState(
+      runtime,
+      state => state.sos.concealedAlarm?.id,
+      ensureConcealedRecording,
+    ),
     startListening({
       actionCreator: sosStarted,
       effect({ payload: { localId, startedAtMs } }) {

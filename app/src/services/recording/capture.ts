@@ -43,6 +43,7 @@ function selectCapturedRecordingId(
   const recording = selectOpenRecording(state);
   const shouldCapture =
     recording &&
+    (kind === 'audio' || !recording.isConcealed) &&
     recording.queue.length < MAX_QUEUE_LENGTH[kind] &&
     !state.capture.isPausedForCall &&
     selectCaptureStatus(state, kind) !== 'denied';

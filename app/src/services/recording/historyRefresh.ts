@@ -29,10 +29,12 @@ export function startHistoryRefresh(runtime: Runtime): Unsubscribe {
       },
     ),
     runtime.startListening({
-      matcher: isAnyOf(chunkStored, chunkRefused),
+      predicate: (action, { uploads }) =>
+        isAnyOf(chunkStored, chunkRefused)(action) &&
+        !uploads.recordings[action.payload.localId]?.isConcealed,
       effect() {
         const pendingCount = selectOwnRecordings(store.getState())
-          .filter(({ target }) => target)
+          .filter(({ target, isConcealed }) => target && !isConcealed)
           .reduce((count, { queue }) => count + queue.length, 0);
         if (pendingCount % CHUNKS_PER_REFRESH === 0) {
           store.dispatch(historyApi.util.invalidateTags(['History']));

@@ -67,7 +67,11 @@ export function startDeletionReminders(runtime: Runtime): Unsubscribe {
       effect({ payload: { localId, receipt } }) {
         const { uploads, session } = store.getState();
         const recording = uploads.recordings[localId];
-        if (recording?.target && recording.memberId === session.member?.id) {
+        if (
+          recording?.target &&
+          !recording.isConcealed &&
+          recording.memberId === session.member?.id
+        ) {
           scheduleReminder(recording.target.alarmId, receipt.deleteAt);
         }
       },

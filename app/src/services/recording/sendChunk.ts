@@ -3,6 +3,7 @@ import {
   CHUNK_START_HEADER,
   type ChunkReceipt,
   chunkReceiptSchema,
+  CONCEALED_SEQ_OFFSET,
   errorResponseSchema,
   getChunkUrlPath,
   MAX_CHUNK_DURATION_MS,
@@ -20,6 +21,7 @@ export const CHUNK_TRANSFER_TIMEOUT_MS = 1.5 * MINUTE_MS;
 
 export interface PendingUpload {
   localId: string;
+  isConcealed?: boolean;
   target: UploadTarget;
   chunk: QueuedChunk;
 }
@@ -51,9 +53,11 @@ function classifyResponse(
 export async function sendChunk(
   { files, network }: Ports,
   token: string,
-  { localId, target, chunk }: PendingUpload,
+  { localId, isConcealed, target, chunk }: PendingUpload,
 ): Promise<UploadResult> {
-  const seq = getChunkSeq(localId, target.alarmId, chunk.index);
+  const seq =
+    getChunkSeq(localId, target.alarmId, chunk.index) +
+    (isConcealed ? CONCEALED_SEQ_OFFSET : 0);
   // A clock change during capture distorts the duration, and a 400 would cost the chunk.
   const durationMs = Math.min(
     Math.max(Math.round(chunk.durationMs), 0),

@@ -38,8 +38,10 @@ function selectCanUpload(state: RootState): boolean {
 /** In upload order: all audio before any video, and the newest alarm first. */
 function listPendingUploads(state: RootState): PendingUpload[] {
   const uploads = selectOwnRecordings(state).flatMap(
-    ({ localId, target, queue }) =>
-      target ? queue.map(chunk => ({ localId, target, chunk })) : [],
+    ({ localId, isConcealed, target, queue }) =>
+      target
+        ? queue.map(chunk => ({ localId, isConcealed, target, chunk }))
+        : [],
   );
   return MEDIA_KINDS.flatMap(kind =>
     uploads.filter(({ chunk }) => chunk.kind === kind),

@@ -18,7 +18,8 @@ function selectTaskInputs(state: RootState) {
   return {
     purpose,
     isRecording:
-      purpose === 'alarm' && state.sos.attempt?.isRaisedHere === true,
+      Boolean(state.sos.concealedAlarm) ||
+      (purpose === 'alarm' && state.sos.attempt?.isRaisedHere === true),
     language: state.preferences.language,
     ...state.permissions.statuses,
   };
@@ -37,6 +38,11 @@ function createTask(t: TFunction, state: RootState): BackgroundTask | null {
   };
 }
 
+function selectIsInVisibleAlarm(state: RootState): boolean {
+  const purpose = selectTrackingPlan(state)?.purpose;
+  return purpose === 'alarm' || purpose === 'helping';
+}
+
 /** The only caller of `setTask` and `setKeepAwake`: Android allows one foreground service. */
 export function startBackgroundTask(runtime: Runtime): Unsubscribe {
   const { ports, store, i18n } = runtime;
@@ -48,10 +54,8 @@ export function startBackgroundTask(runtime: Runtime): Unsubscribe {
     watchState(runtime, selectTaskInputs, applyTask, shallowEqual),
     // Android refuses to start the service from the background.
     watchForegroundReturn(runtime, applyTask),
-    watchState(
-      runtime,
-      state => selectTrackingPlan(state)?.mode === 'alarm',
-      isInAlarm => callPort(ports, () => ports.display.setKeepAwake(isInAlarm)),
+    watchState(runtime, selectIsInVisibleAlarm, isInAlarm =>
+      callPort(ports, () => ports.display.setKeepAwake(isInAlarm)),
     ),
   );
 }

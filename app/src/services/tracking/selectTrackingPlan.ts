@@ -15,11 +15,8 @@ export function selectIsRadiusOn({ session }: RootState): boolean {
   return typeof session.member?.alertRadiusKm === 'number';
 }
 
-/**
- * Decides what the device reports; `null` is nothing. The location watch, the point queue
- * and the background task all follow this selector. The first matching case wins.
- */
-export function selectTrackingPlan(state: RootState): TrackingPlan | null {
+/** The first matching case wins. */
+function selectVisiblePlan(state: RootState): TrackingPlan | null {
   const { attempt } = state.sos;
   if (attempt && attempt.phase !== 'needsConfirmation') {
     const parentId = attempt.alarmId ?? attempt.localId;
@@ -36,4 +33,21 @@ export function selectTrackingPlan(state: RootState): TrackingPlan | null {
     return { purpose: 'presence', mode: 'idle' };
   }
   return null;
+}
+
+/**
+ * Decides what the device reports; `null` is nothing. The location watch, the point queue
+ * and the background task all follow this selector. A concealed alarm never sets `purpose`.
+ */
+export function selectTrackingPlan(state: RootState): TrackingPlan | null {
+  const plan = selectVisiblePlan(state);
+  const { concealedAlarm } = state.sos;
+  if (!concealedAlarm || plan?.purpose === 'alarm') {
+    return plan;
+  }
+  return {
+    purpose: plan?.purpose ?? 'presence',
+    mode: 'alarm',
+    parentId: concealedAlarm.id,
+  };
 }

@@ -144,8 +144,12 @@ export const sosSlice = createSlice({
     selectSosResult: state => state.result,
     selectIsMuted: state => state.isMuted,
     selectIsPaywallRequested: state => state.isPaywallRequested,
-    selectIsExpiryConfirmed: state => state.isExpiryConfirmed,
+    /** Revealing a concealed alarm needs no subscription. */
+    selectIsExpiryConfirmed: state =>
+      state.isExpiryConfirmed && !state.concealedAlarm,
     selectIsSessionReplaced: state => state.isSessionReplaced,
+    /** An upload-only session with no alarm to show. The app looks signed out. */
+    selectIsSessionHidden: state => state.isSessionReplaced && !state.attempt,
   },
 });
 
@@ -173,4 +177,5 @@ export const {
   selectIsPaywallRequested,
   selectIsExpiryConfirmed,
   selectIsSessionReplaced,
+  selectIsSessionHidden,
 } = sosSlice.selectors;

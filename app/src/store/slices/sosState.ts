@@ -1,5 +1,5 @@
 import type { AlarmEndState, MemberSummary, OwnAlarm } from '@bavn/protocol';
-import { mergeSnapshots } from '../alarmSnapshots';
+import { isBefore, mergeSnapshots } from '../alarmSnapshots';
 
 const MAX_ENDED_ID_COUNT = 20;
 
@@ -31,6 +31,11 @@ export interface SosState {
   attempt: SosAttempt | null;
   /** The newest snapshot while `attempt.phase` is `active`. */
   alarm: OwnAlarm | null;
+  /**
+   * An active alarm that the duress PIN hides. The other fields hold it as ended by PIN.
+   * Only services read it; no screen may.
+   */
+  concealedAlarm: Pick<OwnAlarm, 'id' | 'startedAt' | 'readAt'> | null;
   /** The last stopped attempt. A request without a response may still have created it. */
   stoppedAttempt: SosAttempt | null;
   result: SosResult | null;
@@ -40,7 +45,7 @@ export interface SosState {
   isPaywallRequested: boolean;
   /** Whether the server has reported an expired subscription since launch. */
   isExpiryConfirmed: boolean;
-  /** She signed in elsewhere during the alarm; this device's token may only upload. */
+  /** She signed in elsewhere during the alarm, or out during a concealed one; this device's token may only upload. */
   isSessionReplaced: boolean;
   /** With `isSessionReplaced`: a location receipt reported the end of the alarm. */
   hasEndedElsewhere: boolean;
@@ -49,6 +54,7 @@ export interface SosState {
 export const initialSosState: SosState = {
   attempt: null,
   alarm: null,
+  concealedAlarm: null,
   stoppedAttempt: null,
   result: null,
   endedAlarmIds: [],
@@ -69,12 +75,33 @@ export function applyAlarmEnd(state: SosState, result: SosResult): void {
     state.endedAlarmIds.push(alarmId);
     state.endedAlarmIds = state.endedAlarmIds.slice(-MAX_ENDED_ID_COUNT);
   }
-  if (state.attempt?.alarmId === alarmId) {
+  if (state.concealedAlarm?.id === alarmId) {
+    state.concealedAlarm = null;
+  }
+  applyResult(state, result);
+}
+
+function applyResult(state: SosState, result: SosResult): void {
+  if (state.attempt?.alarmId === result.alarmId) {
     state.attempt = null;
     state.alarm = null;
     state.result = result;
-  } else if (state.result?.alarmId === alarmId) {
+  } else if (state.result?.alarmId === result.alarmId) {
     state.result.helper ??= result.helper;
+  }
+}
+
+/** Concealment is reversible, so `readAt` orders it against the other snapshots. */
+function applyConcealment(
+  state: SosState,
+  { id, startedAt, readAt }: OwnAlarm,
+): void {
+  const isOutdated = [state.alarm, state.concealedAlarm].some(
+    stored => stored && isBefore(readAt, stored.readAt),
+  );
+  if (!isOutdated && !state.endedAlarmIds.includes(id)) {
+    state.concealedAlarm = { id, startedAt, readAt };
+    applyResult(state, { alarmId: id, state: 'resolved_pin', helper: null });
   }
 }
 
@@ -84,6 +111,10 @@ export function applySnapshot(
   alarm: OwnAlarm,
   localId = alarm.id,
 ): void {
+  if (alarm.isConcealed) {
+    applyConcealment(state, alarm);
+    return;
+  }
   if (alarm.state !== 'active') {
     const helper = [...alarm.helpers, ...(state.alarm?.helpers ?? [])].find(
       ({ id }) => id === alarm.resolvedByHelperId,
@@ -97,7 +128,10 @@ export function applySnapshot(
     });
     return;
   }
-  if (state.endedAlarmIds.includes(alarm.id)) {
+  const precedesConcealment =
+    state.concealedAlarm?.id === alarm.id &&
+    !isBefore(state.concealedAlarm.readAt, alarm.readAt);
+  if (precedesConcealment || state.endedAlarmIds.includes(alarm.id)) {
     return;
   }
   if (state.attempt?.alarmId !== alarm.id) {
@@ -130,6 +164,7 @@ function activateAttempt(
     alarmId: alarm.id,
     phase: 'active',
   };
+  state.concealedAlarm = null;
   state.stoppedAttempt = null;
   state.result = null;
 }

@@ -22,6 +22,8 @@ export interface LocalRecording {
   memberId: string;
   /** Device time. */
   startedAtMs: number;
+  /** Captured during a concealed alarm. No screen or reminder may refer to it. */
+  isConcealed?: boolean;
   /** `null` until the server has acknowledged the alarm. */
   target: UploadTarget | null;
   chunkCount: number;
@@ -54,7 +56,11 @@ export const uploadsSlice = createSlice({
   reducers: {
     recordingStarted(
       state,
-      { payload }: RecordingAction<{ memberId: string; startedAtMs: number }>,
+      {
+        payload,
+      }: RecordingAction<
+        Pick<LocalRecording, 'memberId' | 'startedAtMs' | 'isConcealed'>
+      >,
     ) {
       state.recordings[payload.localId] = {
         ...payload,

@@ -9,7 +9,7 @@ import { toStoredChunk } from '../../recordings/readChunks';
 function listNamedHelpers(db: Database, senderKey: number) {
   return db
     .selectFrom('alarms')
-    .innerJoin('alarmResponses', 'alarmId', 'alarms.id')
+    .innerJoin('senderAlarmResponses as alarmResponses', 'alarmId', 'alarms.id')
     .innerJoin('members', 'members.key', 'helperKey')
     .select(['alarmId', 'members.id', 'displayName', 'alarmResponses.state'])
     .where('senderKey', '=', senderKey)
@@ -23,7 +23,7 @@ export async function exportAlarms(
   memberKey: number,
 ): Promise<AccountExport['alarms']> {
   const rows = await db
-    .selectFrom('alarms')
+    .selectFrom('senderAlarms as alarms')
     .leftJoin('members', 'members.key', 'resolvedByHelperKey')
     .leftJoin('trails', 'trails.parentId', 'alarms.id')
     .selectAll('alarms')
@@ -83,7 +83,7 @@ export async function exportRecordings(
   memberKey: number,
 ): Promise<AccountExport['recordings']> {
   const rows = await db
-    .selectFrom('recordings')
+    .selectFrom('senderRecordings as recordings')
     .innerJoin('alarms', 'alarms.id', 'alarmId')
     .selectAll('recordings')
     .where('senderKey', '=', memberKey)

@@ -1,0 +1,50 @@
+import type { en } from '../en';
+
+export const duress: typeof en.duress = {
+  title: 'Nødkode',
+  pinMessage:
+    'En nødkode er en ekstra pinkode, du bruger, hvis du bliver truet. Tast først din sædvanlige pinkode.',
+  intro:
+    'Tast din nødkode, hvis du bliver tvunget til at afslutte en alarm eller en tur. Telefonen viser den sædvanlige afslutning, men en alarm kører i det skjulte: Position og lyd bliver stadig sendt, og din kreds og hjælperne får at vide, at du måske bliver truet.',
+  ending: {
+    title: 'Sådan slutter den skjulte alarm',
+    testPin:
+      'Tast din sædvanlige pinkode under “Test min pinkode” i Indstillinger.',
+    hold: 'Eller hold SOS nede for at se den igen, og afslut som normalt. Kun det virker, hvis pinkoden er skiftet imens.',
+  },
+  limits: {
+    title: 'Det kan stadig ses',
+    indicators:
+      'Telefonens egne symboler for mikrofon og position, og på Android Bavns baggrundsnotifikation.',
+    otherActions:
+      'Til alt andet, fx +10 min eller eksport, giver nødkoden svaret “Prøv igen senere”.',
+    members:
+      'Alle i din kreds og medlemmer i nærheden kan se alarmen på deres egen telefon.',
+  },
+  note: 'Bavn viser aldrig, om du har en nødkode. En ny erstatter den gamle.',
+  choose: 'Vælg en nødkode',
+  remove: 'Brug ingen nødkode',
+  saved: {
+    title: 'Din nødkode er gemt',
+    message:
+      'Du kan prøve den under “Test min pinkode”, uden at nogen får besked. Gør du senere cifrene til din sædvanlige pinkode, skal du vælge en ny nødkode.',
+  },
+  removed: {
+    title: 'Nu har du ingen nødkode',
+    message: 'Kun din sædvanlige pinkode bliver godkendt.',
+  },
+  test: {
+    title: 'Test min pinkode',
+    message: 'Tjek, at du kan huske den, før du får brug for den.',
+    submit: 'Test pinkode',
+    acceptedTitle: 'Pinkoden er rigtig',
+    acceptedMessage: 'Brug den, når du afslutter en alarm eller en tur.',
+  },
+  warning: {
+    title: '{{name}} bliver måske truet',
+    notification:
+      'Alarmen kører stadig. Ring eller skriv ikke til personen. Ring 112.',
+    message:
+      'Nødkoden er brugt, så telefonen skjuler alarmen. Ring eller skriv ikke til personen. Ring 112.',
+  },
+};
