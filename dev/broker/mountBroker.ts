@@ -30,7 +30,8 @@ export function mountBroker(server: HttpServer, settings: Settings): void {
     );
     scope.all(
       `${BROKER_PATH}/*`,
-      { config: { access: 'public' }, schema: { hide: true } },
+      // The API's security headers forbid the broker's forms and its iframe.
+      { config: { access: 'public' }, helmet: false, schema: { hide: true } },
       (request, reply) => handleRequest(request.raw, reply.hijack().raw),
     );
     done();

@@ -1,4 +1,5 @@
 import type { ServerContext } from '@bavn/server/src/context';
+import { runWithDatabase } from '@bavn/server/src/db/database';
 import type { HttpServer } from '@bavn/server/src/http/createHttpServer';
 import { importMapData } from '@bavn/server/src/places/import/importMapData';
 import type { MapSource } from '@bavn/server/src/places/osm/elements';
@@ -34,7 +35,7 @@ async function openDevMap(extractPath: string | undefined) {
 /** Imports the extract, or else the sample district, and serves the same data to the browser's map. */
 export async function installDevMap(
   server: HttpServer,
-  { db }: ServerContext,
+  { db, settings }: ServerContext,
   extractPath: string | undefined,
 ): Promise<void> {
   const { source, getBasemapJson } = await openDevMap(extractPath);
@@ -43,7 +44,9 @@ export async function installDevMap(
     .select('fingerprint')
     .executeTakeFirst();
   if (importedSource?.fingerprint !== source.fingerprint) {
-    await importMapData(db, source);
+    await runWithDatabase(settings.DATABASE_URL, importDb =>
+      importMapData(importDb, source),
+    );
   }
 
   const config = { access: 'public', rateLimit: false } as const;

@@ -3,7 +3,11 @@ import { registerAlarmRoutes } from './alarms/routes';
 import { registerBillingRoutes } from './billing/routes';
 import { registerCircleRoutes } from './circle/routes';
 import type { ServerContext } from './context';
-import { connectDatabase, connectReservedDatabase } from './db/database';
+import {
+  connectDatabase,
+  connectReservedDatabase,
+  runWithDatabase,
+} from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
 import { registerDuressRoutes } from './duress/routes';
@@ -11,9 +15,11 @@ import { registerHistoryRoutes } from './history/routes';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer } from './http/createHttpServer';
 import { registerHealthRoutes } from './http/healthRoutes';
+import { registerRateLimits } from './http/rateLimits';
 import { registerIdentityRoutes } from './identity/routes';
 import { registerLocationRoutes } from './locations/routes';
 import { registerMemberRoutes } from './members/routes';
+import { createMetrics } from './metrics/createMetrics';
 import { registerPlaceRoutes } from './places/routes';
 import { BackgroundTasks } from './realtime/backgroundTasks';
 import { Hub } from './realtime/hub';
@@ -31,10 +37,13 @@ import { registerWalkRoutes } from './walks/routes';
 export async function buildServer(dependencies: ServerDependencies) {
   const server = await createHttpServer(dependencies);
   const { log } = server;
-  const databaseUrl = dependencies.settings.DATABASE_URL;
+  const { DATABASE_URL: databaseUrl, DATABASE_POOL_SIZE: poolSize } =
+    dependencies.settings;
+  await runWithDatabase(databaseUrl, migrateDatabase);
+
   const logConnectionError = (err: Error) =>
     log.warn({ err }, 'database connection lost');
-  const db = connectDatabase(databaseUrl, logConnectionError);
+  const db = connectDatabase(databaseUrl, logConnectionError, poolSize);
   const sosDb = connectReservedDatabase(databaseUrl, logConnectionError);
   const locationDb = connectReservedDatabase(databaseUrl, logConnectionError);
   const hub = new Hub(databaseUrl, db, log);
@@ -44,7 +53,6 @@ export async function buildServer(dependencies: ServerDependencies) {
     await hub.close();
     await Promise.all([db.destroy(), sosDb.destroy(), locationDb.destroy()]);
   });
-  await migrateDatabase(db);
   await hub.open();
 
   const context: ServerContext = {
@@ -56,10 +64,12 @@ export async function buildServer(dependencies: ServerDependencies) {
     hub,
     keys: deriveKeys(dependencies.settings.SERVER_SECRET),
     log,
+    metrics: createMetrics(),
   };
 
   await registerSocketSupport(server);
   registerAuthentication(server, context);
+  await registerRateLimits(server);
   registerHealthRoutes(server, context);
   registerIdentityRoutes(server, context);
   registerMemberRoutes(server, context);

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './db/database';
 import type { ServerDependencies } from './dependencies';
+import type { Metrics } from './metrics/createMetrics';
 import type { BackgroundTasks } from './realtime/backgroundTasks';
 import type { Hub } from './realtime/hub';
 import type { Keys } from './secrets';
@@ -16,4 +17,5 @@ export interface ServerContext extends ServerDependencies {
   hub: Hub;
   keys: Keys;
   log: FastifyBaseLogger;
+  metrics: Metrics;
 }

@@ -1,4 +1,4 @@
-import { connectDatabase } from './db/database';
+import { runWithDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { importMapData } from './places/import/importMapData';
 import { MapImportError } from './places/osm/elements';
@@ -21,13 +21,10 @@ function createProgressPrinter() {
 
 async function importExtract(databaseUrl: string, path: string) {
   const source = await openExtract(path);
-  const db = connectDatabase(databaseUrl, console.error);
-  try {
+  return runWithDatabase(databaseUrl, async db => {
     await migrateDatabase(db);
-    return await importMapData(db, source, createProgressPrinter());
-  } finally {
-    await db.destroy();
-  }
+    return importMapData(db, source, createProgressPrinter());
+  });
 }
 
 const [path, ...extraArguments] = process.argv.slice(2);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { connectDatabase } from './db/database';
+import { runWithDatabase } from './db/database';
 import { createReportListing } from './reports/reportListing';
 
 const maxCountSchema = z.coerce.number().int().positive().default(50);
@@ -14,12 +14,11 @@ if (!databaseUrl || !maxCount || extraArguments.length > 0) {
   process.exit(2);
 }
 
-const db = connectDatabase(databaseUrl, console.error);
 try {
-  console.log(await createReportListing(db, maxCount));
+  console.log(
+    await runWithDatabase(databaseUrl, db => createReportListing(db, maxCount)),
+  );
 } catch (error) {
   console.error(`Cannot read the reports from DATABASE_URL: ${String(error)}`);
   process.exitCode = 1;
-} finally {
-  await db.destroy();
 }

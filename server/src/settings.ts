@@ -36,13 +36,33 @@ const queryStringSchema = z
   .regex(/^([\w.-]+=[^&]+(&|$))*$/, 'must have the form name=value&name=value')
   .transform(query => Object.fromEntries(new URLSearchParams(query)));
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+const proxyListSchema = wordListSchema.pipe(
+  z.array(
+    z
+      .union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must be an IP address or a CIDR range',
+      )
+      .refine(range => !range.endsWith('/0'), 'must not match every address'),
+  ),
+);
+
+const PRIVATE_ADDRESS_RANGES =
+  '127.0.0.0/8 10.0.0.0/8 172.16.0.0/12 192.168.0.0/16 ::1 fc00::/7';
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
     error: 'must be a postgres:// URL',
   }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(500).default(10),
   HOST: requiredTextSchema.default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: requiredTextSchema.default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  TRUSTED_PROXIES: proxyListSchema.prefault(PRIVATE_ADDRESS_RANGES),
   PUBLIC_URL: httpsUrlSchema,
   SERVER_SECRET: requiredTextSchema.min(32, 'must be at least 32 characters'),
   MEDIA_DIRECTORY: requiredTextSchema,
@@ -64,11 +84,17 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export class SettingsError extends Error {}
 
-/** @throws SettingsError naming every invalid variable, never its value. */
+/**
+ * An empty variable counts as unset.
+ * @throws SettingsError naming every invalid variable, never its value.
+ */
 export function parseSettings(
   environment: Record<string, string | undefined>,
 ): Settings {
-  const result = settingsSchema.safeParse(environment);
+  const entries = Object.entries(environment).filter(([, value]) =>
+    value?.trim(),
+  );
+  const result = settingsSchema.safeParse(Object.fromEntries(entries));
   if (!result.success) {
     const lines = result.error.issues.map(
       issue => `${issue.path.join('.')}: ${issue.message}`,

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@bavn/protocol';
+import { Gauge } from 'prom-client';
 import { alarmSweeps } from './alarms/sweeps';
 import { billingSweeps } from './billing/sweeps';
 import { circleSweeps } from './circle/sweeps';
@@ -34,11 +35,31 @@ export async function runSweeps(context: ServerContext): Promise<void> {
   }
 }
 
+/** Registers the lag gauge, and returns the function that records a sweep's success. */
+function trackSweepLag({ metrics }: ServerContext): (name: string) => void {
+  const succeededAtMsByName = new Map(
+    Object.keys(sweeps).map(name => [name, performance.now()]),
+  );
+  new Gauge({
+    name: 'bavn_sweep_lag_seconds',
+    help: 'Time since the sweep last succeeded on this server',
+    labelNames: ['sweep'],
+    registers: [metrics.registry],
+    collect() {
+      for (const [sweep, succeededAtMs] of succeededAtMsByName) {
+        this.set({ sweep }, (performance.now() - succeededAtMs) / SECOND_MS);
+      }
+    },
+  });
+  return name => succeededAtMsByName.set(name, performance.now());
+}
+
 /** Gives each sweep its own loop, so a slow or failing one delays no other. */
 export function scheduleSweeps(
   server: HttpServer,
   context: ServerContext,
 ): void {
+  const recordSuccess = trackSweepLag(context);
   const shutdown = new AbortController();
   const loops = Promise.allSettled(
     Object.entries(sweeps).map(async ([name, sweep]) => {
@@ -47,6 +68,7 @@ export function scheduleSweeps(
       while (!signal.aborted) {
         try {
           await sweep(context);
+          recordSuccess(name);
         } catch (err) {
           context.log.error({ err, sweep: name }, 'sweep failed');
         }

@@ -67,6 +67,9 @@ export function publishNewAlarm(
     readAt: now.toISOString(),
   };
   deliverAlarm(context, snapshot, { circleKeys, nearbyKeys });
+  if (recipientKeys.length === 0) {
+    context.metrics.alarmsWithoutRecipients.inc();
+  }
   return {
     ...snapshot,
     role: 'sender',
@@ -83,6 +86,7 @@ export async function raiseAlarm(
   request: AlarmRequest,
 ): Promise<OwnAlarm> {
   const { id, location, sentAt } = request;
+  const recordFanOutDuration = context.metrics.fanOutDuration.startTimer();
   const now = context.clock.now();
   const datedPoint = location && datePoint(location, sentAt, now);
   const point =
@@ -93,7 +97,9 @@ export async function raiseAlarm(
   }
 
   if (result.isInserted) {
-    return publishNewAlarm(context, caller, result, { id, now });
+    const alarm = publishNewAlarm(context, caller, result, { id, now });
+    recordFanOutDuration();
+    return alarm;
   }
 
   const repeatedAlarm = await findRepeatedAlarm(context, caller, request);

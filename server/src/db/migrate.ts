@@ -1,5 +1,6 @@
 import { Migrator } from 'kysely';
 import type { Database } from './database';
+import { DatabaseUnavailableError } from './DatabaseUnavailableError';
 import * as members from './migrations/001_members';
 import * as identity from './migrations/002_identity';
 import * as circle from './migrations/003_circle';
@@ -37,6 +38,9 @@ export async function migrateDatabase(db: Database): Promise<void> {
     provider: { getMigrations: () => Promise.resolve(migrations) },
   });
   const { error } = await migrator.migrateToLatest();
+  if (error instanceof DatabaseUnavailableError) {
+    throw error;
+  }
   if (error) {
     throw new Error('Database migration failed', { cause: error });
   }

@@ -1,4 +1,5 @@
-import { SERVER_TIME_HEADER } from '@bavn/protocol';
+import { MINUTE_MS, SERVER_TIME_HEADER } from '@bavn/protocol';
+import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify from 'fastify';
 import {
@@ -14,6 +15,18 @@ import { logSerializers } from './logSerializers';
 import { RequestError } from './RequestError';
 
 const JSON_BODY_LIMIT_BYTES = 64 * 1024;
+/** The time to receive a whole request. Longer than the app's timeout for a chunk upload. */
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** The server's pages have inline styles, and no scripts or forms. */
+const CONTENT_SECURITY_DIRECTIVES = {
+  defaultSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'none'"],
+  frameAncestors: ["'none'"],
+  imgSrc: ['data:'],
+  styleSrc: ["'unsafe-inline'"],
+};
 
 export async function createHttpServer({
   settings,
@@ -22,6 +35,8 @@ export async function createHttpServer({
 }: ServerDependencies) {
   const server = fastify({
     bodyLimit: JSON_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: handleError,
     logger: {
       level: settings.LOG_LEVEL,
@@ -42,9 +57,19 @@ export async function createHttpServer({
   server.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
     reply.header('cache-control', 'no-store');
+    // A keep-alive connection that was busy when the shutdown began would block it.
+    if (!server.server.listening) {
+      reply.header('connection', 'close');
+    }
     done(null, payload);
   });
 
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: CONTENT_SECURITY_DIRECTIVES,
+    },
+  });
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -56,8 +81,13 @@ export async function createHttpServer({
     },
     transform: jsonSchemaTransform,
   });
-  server.get('/openapi.json', { config: { access: 'public' } }, () =>
-    server.swagger(),
+  server.get(
+    '/openapi.json',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Read this document', security: [] },
+    },
+    () => server.swagger(),
   );
 
   return server;

@@ -4,7 +4,10 @@ import {
   STATUS_BY_ERROR_CODE,
 } from '@bavn/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailableError } from '../db/DatabaseUnavailableError';
 import { RequestError } from './RequestError';
+
+const RETRY_AFTER_SECONDS = 5;
 
 const CODE_BY_FASTIFY_STATUS: Record<number, ErrorCode> = {
   413: 'payload_too_large',
@@ -12,10 +15,17 @@ const CODE_BY_FASTIFY_STATUS: Record<number, ErrorCode> = {
   429: 'rate_limited',
 };
 
-function toErrorResponse(error: FastifyError | RequestError): ErrorResponse {
+export function toErrorResponse(
+  error: Error & { statusCode?: number },
+): ErrorResponse {
   if (error instanceof RequestError) {
     return {
       error: { code: error.code, message: error.message, ...error.details },
+    };
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return {
+      error: { code: 'unavailable', message: 'The database is unavailable' },
     };
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
@@ -31,8 +41,12 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const response = toErrorResponse(error);
-  if (response.error.code === 'internal') {
+  const status = STATUS_BY_ERROR_CODE[response.error.code];
+  if (status === STATUS_BY_ERROR_CODE.internal) {
     request.log.error({ err: error }, 'request failed');
+  } else if (status === STATUS_BY_ERROR_CODE.unavailable) {
+    request.log.warn({ err: error }, 'dependency unavailable');
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
   }
-  reply.status(STATUS_BY_ERROR_CODE[response.error.code]).send(response);
+  reply.status(status).send(response);
 }

@@ -1,22 +1,43 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { HttpServer } from './createHttpServer';
-import { RequestError } from './RequestError';
 
 export function registerHealthRoutes(
   server: HttpServer,
   { db }: ServerContext,
 ): void {
-  server.get('/health/live', { config: { access: 'public' } }, () => ({
-    status: 'live',
-  }));
+  // A refused probe would take a healthy server out of service.
+  const config = { access: 'public', rateLimit: false } as const;
 
-  server.get('/health/ready', { config: { access: 'public' } }, async () => {
-    try {
+  server.get(
+    '/health/live',
+    {
+      config,
+      logLevel: 'warn',
+      schema: {
+        summary: 'Report that the process responds',
+        security: [],
+        response: { 200: z.object({ status: z.literal('live') }) },
+      },
+    },
+    () => ({ status: 'live' as const }),
+  );
+
+  server.get(
+    '/health/ready',
+    {
+      config,
+      logLevel: 'warn',
+      schema: {
+        summary: 'Report that the database responds',
+        security: [],
+        response: { 200: z.object({ status: z.literal('ready') }) },
+      },
+    },
+    async () => {
       await sql`SELECT 1`.execute(db);
-    } catch {
-      throw new RequestError('unavailable', 'The database is unreachable');
-    }
-    return { status: 'ready' };
-  });
+      return { status: 'ready' as const };
+    },
+  );
 }

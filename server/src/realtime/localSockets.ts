@@ -2,6 +2,7 @@ import { type ServerFrame, SESSION_REVOKED_CLOSE_CODE } from '@bavn/protocol';
 import type { WebSocket } from 'ws';
 
 const MAX_BUFFERED_BYTES = 512 * 1024;
+export const MAX_SOCKETS_PER_MEMBER = 8;
 const MAX_IDLE_HEARTBEATS = 2;
 const TEXT_FRAME = { binary: false };
 
@@ -42,6 +43,11 @@ export class LocalSockets {
     const { memberKey, socket } = connection;
     const connections = this.connectionsByMemberKey.get(memberKey) ?? new Set();
     this.connectionsByMemberKey.set(memberKey, connections.add(connection));
+    const oldestConnections = [...connections].slice(
+      0,
+      -MAX_SOCKETS_PER_MEMBER,
+    );
+    oldestConnections.forEach(oldest => oldest.socket.terminate());
 
     const resetIdleCount = () => this.idleHeartbeatCounts.set(connection, 0);
     resetIdleCount();

@@ -3,6 +3,7 @@ import websocket from '@fastify/websocket';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
+import { createFrameLimiter } from '../http/rateLimits';
 import { acknowledgeNotice, listNotices } from './notices';
 import { serveSocket } from './serveSocket';
 
@@ -26,8 +27,9 @@ export function registerRealtimeRoutes(
   server: HttpServer,
   context: ServerContext,
 ): void {
+  const admitFrame = createFrameLimiter(server);
   server.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
-    serveSocket(context, request.caller, socket),
+    serveSocket(context, request.caller, socket, () => admitFrame(request)),
   );
 
   server.get(

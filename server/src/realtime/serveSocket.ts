@@ -8,11 +8,17 @@ import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { enqueueReceipt } from '../alarms/receipts';
 import type { ServerContext } from '../context';
+import { toErrorResponse } from '../http/errorHandler';
+import { MAX_FRAMES_PER_MINUTE } from '../http/rateLimits';
+import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { reportLocation } from '../locations/reportLocation';
 import { sendFrame } from './localSockets';
 
 const MAX_PENDING_FRAMES = 256;
+
+/** Counts one frame, and resolves whether the rate limit allows it. */
+type FrameLimiter = () => Promise<boolean>;
 
 const requestIdSchema = z.object({ requestId: z.int() });
 
@@ -46,25 +52,28 @@ async function handleMessage(
   context: ServerContext,
   caller: Caller,
   text: string,
+  admitFrame: FrameLimiter,
 ): Promise<ServerFrame | null> {
   const json = parseJson(text);
-  const createErrorFrame = (
-    code: 'invalid_request' | 'internal',
-    message: string,
-  ): ServerFrame => ({
-    type: 'error',
-    requestId: requestIdSchema.safeParse(json).data?.requestId,
-    error: { code, message },
-  });
-  const frame = clientFrameSchema.safeParse(json);
-  if (!frame.success) {
-    return createErrorFrame('invalid_request', z.prettifyError(frame.error));
-  }
   try {
+    if (!(await admitFrame())) {
+      throw new RequestError(
+        'rate_limited',
+        `A member may send ${MAX_FRAMES_PER_MINUTE} frames per minute`,
+      );
+    }
+    const frame = clientFrameSchema.safeParse(json);
+    if (!frame.success) {
+      throw new RequestError('invalid_request', z.prettifyError(frame.error));
+    }
     return await handleFrame(context, caller, frame.data);
   } catch (err) {
-    context.log.error({ err, frameType: frame.data.type }, 'frame failed');
-    return createErrorFrame('internal', 'Internal server error');
+    const { error } = toErrorResponse(err as Error);
+    if (error.code === 'internal') {
+      context.log.error({ err }, 'frame failed');
+    }
+    const requestId = requestIdSchema.safeParse(json).data?.requestId;
+    return { type: 'error', requestId, error };
   }
 }
 
@@ -73,6 +82,7 @@ export function serveSocket(
   context: ServerContext,
   caller: Caller,
   socket: WebSocket,
+  admitFrame: FrameLimiter,
 ): void {
   const { memberKey, sessionId } = caller;
   let pendingFrameCount = 0;
@@ -88,7 +98,12 @@ export function serveSocket(
     pendingFrameCount += 1;
     queue = queue.then(async () => {
       if (socket.readyState === socket.OPEN) {
-        const reply = await handleMessage(context, caller, data.toString());
+        const reply = await handleMessage(
+          context,
+          caller,
+          data.toString(),
+          admitFrame,
+        );
         if (reply) {
           sendFrame(socket, reply);
         }

@@ -19,7 +19,6 @@ import { parseByteRange, parseMediaType } from './mediaHeaders';
 import { getChunk, listChunks } from './readChunks';
 import { storeChunk } from './storeChunk';
 
-const RETRY_AFTER_SECONDS = 5;
 const UPLOAD_IDLE_TIMEOUT_MS = MINUTE_MS;
 
 /** The app drops a chunk on a 4xx, so every transient failure becomes a 503. */
@@ -36,7 +35,6 @@ function handleUploadError(
   if (!request.socket.destroyed) {
     request.log.error({ err: error }, 'chunk upload failed');
   }
-  reply.header('retry-after', RETRY_AFTER_SECONDS);
   handleError(
     new RequestError('unavailable', 'The chunk was not stored'),
     request,

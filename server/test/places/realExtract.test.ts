@@ -8,6 +8,7 @@ import {
   readElements,
   sampleAddresses,
 } from '../../../bench/places/addressSamples';
+import { runWithDatabase } from '../../src/db/database';
 import { importMapData } from '../../src/places/import/importMapData';
 import { openExtract } from '../../src/places/osm/openExtract';
 import { planRoute } from '../../src/places/routing/planRoute';
@@ -16,11 +17,14 @@ import { startTestServer } from '../support/testServer';
 
 const extractPath = process.env.MAP_EXTRACT ?? '';
 const referenceRoutes = readReferenceRoutes(extractPath);
-const { db } = (await startTestServer()).context;
+const { db, settings } = (await startTestServer()).context;
 
 describe.runIf(extractPath)('the extract in MAP_EXTRACT', () => {
   beforeAll(async () => {
-    await importMapData(db, await openExtract(extractPath));
+    const source = await openExtract(extractPath);
+    await runWithDatabase(settings.DATABASE_URL, importDb =>
+      importMapData(importDb, source),
+    );
   });
 
   test('99% of the searches for sampled addresses find the address first', async () => {

@@ -43,6 +43,7 @@ export async function startTestServer(overrides: Overrides = {}) {
     settings: {
       ...parseSettings({
         DATABASE_URL: databaseUrl,
+        DATABASE_POOL_SIZE: '6',
         PUBLIC_URL: 'https://localhost',
         SERVER_SECRET: 'test-secret-with-at-least-32-characters',
         MEDIA_DIRECTORY: mediaDirectory,

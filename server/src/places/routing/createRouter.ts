@@ -12,7 +12,7 @@ const THREAD_IDLE_TIMEOUT_MS = 60 * MINUTE_MS;
 
 /** Plans routes in worker threads, so that building a graph never blocks the event loop that sends alarms. */
 export function createRouter(databaseUrl: string) {
-  const threadPool = new Piscina<WalkingRouteRequest, WalkingRoute>({
+  const threadPool = new Piscina<WalkingRouteRequest, WalkingRoute | null>({
     filename: new URL('./routingWorker.js', import.meta.url).href,
     workerData: databaseUrl,
     minThreads: 0,
@@ -23,14 +23,21 @@ export function createRouter(databaseUrl: string) {
   });
 
   return {
-    planRoute(request: WalkingRouteRequest): Promise<WalkingRoute> {
+    async planRoute(request: WalkingRouteRequest): Promise<WalkingRoute> {
       if (threadPool.queueSize >= MAX_QUEUE_LENGTH) {
         throw new RequestError(
           'unavailable',
           `The routing queue holds its maximum of ${MAX_QUEUE_LENGTH} requests`,
         );
       }
-      return threadPool.run(request);
+      const route = await threadPool.run(request);
+      if (!route) {
+        throw new RequestError(
+          'unavailable',
+          'The map database is unavailable',
+        );
+      }
+      return route;
     },
     close: () => threadPool.destroy(),
   };
