@@ -1,5 +1,5 @@
 import type { Coordinates } from '@bavn/protocol';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { getDistanceOrder } from '../spatialSql';
 import type { SearchTermRow } from '../tables';
@@ -7,6 +7,8 @@ import type { SearchQuery } from './parseSearchText';
 import { toSearchKey } from './searchKey';
 
 const MAX_MATCH_COUNT = 30;
+/** Bounds the work for a typo in a very frequent prefix. */
+const MAX_ROWS_PER_KEY = 3000;
 /** Sorts after every character of a search key. */
 const MAX_CHARACTER = '~';
 
@@ -25,21 +27,27 @@ function getLocalityCondition({ postcode, townWords }: SearchQuery) {
   return sql`true`;
 }
 
-function selectByPrefix(keys: string[]) {
-  // With constant bounds, the planner can choose the spatial index for a frequent prefix.
-  if (keys.length === 1) {
-    return sql`
-      SELECT * FROM maps.search_terms
-      WHERE term > ${keys[0]} AND term < ${keys[0] + MAX_CHARACTER}
-    `;
-  }
-  // OFFSET 0 makes the planner scan the index once per key.
+/** One index scan per key. Planning `= ANY` for the hundreds of keys of a typo takes longer than this takes to run. */
+function selectForEachKey(keys: string[], condition: RawBuilder<unknown>) {
   return sql`
-    SELECT prefix_match.* FROM unnest(${keys}::text[]) AS key, LATERAL (
-      SELECT * FROM maps.search_terms
-      WHERE term > key AND term < key || ${MAX_CHARACTER}
-      OFFSET 0
-    ) AS prefix_match
+    SELECT key_match.* FROM unnest(${keys}::text[]) AS key, LATERAL (
+      SELECT * FROM maps.search_terms WHERE ${condition}
+      ORDER BY term LIMIT ${MAX_ROWS_PER_KEY}
+    ) AS key_match
+  `;
+}
+
+function selectByPrefix(keys: string[]) {
+  if (keys.length > 1) {
+    return selectForEachKey(
+      keys,
+      sql`term > key AND term < key || ${MAX_CHARACTER}`,
+    );
+  }
+  // With constant bounds, the planner can choose the spatial index for a frequent prefix.
+  return sql`
+    SELECT * FROM maps.search_terms
+    WHERE term > ${keys[0]} AND term < ${keys[0] + MAX_CHARACTER}
   `;
 }
 
@@ -51,7 +59,7 @@ export async function findNameMatches(
   origin: Coordinates,
 ): Promise<NameMatch[]> {
   const selections = [
-    sql`SELECT * FROM maps.search_terms WHERE term = ANY(${keys}) OFFSET 0`,
+    selectForEachKey(keys, sql`term = key`),
     selectByPrefix(keys),
   ].map(
     matches => sql`(
