@@ -22,7 +22,11 @@ function createProgressPrinter() {
 async function importExtract(databaseUrl: string, path: string) {
   const source = await openExtract(path);
   return runWithDatabase(databaseUrl, async db => {
-    await migrateDatabase(db);
+    await migrateDatabase(db).catch(({ cause }: Error) => {
+      throw new MapImportError(
+        `The database in DATABASE_URL is unreachable or cannot be migrated (${String(cause)}).`,
+      );
+    });
     return importMapData(db, source, createProgressPrinter());
   });
 }

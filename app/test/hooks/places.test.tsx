@@ -9,9 +9,9 @@ const getPosition = (northM: number) =>
   offsetCoordinates({ lat: 55.6761, lng: 12.5683 }, { northM });
 
 /** Renders `useResult` at the origin. Only the first request to `route` is answered. */
-async function renderMovingHook(useResult, route: string, respond) {
+async function renderMovingHook(useResult, route: string, createResponse) {
   const { http, launchSignedIn } = createTestDevice();
-  http.setHandler(route, respond);
+  http.setHandler(route, createResponse);
   const { store } = await launchSignedIn();
   const { result, rerender } = renderHook(useResult, {
     initialProps: getPosition(0),
@@ -34,37 +34,39 @@ describe.each([
     name: 'useNearestPlace',
     useResult: useNearestPlace,
     route: 'POST /places/nearest',
-    respond: position => ({ place: { ...position, name: 'Elmegade 14' } }),
+    createResponse: position => ({
+      place: { ...position, name: 'Elmegade 14' },
+    }),
     expected: { name: 'Elmegade 14' },
   },
   {
     name: 'useWalkingRoute',
     useResult: from => useWalkingRoute(from, getPosition(900)),
     route: 'POST /routes',
-    respond: ({ from, to }) => ({ path: [from, to], distanceM: 900 }),
+    createResponse: ({ from, to }) => ({ path: [from, to], distanceM: 900 }),
     expected: { distanceM: 900 },
   },
-])('$name', ({ useResult, route, respond, expected }) => {
+])('$name', ({ useResult, route, createResponse, expected }) => {
   test('does not refetch for GPS jitter', async () => {
-    const hook = await renderMovingHook(useResult, route, respond);
+    const hook = await renderMovingHook(useResult, route, createResponse);
     await hook.moveNorth(10);
     expect(hook.countRequests()).toBe(1);
   });
 
   test('refetches after real movement', async () => {
-    const hook = await renderMovingHook(useResult, route, respond);
+    const hook = await renderMovingHook(useResult, route, createResponse);
     await hook.moveNorth(30);
     expect(hook.countRequests()).toBe(2);
   });
 
   test('keeps its result while it refetches nearby', async () => {
-    const hook = await renderMovingHook(useResult, route, respond);
+    const hook = await renderMovingHook(useResult, route, createResponse);
     await hook.moveNorth(30);
     expect(hook.result.current).toMatchObject(expected);
   });
 
   test('drops a result that the position has left behind', async () => {
-    const hook = await renderMovingHook(useResult, route, respond);
+    const hook = await renderMovingHook(useResult, route, createResponse);
     await hook.moveNorth(200);
     expect(hook.result.current).toBeNull();
   });

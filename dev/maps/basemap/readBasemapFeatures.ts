@@ -17,10 +17,10 @@ const MAX_LNG_OFFSET = 0.1;
 
 async function visitElements(
   source: MapSource,
-  visit: (element: OsmElement) => void,
+  visitElement: (element: OsmElement) => void,
 ): Promise<void> {
   for await (const { elements } of source.readBatches()) {
-    elements.forEach(visit);
+    elements.forEach(visitElement);
   }
 }
 

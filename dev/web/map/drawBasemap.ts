@@ -56,7 +56,7 @@ export function drawBasemap(
   context.lineCap = 'round';
   context.lineJoin = 'round';
 
-  const drawLayer = (layer: Shape['layer'], paint: () => void) => {
+  const drawLayer = (layer: Shape['layer'], paintPath: () => void) => {
     for (const shape of visibleShapes.filter(other => other.layer === layer)) {
       context.beginPath();
       for (const path of shape.paths) {
@@ -66,7 +66,7 @@ export function drawBasemap(
             index === 0 ? context.moveTo(x, y) : context.lineTo(x, y),
           );
       }
-      paint();
+      paintPath();
     }
   };
 

@@ -1,6 +1,6 @@
 import type { Coordinates, Place, PlaceKind } from '@bavn/protocol';
 import type { Database } from '../db/database';
-import { describePlace, nameAddress, type NamedPlace } from './namedPlace';
+import { describePlace, toAddressPlace, type NamedPlace } from './namedPlace';
 import { getDistanceOrder, isWithinRadius } from './spatialSql';
 
 const ADDRESS_RADIUS_M = 100;
@@ -18,7 +18,7 @@ async function findNearestAddress(
     .orderBy(getDistanceOrder(position))
     .limit(1)
     .executeTakeFirst();
-  return address && nameAddress(address);
+  return address && toAddressPlace(address);
 }
 
 /** The most precise place that is close enough to be read to the emergency services. */

@@ -14,7 +14,7 @@ export interface NamedPlace extends Coordinates, Locality {
   street?: string;
 }
 
-export function nameAddress(address: AddressRow): NamedPlace {
+export function toAddressPlace(address: AddressRow): NamedPlace {
   const name = `${address.street} ${formatHouseNumber(address)}`;
   return { ...address, kind: 'address', name };
 }

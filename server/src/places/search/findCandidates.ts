@@ -6,7 +6,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { formatHouseNumber, type HouseNumber } from '../houseNumber';
-import { nameAddress, type NamedPlace } from '../namedPlace';
+import { toAddressPlace, type NamedPlace } from '../namedPlace';
 import type { AddressRow } from '../tables';
 import { findTown } from '../towns';
 import { findNameMatches, type NameMatch } from './findNameMatches';
@@ -59,7 +59,7 @@ function resolveHouseNumber(
       address.street === street.name && address.postcode === street.postcode,
   );
   const toDestination = (address: AddressRow) => ({
-    place: nameAddress(address),
+    place: toAddressPlace(address),
     unknownHouseNumber: null,
   });
   if (houseNumber.suffix === '' && addresses.length > 0) {

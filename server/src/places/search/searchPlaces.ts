@@ -20,15 +20,15 @@ const MIN_TYPO_NAME_LENGTH = 4;
 const MAX_TYPO_NAME_LENGTH = 40;
 
 function compareCandidates(a: Candidate, b: Candidate): number {
-  const prefer = (predicate: (candidate: Candidate) => boolean) =>
+  const compareFlag = (predicate: (candidate: Candidate) => boolean) =>
     Number(predicate(b)) - Number(predicate(a));
   return (
-    prefer(candidate => candidate.isInLocality) ||
-    prefer(candidate => candidate.isNearTown) ||
-    prefer(candidate => candidate.isInRange) ||
-    prefer(candidate => candidate.isExactName) ||
-    prefer(candidate => candidate.unknownHouseNumber === null) ||
-    prefer(candidate => candidate.isWholeName) ||
+    compareFlag(candidate => candidate.isInLocality) ||
+    compareFlag(candidate => candidate.isNearTown) ||
+    compareFlag(candidate => candidate.isInRange) ||
+    compareFlag(candidate => candidate.isExactName) ||
+    compareFlag(candidate => candidate.unknownHouseNumber === null) ||
+    compareFlag(candidate => candidate.isWholeName) ||
     a.distanceM - b.distanceM
   );
 }
