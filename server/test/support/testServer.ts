@@ -28,6 +28,16 @@ export async function startTestServer(overrides: Overrides = {}) {
   const logLines: string[] = [];
   let nowMs = Date.parse('2027-01-07T01:14:00Z');
 
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    DATABASE_POOL_SIZE: '6',
+    PUBLIC_URL: 'https://localhost',
+    SERVER_SECRET: 'test-secret-with-at-least-32-characters',
+    MEDIA_DIRECTORY: mediaDirectory,
+    OIDC_ISSUER: 'https://localhost',
+    OIDC_CLIENT_ID: 'bavn-test',
+    OIDC_CLIENT_SECRET: 'bavn-test',
+  };
   const dependencies: ServerDependencies = {
     clock: { now: () => new Date(nowMs) },
     pushSender: {
@@ -41,16 +51,7 @@ export async function startTestServer(overrides: Overrides = {}) {
     ),
     ...overrides,
     settings: {
-      ...parseSettings({
-        DATABASE_URL: databaseUrl,
-        DATABASE_POOL_SIZE: '6',
-        PUBLIC_URL: 'https://localhost',
-        SERVER_SECRET: 'test-secret-with-at-least-32-characters',
-        MEDIA_DIRECTORY: mediaDirectory,
-        OIDC_ISSUER: 'https://localhost',
-        OIDC_CLIENT_ID: 'bavn-test',
-        OIDC_CLIENT_SECRET: 'bavn-test',
-      }),
+      ...parseSettings(environment),
       ...overrides.settings,
     },
   };
@@ -67,6 +68,7 @@ export async function startTestServer(overrides: Overrides = {}) {
     url,
     context,
     dependencies,
+    environment,
     pushMessages,
     logLines,
     anonymous: createHttpClient(url),
