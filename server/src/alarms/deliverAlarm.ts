@@ -1,11 +1,15 @@
 import type { ReceivedAlarm, ServerEvent } from '@bavn/protocol';
 import { sql } from 'kysely';
+import pMap from 'p-map';
 import type { ServerContext } from '../context';
 import type { Delivery } from '../realtime/hub';
 import { getRedeliveryTime, pushEvent } from '../realtime/push';
 import { type AlarmSnapshot, readActiveSnapshot } from './alarmSnapshot';
 import { readAudience } from './audience';
 import { markRecipients, selectLockedAlarmId } from './recipients';
+
+/** A slow push for one alarm must not delay the redelivery of all the others. */
+const REDELIVERY_CONCURRENCY = 4;
 
 export interface Recipients {
   circleKeys: number[];
@@ -104,9 +108,12 @@ export async function redeliverAlarms(context: ServerContext): Promise<void> {
     .where('state', '=', 'active')
     .where('redeliverAt', '<=', context.clock.now())
     .execute();
-  for (const { id } of alarms) {
-    await redeliverAlarm(context, id).catch((err: unknown) =>
-      context.log.error({ err }, 'alarm redelivery failed'),
-    );
-  }
+  await pMap(
+    alarms,
+    ({ id }) =>
+      redeliverAlarm(context, id).catch((err: unknown) =>
+        context.log.error({ err }, 'alarm redelivery failed'),
+      ),
+    { concurrency: REDELIVERY_CONCURRENCY },
+  );
 }

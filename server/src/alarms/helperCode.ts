@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
 /** No two characters look alike. */
@@ -11,19 +12,21 @@ function generateCode(): string {
   ).join('');
 }
 
-/** Returns a code that is unique in the locked alarm, or `null` for a helper with a name. */
-export async function createHelperCode(
+/** Returns a code, unique in the locked alarm, for each of `helperKeys` that has no name. */
+export async function createHelperCodes(
   transaction: Database,
   alarmId: string,
-  helperKey: number,
-): Promise<string | null> {
-  const { displayName } = await transaction
+  helperKeys: number[],
+): Promise<Map<number, string>> {
+  const codesByKey = new Map<number, string>();
+  const unnamedHelpers = await transaction
     .selectFrom('members')
-    .select('displayName')
-    .where('key', '=', helperKey)
-    .executeTakeFirstOrThrow();
-  if (displayName !== null) {
-    return null;
+    .select('key')
+    .where(sql<boolean>`key = ANY(${helperKeys})`)
+    .where('displayName', 'is', null)
+    .execute();
+  if (unnamedHelpers.length === 0) {
+    return codesByKey;
   }
   const responses = await transaction
     .selectFrom('alarmResponses')
@@ -32,9 +35,13 @@ export async function createHelperCode(
     .where('helperCode', 'is not', null)
     .execute();
   const usedCodes = new Set(responses.map(({ helperCode }) => helperCode));
-  let code = generateCode();
-  while (usedCodes.has(code)) {
-    code = generateCode();
+  for (const { key } of unnamedHelpers) {
+    let code = generateCode();
+    while (usedCodes.has(code)) {
+      code = generateCode();
+    }
+    usedCodes.add(code);
+    codesByKey.set(key, code);
   }
-  return code;
+  return codesByKey;
 }

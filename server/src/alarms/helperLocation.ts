@@ -9,18 +9,21 @@ interface ResponseKey {
   helperKey: number;
 }
 
-/** Stores `position` on the response, if the helper still shares it and it is the newest. */
-export async function storeHelperLocation(
+/**
+ * `reports` is a query of (helper key, position). Stores each position on the
+ * response, if the helper still shares it and it is the newest.
+ */
+export async function storeHelperLocations(
   db: Database,
-  { alarmId, helperKey }: ResponseKey,
-  position: RawBuilder<Position | null>,
+  alarmId: string,
+  reports: RawBuilder<unknown>,
 ): Promise<void> {
   await sql`
     UPDATE alarm_responses SET
       location = new_location,
       distance_km = coalesce(distance_km, get_distance_m(new_location, last_location) / 1000)
-    FROM trails, (SELECT ${position} AS new_location) AS report
-    WHERE alarm_id = ${alarmId} AND parent_id = alarm_id AND helper_key = ${helperKey}
+    FROM trails, (${reports}) AS report (key, new_location)
+    WHERE alarm_id = ${alarmId} AND parent_id = alarm_id AND helper_key = report.key
       AND is_sharing_location
       AND (location IS NULL OR (location ->> 'at')::timestamptz <= (new_location ->> 'at')::timestamptz)
   `.execute(db);
@@ -29,13 +32,13 @@ export async function storeHelperLocation(
 /** Takes no lock on the alarm, so that the reports of many helpers cannot delay its end. */
 export async function handleHelperReport(
   context: ServerContext,
-  responseKey: ResponseKey,
+  { alarmId, helperKey }: ResponseKey,
   position: Position,
 ): Promise<void> {
-  await storeHelperLocation(
+  await storeHelperLocations(
     context.locationDb,
-    responseKey,
-    sql`${position}::jsonb`,
+    alarmId,
+    sql`SELECT ${helperKey}::integer, ${position}::jsonb`,
   );
-  scheduleSenderUpdate(context, responseKey.alarmId);
+  scheduleSenderUpdate(context, alarmId);
 }

@@ -6,7 +6,10 @@ import { getRedeliveryTime } from '../realtime/push';
 const BUCKET_COUNT = sql.lit(32);
 
 /** SQL condition: the member was alerted to the alarm in `alarmIdColumn`. */
-export function wasAlerted(memberKey: number, alarmIdColumn = 'alarms.id') {
+export function wasAlerted(
+  memberKey: number | RawBuilder<unknown>,
+  alarmIdColumn = 'alarms.id',
+) {
   return sql<boolean>`coalesce((
     SELECT ${memberKey} = ANY(member_keys) FROM alarm_recipients
     WHERE alarm_id = ${sql.ref(alarmIdColumn)} AND bucket = ${memberKey} % ${BUCKET_COUNT}

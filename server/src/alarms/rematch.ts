@@ -18,27 +18,30 @@ async function insertNewRecipients(
   transaction: Database,
   {
     alarmId,
-    memberKey,
+    memberKeys,
     now,
-  }: { alarmId: string; memberKey?: number; now: Date },
+  }: { alarmId: string; memberKeys?: number[]; now: Date },
 ): Promise<Recipients | undefined> {
   // The lock precedes the statement, so its snapshot holds every earlier recipient.
   const alarm = await lockActiveAlarm(transaction, alarmId);
   if (!alarm) {
     return undefined;
   }
-  const isCandidate =
-    memberKey === undefined ? sql`true` : sql`member_key = ${memberKey}`;
+  // MATERIALIZED keeps a search among a few members off the spatial index.
+  const candidates = memberKeys
+    ? sql`MATERIALIZED (SELECT * FROM presences WHERE member_key = ANY(${memberKeys}))`
+    : sql`(TABLE presences)`;
   const newKeys = sql`TABLE new_circle UNION ALL TABLE new_nearby`;
   const { rows } = await sql<Recipients>`
     WITH origin AS MATERIALIZED (${selectActiveOrigins} AND id = ${alarmId}),
+    candidates AS ${candidates},
     alerted (key) AS (SELECT unnest(member_keys) FROM alarm_recipients WHERE alarm_id = ${alarmId}),
     contacts (key) AS (${selectContactKeys(alarm.senderKey)}),
     new_circle AS (TABLE contacts EXCEPT TABLE alerted),
     new_nearby (key) AS (
       SELECT member_key FROM presences
       WHERE ${isWithinTravelLimit(now)} AND member_key = ANY(ARRAY(
-        SELECT member_key FROM origin, presences WHERE ${isCandidate} AND ${isNearOrigin(now)}
+        SELECT member_key FROM origin, candidates AS presences WHERE ${isNearOrigin(now)}
         EXCEPT (TABLE alerted UNION ALL TABLE contacts)
       ))
     ),
@@ -52,17 +55,17 @@ async function insertNewRecipients(
   return rows[0];
 }
 
-/** Alerts new contacts and new nearby members, once each. `memberKey` limits the nearby search. */
+/** Alerts new contacts and new nearby members, once each. `memberKeys` limits the nearby search. */
 export async function rematchAlarm(
   context: ServerContext,
   alarmId: string,
-  memberKey?: number,
+  memberKeys?: number[],
 ): Promise<void> {
   const now = context.clock.now();
   const recipients = await context.locationDb
     .transaction()
     .execute(transaction =>
-      insertNewRecipients(transaction, { alarmId, memberKey, now }),
+      insertNewRecipients(transaction, { alarmId, memberKeys, now }),
     );
   if (
     !recipients ||
@@ -78,25 +81,26 @@ export async function rematchAlarm(
 }
 
 /**
- * Runs `presenceWrite`, a statement that returns the member's row of `presences`,
- * and alerts her to the active alarms that now match. With none, it is one round trip.
+ * Runs `presenceWrite`, a statement that returns rows of `presences`, and alerts
+ * those members to the active alarms that now match. With none, it is one round trip.
  */
-export async function writePresenceAndRematch(
+export async function writePresencesAndRematch(
   context: ServerContext,
-  memberKey: number,
   presenceWrite: RawBuilder<unknown>,
 ): Promise<void> {
   const now = context.clock.now();
-  const { rows } = await sql<{ id: string }>`
-    WITH written AS (${presenceWrite})
-    SELECT origin.id
-    FROM written AS presences, (${selectActiveOrigins}) AS origin
+  const memberKey = sql.ref('presences.member_key');
+  const { rows } = await sql<{ id: string; memberKeys: number[] }>`
+    WITH written AS (${presenceWrite}), origin AS MATERIALIZED (${selectActiveOrigins})
+    SELECT origin.id, array_agg(${memberKey}) AS member_keys
+    FROM written AS presences, origin
     -- CASE fixes the order: the recipient lookup runs only for alarms within the radius.
     WHERE CASE WHEN ${isNearOrigin(now)}
       THEN NOT ${wasAlerted(memberKey, 'origin.id')} AND ${isWithinTravelLimit(now)}
     END
+    GROUP BY origin.id
   `.execute(context.locationDb);
-  for (const { id } of rows) {
-    await rematchAlarm(context, id, memberKey);
-  }
+  await Promise.all(
+    rows.map(({ id, memberKeys }) => rematchAlarm(context, id, memberKeys)),
+  );
 }

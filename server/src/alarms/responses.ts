@@ -1,96 +1,68 @@
 import type { Alarm, ResponseRequest } from '@bavn/protocol';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/database';
+import { batchCalls } from '../db/batchCalls';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { selectFreshPosition } from '../locations/presence';
-import { createHelperCode } from './helperCode';
-import { storeHelperLocation } from './helperLocation';
 import { lockActiveAlarm } from './lockActiveAlarm';
 import { getAlarm } from './readAlarms';
-import { markRecipients } from './recipients';
 import {
   scheduleProgressUpdate,
   scheduleSenderUpdate,
 } from './scheduleUpdates';
+import { storeResponses } from './storeResponses';
 
 interface ResponseChange extends ResponseRequest {
   alarmId: string;
   helperKey: number;
 }
 
-/** Requires the alarm's lock. A repeat changes nothing, and `going` leaves `arrived` as it is. */
-async function upsertResponse(
-  transaction: Database,
-  { alarmId, helperKey, state }: ResponseChange,
-  now: Date,
-): Promise<void> {
-  const previous = await transaction
-    .selectFrom('alarmResponses')
-    .select(['state', 'goingAt'])
-    .where('alarmId', '=', alarmId)
-    .where('helperKey', '=', helperKey)
-    .executeTakeFirst();
-  const isGoing = state === 'going';
-  const wasGoing = previous !== undefined && previous.state !== 'declined';
-  if (previous && wasGoing === isGoing) {
-    return;
+/** Of several changes by one helper, the last counts. Returns `false` if the alarm has ended. */
+async function applyAlarmResponses(
+  context: ServerContext,
+  alarmId: string,
+  changes: ResponseChange[],
+): Promise<boolean> {
+  const states = new Map(
+    changes.map(({ helperKey, state }) => [helperKey, state]),
+  );
+  const isActive = await context.db.transaction().execute(async transaction => {
+    const alarm = await lockActiveAlarm(transaction, alarmId);
+    if (alarm) {
+      await storeResponses(transaction, alarmId, states, context.clock.now());
+    }
+    return alarm !== undefined;
+  });
+  if (isActive) {
+    scheduleSenderUpdate(context, alarmId);
+    scheduleProgressUpdate(context, alarmId);
   }
-
-  const isFirstGoing = isGoing && !previous?.goingAt;
-  const columns = {
-    state,
-    isConfirmedBySender: false,
-    isSharingLocation: isGoing,
-    location: null,
-    updatedAt: now,
-    ...(isFirstGoing && {
-      goingAt: now,
-      helperCode: await createHelperCode(transaction, alarmId, helperKey),
-    }),
-  };
-  await transaction
-    .insertInto('alarmResponses')
-    .values({ alarmId, helperKey, ...columns })
-    .onConflict(conflict =>
-      conflict.columns(['alarmId', 'helperKey']).doUpdateSet(columns),
-    )
-    .execute();
-  if (isGoing) {
-    await storeHelperLocation(
-      transaction,
-      { alarmId, helperKey },
-      selectFreshPosition(helperKey, now),
-    );
-  }
-  if (isGoing !== wasGoing) {
-    await transaction
-      .updateTable('alarms')
-      .set(eb => ({ goingCount: eb('goingCount', '+', isGoing ? 1 : -1) }))
-      .where('id', '=', alarmId)
-      .execute();
-  }
-  // A response proves receipt, even if the acknowledgement was lost.
-  await markRecipients(transaction, alarmId, 'reachedKeys', [helperKey]);
+  return isActive;
 }
+
+/** Takes each alarm's lock once per batch. Resolves with the ids of the alarms that are active. */
+const applyResponseInBatch = batchCalls(
+  async (context: ServerContext, changes: readonly ResponseChange[]) => {
+    const alarmIds = [...new Set(changes.map(change => change.alarmId))];
+    const activeFlags = await Promise.all(
+      alarmIds.map(alarmId =>
+        applyAlarmResponses(
+          context,
+          alarmId,
+          changes.filter(change => change.alarmId === alarmId),
+        ),
+      ),
+    );
+    return alarmIds.filter((_, index) => activeFlags[index]);
+  },
+);
 
 /** Stores and publishes a response. Returns `false` if the alarm has ended. */
 export async function applyResponse(
   context: ServerContext,
   change: ResponseChange,
 ): Promise<boolean> {
-  const isActive = await context.db.transaction().execute(async transaction => {
-    const alarm = await lockActiveAlarm(transaction, change.alarmId);
-    if (alarm) {
-      await upsertResponse(transaction, change, context.clock.now());
-    }
-    return alarm !== undefined;
-  });
-  if (isActive) {
-    scheduleSenderUpdate(context, change.alarmId);
-    scheduleProgressUpdate(context, change.alarmId);
-  }
-  return isActive;
+  const activeAlarmIds = await applyResponseInBatch(context, change);
+  return activeAlarmIds.includes(change.alarmId);
 }
 
 export async function respondToAlarm(

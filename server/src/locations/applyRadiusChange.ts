@@ -1,4 +1,4 @@
-import { writePresenceAndRematch } from '../alarms/rematch';
+import { writePresencesAndRematch } from '../alarms/rematch';
 import type { ServerContext } from '../context';
 import { updatePresenceRadius } from './presence';
 
@@ -7,9 +7,5 @@ export async function applyRadiusChange(
   context: ServerContext,
   memberKey: number,
 ): Promise<void> {
-  await writePresenceAndRematch(
-    context,
-    memberKey,
-    updatePresenceRadius(memberKey),
-  );
+  await writePresencesAndRematch(context, updatePresenceRadius(memberKey));
 }

@@ -1,11 +1,15 @@
 import { MINUTE_MS, type Position } from '@bavn/protocol';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { getFreshnessCutoff } from './datePoint';
 
 const TRAVEL_WINDOW_MS = 15 * MINUTE_MS;
 const MAX_TRAVEL_M = 50_000;
 /** Counted when the radius was off since the last report, so that toggling it hides no travel. */
 const UNKNOWN_TRAVEL_M = 20_000;
+
+export interface PresenceReport extends Position {
+  memberKey: number;
+}
 
 function getEpochMinute(time: Date): number {
   return Math.floor(time.getTime() / MINUTE_MS);
@@ -31,7 +35,10 @@ export function isWithinTravelLimit(now: Date) {
 }
 
 /** SQL subquery: the member's position as JSON, if it is fresh. */
-export function selectFreshPosition(memberKey: number, now: Date) {
+export function selectFreshPosition(
+  memberKey: number | RawBuilder<unknown>,
+  now: Date,
+) {
   return sql<Position | null>`(
     SELECT jsonb_build_object(
       'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
@@ -41,17 +48,20 @@ export function selectFreshPosition(memberKey: number, now: Date) {
   )`;
 }
 
-/** SQL statement that returns the new row, or none if the radius is off or `position` is older. */
-export function upsertPresence(
-  memberKey: number,
-  { lat, lng, accuracyM, at }: Position,
-  now: Date,
-) {
+/** SQL statement that returns the new rows. It skips a member whose radius is off or whose report is older. */
+export function upsertPresences(reports: readonly PresenceReport[], now: Date) {
   // The row lock orders this statement with a concurrent change of the radius.
   return sql`
     INSERT INTO presences (member_key, lat, lng, accuracy_m, located_at, radius_m, reported_at)
-    SELECT key, ${lat}, ${lng}, ${accuracyM}, ${at}, alert_radius_km * 1000, ${now}
-    FROM members WHERE key = ${memberKey} AND alert_radius_km IS NOT NULL FOR SHARE
+    SELECT report.*, radius_m, ${now}
+    FROM (
+      SELECT DISTINCT ON ("memberKey") * FROM json_to_recordset(${JSON.stringify(reports)})
+        AS ("memberKey" integer, lat float8, lng float8, "accuracyM" float8, at timestamptz)
+      ORDER BY "memberKey", at DESC
+    ) AS report, LATERAL (
+      SELECT alert_radius_km * 1000 AS radius_m FROM members
+      WHERE key = "memberKey" AND alert_radius_km IS NOT NULL FOR SHARE
+    ) AS member
     ON CONFLICT (member_key) DO UPDATE SET
       lat = excluded.lat,
       lng = excluded.lng,

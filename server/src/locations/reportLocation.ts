@@ -1,13 +1,22 @@
 import type { LocationReceipt, LocationReport } from '@bavn/protocol';
 import { handleHelperReport } from '../alarms/helperLocation';
-import { writePresenceAndRematch } from '../alarms/rematch';
+import { writePresencesAndRematch } from '../alarms/rematch';
 import type { ServerContext } from '../context';
+import { batchCalls } from '../db/batchCalls';
 import type { Caller } from '../identity/sessions';
 import { appendToTrail } from './appendToTrail';
 import { datePoint } from './datePoint';
-import { upsertPresence } from './presence';
+import { type PresenceReport, upsertPresences } from './presence';
 import { findReportTargets, isPointOfTrail } from './reportTargets';
 import { trailListeners } from './trailListeners';
+
+const reportPresence = batchCalls(
+  (context: ServerContext, reports: readonly PresenceReport[]) =>
+    writePresencesAndRematch(
+      context,
+      upsertPresences(reports, context.clock.now()),
+    ),
+);
 
 /** The handler of `PUT /me/location` and of the socket's `location` frame. Idempotent. */
 export async function reportLocation(
@@ -43,11 +52,7 @@ export async function reportLocation(
   const position = points.at(-1)?.position;
   if (position && !hasOutlier && !caller.isUploadOnly) {
     const { memberKey } = caller;
-    await writePresenceAndRematch(
-      context,
-      memberKey,
-      upsertPresence(memberKey, position, now),
-    );
+    await reportPresence(context, { memberKey, ...position });
     for (const alarmId of helpedAlarmIds) {
       await handleHelperReport(
         context,

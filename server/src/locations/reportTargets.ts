@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { batchCalls } from '../db/batchCalls';
 import type { Database } from '../db/database';
 import type { Caller } from '../identity/sessions';
 import { type DatedPoint, isFreshAt } from './datePoint';
@@ -18,27 +19,42 @@ interface ReportTargets {
   helpedAlarmIds: string[];
 }
 
+const readTargetsByCaller = batchCalls(
+  async (db: Database, callers: readonly Caller[]) => {
+    const { rows } = await sql<ReportTargets>`
+      SELECT
+        to_json(ARRAY(
+          SELECT json_build_object(
+            'parentId', parent_id, 'parentType', parent_type,
+            'startedAt', started_at, 'isRunning', delete_at IS NULL
+          )
+          FROM trails
+          WHERE member_key = caller.member_key AND (
+            NOT caller.is_upload_only
+            OR parent_id IN (SELECT id FROM alarms WHERE session_id = caller.session_id)
+          )
+          ORDER BY parent_type
+        )) AS trails,
+        ARRAY(
+          SELECT alarm_id FROM alarm_responses WHERE helper_key = caller.member_key AND is_sharing_location
+        ) AS helped_alarm_ids
+      FROM unnest(
+        ${callers.map(caller => caller.memberKey)}::integer[],
+        ${callers.map(caller => caller.sessionId)}::uuid[],
+        ${callers.map(caller => caller.isUploadOnly)}::boolean[]
+      ) WITH ORDINALITY AS caller (member_key, session_id, is_upload_only)
+      ORDER BY ordinality
+    `.execute(db);
+    return new Map(rows.map((row, index) => [callers[index], row]));
+  },
+);
+
 export async function findReportTargets(
   db: Database,
-  { memberKey, sessionId, isUploadOnly }: Caller,
+  caller: Caller,
 ): Promise<ReportTargets> {
-  const trails = sql<TargetTrail[]>`to_json(ARRAY(
-    SELECT json_build_object(
-      'parentId', parent_id, 'parentType', parent_type,
-      'startedAt', started_at, 'isRunning', delete_at IS NULL
-    )
-    FROM trails
-    WHERE member_key = ${memberKey} AND (
-      NOT ${isUploadOnly} OR parent_id IN (SELECT id FROM alarms WHERE session_id = ${sessionId})
-    )
-    ORDER BY parent_type
-  ))`;
-  const helpedAlarmIds = sql<string[]>`ARRAY(
-    SELECT alarm_id FROM alarm_responses WHERE helper_key = ${memberKey} AND is_sharing_location
-  )`;
-  return db
-    .selectNoFrom([trails.as('trails'), helpedAlarmIds.as('helpedAlarmIds')])
-    .executeTakeFirstOrThrow();
+  const targetsByCaller = await readTargetsByCaller(db, caller);
+  return targetsByCaller.get(caller)!;
 }
 
 /**

@@ -1,8 +1,12 @@
 import { createHmac } from 'node:crypto';
 import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
 import type { Keys } from '../secrets';
 
 const BCRYPT_COST = 10;
+
+/** Half of libuv's four threads. A new database connection needs one, for DNS and SCRAM. */
+const limitConcurrency = pLimit(2);
 
 /** A PIN has too few values to resist offline search, so it is keyed before hashing. */
 function computePinMac(keys: Keys, pin: string): string {
@@ -10,7 +14,9 @@ function computePinMac(keys: Keys, pin: string): string {
 }
 
 export function hashPin(keys: Keys, pin: string): Promise<string> {
-  return bcrypt.hash(computePinMac(keys, pin), BCRYPT_COST);
+  return limitConcurrency(() =>
+    bcrypt.hash(computePinMac(keys, pin), BCRYPT_COST),
+  );
 }
 
 export function comparePin(
@@ -18,5 +24,7 @@ export function comparePin(
   pin: string,
   pinHash: string,
 ): Promise<boolean> {
-  return bcrypt.compare(computePinMac(keys, pin), pinHash);
+  return limitConcurrency(() =>
+    bcrypt.compare(computePinMac(keys, pin), pinHash),
+  );
 }

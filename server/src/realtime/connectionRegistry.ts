@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { batchCalls } from '../db/batchCalls';
 import type { Database } from '../db/database';
 import type { Connection } from './localSockets';
 
@@ -6,7 +7,7 @@ import type { Connection } from './localSockets';
 export async function registerConnections(
   db: Database,
   serverId: string,
-  connections: Connection[],
+  connections: readonly Connection[],
 ): Promise<{ revokedConnections: Connection[] }> {
   const { rows } = await sql<{ id: string }>`
     INSERT INTO socket_connections (id, member_key, server_id)
@@ -25,12 +26,13 @@ export async function registerConnections(
   };
 }
 
-export async function unregisterConnection(
-  db: Database,
-  id: string,
-): Promise<void> {
-  await db.deleteFrom('socketConnections').where('id', '=', id).execute();
-}
+export const unregisterConnection = batchCalls(
+  async (db: Database, ids: readonly string[]) => {
+    await sql`DELETE FROM socket_connections WHERE id = ANY(${ids})`.execute(
+      db,
+    );
+  },
+);
 
 export async function unregisterServer(
   db: Database,

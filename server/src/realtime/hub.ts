@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HEARTBEAT_INTERVAL_MS, type ServerEvent } from '@bavn/protocol';
 import type { FastifyBaseLogger } from 'fastify';
+import { batchCalls } from '../db/batchCalls';
 import type { Database } from '../db/database';
 import { ClusterChannel } from './clusterChannel';
 import {
@@ -92,7 +93,7 @@ export class Hub {
   /** The socket receives events at once. Resolves when the other servers know of it. */
   async addConnection(connection: Connection): Promise<void> {
     this.sockets.add(connection);
-    const registration = this.registerOrClose([connection]);
+    const registration = this.registerInBatch(this, connection);
     connection.socket.once('close', () => {
       if (!this.isClosed) {
         registration
@@ -142,7 +143,9 @@ export class Hub {
   }
 
   /** Also detects revocations that happened during the upgrade or a LISTEN outage. */
-  private async registerOrClose(connections: Connection[]): Promise<void> {
+  private async registerOrClose(
+    connections: readonly Connection[],
+  ): Promise<void> {
     const { revokedConnections } = await registerConnections(
       this.db,
       this.serverId,
@@ -150,6 +153,11 @@ export class Hub {
     );
     revokedConnections.forEach(closeRevokedConnection);
   }
+
+  private readonly registerInBatch = batchCalls(
+    (hub: Hub, connections: readonly Connection[]) =>
+      hub.registerOrClose(connections),
+  );
 
   private readonly logRegistryError = (err: unknown): void => {
     this.log.warn({ err }, 'socket_connections update failed');
