@@ -6,6 +6,7 @@ import { idSchema, timestampSchema } from './common';
 import { positionSchema } from './locations';
 import { memberSchema, memberSummarySchema } from './members';
 import { chunkListSchema } from './recordings';
+import { safetyExportSchema } from './safety';
 import { walkSchema } from './walks';
 
 export const MAX_PROBLEM_REPORT_LENGTH = 5000;
@@ -29,6 +30,7 @@ const exportedAlarmSchema = z.object({
   state: alarmStateSchema,
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
+  duressAt: timestampSchema.optional(),
   resolvedByHelperId: idSchema.nullable(),
   helpers: z.array(memberSummarySchema.extend({ state: responseStateSchema })),
   trail: z.array(positionSchema),
@@ -83,6 +85,7 @@ export const accountExportSchema = z.object({
   responses: z.array(exportedResponseSchema),
   walks: z.array(exportedWalkSchema),
   recordings: z.array(exportedRecordingSchema),
+  safety: safetyExportSchema,
   purchases: z.array(exportedPurchaseSchema),
   problemReports: z.array(
     problemReportRequestSchema.extend({ createdAt: timestampSchema }),

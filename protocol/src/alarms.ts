@@ -2,6 +2,15 @@ import { z } from 'zod';
 import { HOUR_MS, idSchema, timestampSchema } from './common';
 import { positionSchema } from './locations';
 import { memberSummarySchema } from './members';
+import {
+  HELPER_SIGNAL_KINDS,
+  helperSignalSchema,
+  SENDER_SIGNAL_KINDS,
+  signalEventSchema,
+  type SignalKind,
+  signalKindSchema,
+  signalTotalSchema,
+} from './safety';
 
 export const ALARM_EXPIRY_MS = 2 * HOUR_MS;
 
@@ -45,6 +54,8 @@ const alarmProgressSchema = z.object({
   goingCount: z.int(),
   /** When the sender last entered her duress PIN. */
   duressAt: timestampSchema.optional(),
+  /** Newest first. Absent or empty without signals, and after the end. */
+  signals: z.array(signalTotalSchema).optional(),
 });
 
 const alarmBaseSchema = alarmProgressSchema.extend({
@@ -55,6 +66,8 @@ const alarmBaseSchema = alarmProgressSchema.extend({
   endedAt: timestampSchema.nullable(),
   resolvedByHelperId: idSchema.nullable(),
   lastLocation: positionSchema.nullable(),
+  /** The signals that the reader has sent and not retracted. */
+  sentSignalKinds: z.array(signalKindSchema).optional(),
   /** Server time before the read. Clients discard older snapshots. */
   readAt: timestampSchema,
 });
@@ -67,6 +80,8 @@ export const ownAlarmSchema = alarmBaseSchema.extend({
   reachedCount: z.int(),
   /** The nearest helpers. `goingCount` holds the total. */
   helpers: z.array(helperSchema),
+  /** The newest signals of helpers and contacts, newest first. */
+  helperSignals: z.array(helperSignalSchema).optional(),
   /** The alarm is active although `state` is `resolved_pin`. The device reports on, and shows nothing. */
   isConcealed: z.boolean().optional(),
 });
@@ -84,6 +99,17 @@ export const alarmSchema = z.discriminatedUnion('role', [
   receivedAlarmSchema,
 ]);
 export type Alarm = z.infer<typeof alarmSchema>;
+
+/** A nearby member must be going, so that every signal has an author whom the sender can see. */
+export function listSendableSignalKinds(alarm: Alarm): readonly SignalKind[] {
+  if (alarm.role === 'sender') {
+    return SENDER_SIGNAL_KINDS;
+  }
+  if (['going', 'arrived'].includes(alarm.response.state)) {
+    return HELPER_SIGNAL_KINDS;
+  }
+  return alarm.role === 'circle' ? ['called_112'] : [];
+}
 
 export const alarmListSchema = z.object({ alarms: z.array(alarmSchema) });
 export type AlarmList = z.infer<typeof alarmListSchema>;
@@ -121,6 +147,7 @@ export const alarmEventSchemas = [
     alarmId: idSchema,
     sender: memberSummarySchema,
   }),
+  signalEventSchema,
   /** Has a `noticeId` for going helpers and the circle; silent for the rest. */
   z.object({
     type: z.literal('alarm.ended'),

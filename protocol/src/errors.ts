@@ -27,6 +27,7 @@ export const STATUS_BY_ERROR_CODE = {
   alarm_active: 409,
   alarm_ended: 409,
   helper_not_going: 409,
+  signal_limit_reached: 429,
 
   chunk_conflict: 409,
   recording_expired: 410,
@@ -36,6 +37,7 @@ export const STATUS_BY_ERROR_CODE = {
   invite_code_own: 409,
   circle_link_exists: 409,
   circle_full: 409,
+  member_blocked: 409,
 
   walk_active: 409,
   walk_ended: 409,

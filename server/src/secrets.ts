@@ -12,6 +12,7 @@ export function deriveKeys(serverSecret: string) {
     pin: deriveKey('pin'),
     assertion: deriveKey('assertion'),
     signInState: deriveKey('sign-in-state'),
+    identity: deriveKey('identity'),
     media: deriveKey('media'),
   };
 }

@@ -29,13 +29,22 @@ const privacy: typeof en.privacy = {
     helping: {
       heading: 'Når du hjælper',
       paragraphs: [
-        'Indtil du svarer, at du er på vej, indgår du kun i et antal. Derefter ser afsenderen dit navn og kan følge din position, til du melder fra, eller alarmen slutter. Melder du ikke fra, bliver dit navn stående i afsenderens historik.',
+        'Indtil du svarer, at du er på vej, indgår du kun i et antal. Derefter ser afsenderen dit navn og kan følge din position, til du melder fra, eller alarmen slutter. Melder du ikke fra, bliver dit navn stående i afsenderens historik. Uanset hvad kan afsenderen finde det i 30 dage for at kunne blokere dig.',
+        'Alle på en alarm kan se, hvilke signaler der er sendt. Afsenderen ser også, hvem der har sendt dem. Signaler slettes sammen med alarmens positioner.',
       ],
     },
     walk: {
       heading: 'Når du deler en tur',
       paragraphs: [
         'Din kreds ser din position, rute, destination, forventede ankomst og dit batteriniveau, indtil du er fremme. Søgninger og ruter håndteres af Bavns egen server, som ikke gemmer, hvad du søger efter.',
+      ],
+    },
+    blocking: {
+      heading: 'Blokering og misbrug',
+      paragraphs: [
+        'Når du blokerer en person, får I ikke hinandens alarmer eller ture, og personen får ikke besked. Blokeringen tilhører dig. Den indeholder intet navn, kun en hashværdi af personens MitID-pseudonym, dannet med en hemmelig nøgle. Derfor virker den også, hvis personen sletter sin konto og melder sig ind igen. Den gemmes, indtil du ophæver den eller sletter din konto.',
+        'Når en forbindelse eller anmodning i en kreds fjernes, kan I hver især finde den andens navn i 30 dage for at kunne blokere.',
+        'En anmeldelse af misbrug angiver alarmen, de to medlemmer og årsagen. Kun Bavn læser den, og den gemmes, indtil en af kontiene slettes. Udelukker Bavn et medlem, gemmes samme slags hashværdi, indtil udelukkelsen ophæves.',
       ],
     },
     retention: {
@@ -82,6 +91,7 @@ const terms: typeof en.terms = {
       paragraphs: [
         'Din konto er personlig. Slå kun alarm, når du er utryg eller har brug for hjælp, og brug kun andre medlemmers navn og position til at hjælpe dem.',
         'Når du hjælper, kommer din egen sikkerhed først, og du har ingen særlige beføjelser. Du har selv ansvaret for, hvordan du bruger og deler dine optagelser.',
+        'Misbruger du Bavn, kan du blive udelukket fra at modtage alarmer fra fremmede. Din egen SOS og din kreds virker stadig.',
       ],
     },
     subscription: {
@@ -120,7 +130,8 @@ const accountDeletion: typeof en.accountDeletion = {
     scope: {
       heading: 'Det bliver slettet',
       paragraphs: [
-        'Din profil og kreds samt dine alarmer, svar, ture, positioner, optagelser, køb og meldte problemer. Dit navn fjernes fra andre medlemmers historik.',
+        'Din profil og kreds samt dine alarmer, svar, ture, positioner, optagelser, signaler, blokeringer, køb, anmeldelser og meldte problemer. Dit navn fjernes fra andre medlemmers historik.',
+        'Har nogen blokeret dig, eller har Bavn udelukket dig, bliver en hashværdi uden dit navn stående, så blokeringen eller udelukkelsen stadig gælder, hvis du melder dig ind igen.',
       ],
     },
     billing: {

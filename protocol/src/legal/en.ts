@@ -27,13 +27,22 @@ const privacy = {
     helping: {
       heading: 'When you help',
       paragraphs: [
-        'Until you answer “I’m going”, you are only part of a count. From then on, the sender sees your name and your live position, until you withdraw or the alarm ends. Unless you withdraw, your name stays in the sender’s history.',
+        'Until you answer “I’m going”, you are only part of a count. From then on, the sender sees your name and your live position, until you withdraw or the alarm ends. Unless you withdraw, your name stays in the sender’s history. Either way, the sender can find it for 30 days in order to block you.',
+        'Everyone on an alarm can see which signals were sent. The sender also sees who sent them. Signals are deleted with the alarm’s positions.',
       ],
     },
     walk: {
       heading: 'When you share a walk',
       paragraphs: [
         'Your circle sees your position, route, destination, expected arrival and battery level until you arrive. Searches and routes are handled by Bavn’s own server, which does not store what you search for.',
+      ],
+    },
+    blocking: {
+      heading: 'Blocking and misuse',
+      paragraphs: [
+        'When you block someone, neither of you gets the other’s alarms or walks, and they are not told. The block is your record. It holds no name, only a keyed hash of their MitID pseudonym, so it still works if they delete their account and join again. It is kept until you undo it or delete your account.',
+        'When a circle link or request is removed, each of you can find the other’s name for 30 days in order to block them.',
+        'A misuse report names the alarm, the two members and the reason. Only Bavn reads it, and it is kept until one of the accounts is deleted. If Bavn suspends a member, it keeps the same kind of hash until the suspension is lifted.',
       ],
     },
     retention: {
@@ -80,6 +89,7 @@ const terms = {
       paragraphs: [
         'Your account is personal. Raise an alarm only when you feel unsafe or need help, and use another member’s name and position only to help them.',
         'When you help, your own safety comes first, and you have no special powers. You are responsible for how you use and share your recordings.',
+        'If you misuse Bavn, you can be suspended from receiving strangers’ alarms. Your own SOS and your circle keep working.',
       ],
     },
     subscription: {
@@ -118,7 +128,8 @@ const accountDeletion = {
     scope: {
       heading: 'What is deleted',
       paragraphs: [
-        'Your profile, circle, alarms, answers, walks, positions, recordings, purchases and problem reports. Your name is removed from other members’ history.',
+        'Your profile, circle, alarms, answers, walks, positions, recordings, signals, blocks, purchases and reports. Your name is removed from other members’ history.',
+        'If someone has blocked you, or Bavn has suspended you, a keyed hash without your name remains, so that the block or suspension still applies if you join again.',
       ],
     },
     billing: {

@@ -2,6 +2,7 @@ import type { ReceivedAlarm } from '@bavn/protocol';
 import type { InferResult } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { signalTotals } from '../safety/readSignals';
 
 /** The fields that the sender's view and the recipients' view share. */
 export type AlarmSnapshot = Omit<ReceivedAlarm, 'role' | 'response'>;
@@ -33,6 +34,7 @@ export function selectSnapshots(db: Database, now: Date) {
       'sender.displayName',
       'resolver.id as resolvedByHelperId',
       'trails.lastLocation',
+      signalTotals.as('signals'),
     ]);
 }
 
@@ -49,6 +51,7 @@ export function toSnapshot(row: SnapshotRow, readAt: Date): AlarmSnapshot {
     lastLocation: row.lastLocation,
     goingCount: row.goingCount,
     duressAt: row.duressAt?.toISOString(),
+    signals: row.signals ?? undefined,
     readAt: readAt.toISOString(),
   };
 }

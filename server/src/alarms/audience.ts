@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { excludedKeys } from '../safety/exclusions';
 
-/** The recipients who may still read an alarm. A removed contact is in none of the lists. */
+/** The recipients who may still read an alarm. A removed, blocked or suspended one is in no list. */
 interface Audience {
   circleKeys: number[];
   nearbyKeys: number[];
@@ -28,6 +29,7 @@ export async function readAudience(
     .select([
       'circleKeys',
       linkedCircleKeys.as('linkedKeys'),
+      excludedKeys.as('excludedKeys'),
       sql<number[][]>`(
         SELECT coalesce(json_agg(member_keys), '[]') FROM alarm_recipients WHERE alarm_id = alarms.id
       )`.as('buckets'),
@@ -39,10 +41,12 @@ export async function readAudience(
     .where('id', '=', alarmId)
     .executeTakeFirstOrThrow();
 
-  const { linkedKeys: circleKeys, statesByKey } = row;
+  const { statesByKey } = row;
+  const hasAccess = (key: number) => !row.excludedKeys.includes(key);
+  const circleKeys = row.linkedKeys.filter(hasAccess);
   const nearbyKeys = row.buckets
     .flat()
-    .filter(key => !row.circleKeys.includes(key));
+    .filter(key => hasAccess(key) && !row.circleKeys.includes(key));
   const hasNotDeclined = (key: number) => statesByKey[key] !== 'declined';
   return {
     circleKeys,

@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import type { Caller } from '../identity/sessions';
 import type { DatedPoint } from '../locations/datePoint';
 import { selectFreshPosition } from '../locations/presence';
+import { selectBlockedKeys } from '../safety/exclusions';
 import { isNearOrigin, selectContactKeys } from './matching';
 import { getExpiryTime } from './postponeAlarmExpiry';
 import { insertRecipients } from './recipients';
@@ -49,7 +50,8 @@ export async function insertAlarm(
         ARRAY(${selectContactKeys(memberKey)}) AS circle_keys
       FROM members WHERE key = ${memberKey}
     ), origin AS MATERIALIZED (
-      SELECT key AS sender_key, (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
+      SELECT key AS sender_key, ${selectBlockedKeys(memberKey)} AS blocked_keys,
+        (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
       FROM sender
     ), alarm AS (
       INSERT INTO alarms (id, sender_key, session_id, circle_keys, started_at, expires_at,

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
+import { excludedKeys } from '../safety/exclusions';
+import { selectSentSignalKinds } from '../safety/readSignals';
 import { selectSnapshots, toSnapshot } from './alarmSnapshot';
 import { linkedCircleKeys } from './audience';
 import { findActiveAlarm } from './findActiveAlarm';
@@ -17,6 +19,7 @@ export async function readReceivedAlarms(
 ): Promise<ReceivedAlarm[]> {
   const now = clock.now();
   const isCircle = sql<boolean>`${memberKey} = ANY(alarms.circle_keys)`;
+  const isRecipient = sql`CASE WHEN ${isCircle} THEN ${memberKey} = ANY(${linkedCircleKeys}) ELSE ${wasAlerted(memberKey)} END`;
   const rows = await selectSnapshots(db, now)
     .leftJoin('alarmResponses as response', join =>
       join
@@ -28,10 +31,11 @@ export async function readReceivedAlarms(
       'response.state as responseState',
       'response.helperCode',
       'response.isConfirmedBySender',
+      selectSentSignalKinds(memberKey).as('sentSignalKinds'),
     ])
     .where(eb => eb.and(filter))
     .where(
-      sql<boolean>`CASE WHEN ${isCircle} THEN ${memberKey} = ANY(${linkedCircleKeys}) ELSE ${wasAlerted(memberKey)} END`,
+      sql<boolean>`CASE WHEN ${isRecipient} THEN ${memberKey} <> ALL(${excludedKeys}) END`,
     )
     .orderBy('alarms.startedAt', 'desc')
     .execute();
@@ -43,6 +47,7 @@ export async function readReceivedAlarms(
     return {
       ...toSnapshot(row, now),
       lastLocation: canReadPosition ? row.lastLocation : null,
+      sentSignalKinds: row.sentSignalKinds ?? undefined,
       role: row.isCircle ? 'circle' : 'nearby',
       response: {
         state: row.responseState ?? 'notified',

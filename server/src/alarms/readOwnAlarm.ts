@@ -1,6 +1,7 @@
-import type { Helper, OwnAlarm } from '@bavn/protocol';
+import { type Helper, isSenderSignal, type OwnAlarm } from '@bavn/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { helperSignals } from '../safety/readSignals';
 import { selectSnapshots, toSnapshot } from './alarmSnapshot';
 
 const MAX_LISTED_HELPERS = 20;
@@ -35,6 +36,9 @@ function toConcealedAlarm(alarm: OwnAlarm, concealedAt: Date): OwnAlarm {
     endedAt: concealedAt.toISOString(),
     duressAt: undefined,
     helpers: [],
+    signals: undefined,
+    helperSignals: undefined,
+    sentSignalKinds: undefined,
     isConcealed: alarm.state === 'active',
   };
 }
@@ -50,6 +54,7 @@ export async function readOwnAlarm(
       countRecipients('memberKeys').as('alertedCount'),
       countRecipients('reachedKeys').as('reachedCount'),
       listedHelpers.as('helpers'),
+      helperSignals.as('helperSignals'),
       'alarms.concealedAt',
     ])
     .where('alarms.id', '=', alarmId)
@@ -64,6 +69,10 @@ export async function readOwnAlarm(
     alertedCount,
     reachedCount,
     helpers,
+    helperSignals: row.helperSignals ?? undefined,
+    sentSignalKinds: row.signals
+      ?.map(({ kind }) => kind)
+      .filter(isSenderSignal),
   };
   return row.concealedAt ? toConcealedAlarm(alarm, row.concealedAt) : alarm;
 }

@@ -56,6 +56,7 @@ export function scheduleProgressUpdate(
         progress: {
           goingCount: snapshot.goingCount,
           duressAt: snapshot.duressAt,
+          signals: snapshot.signals ?? [],
         },
       });
     },

@@ -9,8 +9,10 @@ import {
 import { addMilliseconds } from 'date-fns';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
+import { hasBlocked } from '../safety/readBlocks';
 
 const MAX_WRONG_GUESSES = 10;
 const GUESS_WINDOW_MS = HOUR_MS;
@@ -83,6 +85,23 @@ export function createInvalidCodeError(): RequestError {
   );
 }
 
+/** A blocked requester gets the error of an unknown code, so that the block stays undisclosed. */
+export async function assertNoBlock(
+  db: Database,
+  requesterKey: number,
+  contactKey: number,
+): Promise<void> {
+  if (await hasBlocked(db, requesterKey, contactKey)) {
+    throw new RequestError(
+      'member_blocked',
+      'The caller has blocked this member',
+    );
+  }
+  if (await hasBlocked(db, contactKey, requesterKey)) {
+    throw createInvalidCodeError();
+  }
+}
+
 /** Finds the member behind `code` without using the code up. */
 export async function resolveInviteCode(
   context: ServerContext,
@@ -101,6 +120,7 @@ export async function resolveInviteCode(
   if (!member) {
     throw createInvalidCodeError();
   }
+  await assertNoBlock(db, memberKey, member.key);
   // Only wrong guesses count.
   await db
     .updateTable('inviteCodeGuesses')

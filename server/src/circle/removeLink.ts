@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { Caller } from '../identity/sessions';
 import { assertNoVisibleAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
+import { storeFormerLink } from '../safety/encounters';
 import { createUnknownLinkError, readCircle } from './readCircle';
 
 /** A refusal would reveal a concealed alarm, so the contact keeps that alarm. Returns `false` without one. */
@@ -30,7 +31,7 @@ export async function removeLink(
   { memberKey }: Caller,
   linkId: string,
 ): Promise<Circle> {
-  const { db, hub } = context;
+  const { db, clock, hub } = context;
   const { ownerKey, contactKey, hasLostAccess } = await db
     .transaction()
     .execute(async transaction => {
@@ -40,6 +41,7 @@ export async function removeLink(
         .where(eb => eb.or({ ownerKey: memberKey, contactKey: memberKey }))
         .returningAll()
         .executeTakeFirstOrThrow(() => createUnknownLinkError(linkId));
+      await storeFormerLink(transaction, link, clock.now());
       if (link.ownerKey === memberKey && link.status === 'accepted') {
         await assertNoVisibleAlarmOrWalk(transaction, memberKey);
         if (await retainContact(transaction, link)) {

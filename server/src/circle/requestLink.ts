@@ -5,7 +5,11 @@ import type { Database } from '../db/database';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { deliverNotice, type Notice, storeNotice } from '../realtime/notices';
-import { createInvalidCodeError, resolveInviteCode } from './inviteCodes';
+import {
+  assertNoBlock,
+  createInvalidCodeError,
+  resolveInviteCode,
+} from './inviteCodes';
 import { createUnknownLinkError, readCircle } from './readCircle';
 
 /** Returns the stored notice for the contact. */
@@ -15,13 +19,14 @@ async function insertPendingLink(
   contactKey: number,
   createdAt: Date,
 ): Promise<Notice> {
-  // The lock serializes the owner's requests, so the size check holds.
+  // The lock serializes the owner's requests and blocks, so the checks below hold.
   const owner = await transaction
     .selectFrom('members')
     .select(['id', 'displayName'])
     .where('key', '=', ownerKey)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+  await assertNoBlock(transaction, ownerKey, contactKey);
   const links = await transaction
     .selectFrom('circleLinks')
     .select('contactKey')

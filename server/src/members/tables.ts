@@ -8,6 +8,8 @@ export interface MemberTables {
     key: Generated<number>;
     issuer: string;
     pseudonymId: string;
+    /** Keyed hash of `issuer` and `pseudonymId`. Equal for every account that one person opens. */
+    identityHash: Buffer;
     displayName: string | null;
     pinHash: string | null;
     duressPinHash: string | null;

@@ -1,6 +1,8 @@
+import { createHmac } from 'node:crypto';
 import { DEFAULT_ALERT_RADIUS_KM, type Language } from '@bavn/protocol';
 import { getTrialEnd } from '../billing/trial';
 import type { ServerContext } from '../context';
+import type { Keys } from '../secrets';
 
 /** The only broker claims that are kept. */
 export interface VerifiedIdentity {
@@ -10,9 +12,15 @@ export interface VerifiedIdentity {
   displayName: string | null;
 }
 
+function hashIdentity(keys: Keys, { issuer, pseudonymId }: VerifiedIdentity) {
+  return createHmac('sha256', keys.identity)
+    .update(JSON.stringify([issuer, pseudonymId]))
+    .digest();
+}
+
 /** Creates the member on first sign-in; later sign-ins refresh the name. */
 export function upsertMember(
-  { db, clock }: ServerContext,
+  { db, clock, keys }: ServerContext,
   identity: VerifiedIdentity,
   language: Language,
 ) {
@@ -22,6 +30,7 @@ export function upsertMember(
     .insertInto('members')
     .values({
       ...identity,
+      identityHash: hashIdentity(keys, identity),
       language,
       alertRadiusKm: DEFAULT_ALERT_RADIUS_KM,
       trialEndsAt,

@@ -8,7 +8,7 @@ import {
   raiseAlarm,
   reportPosition,
 } from './alarms';
-import { addCircleContact } from './members';
+import { addCircleContact, createMember } from './members';
 import type { TestStore } from './purchases';
 import { createChunkClient } from './recordings';
 import type { TestServer } from './testServer';
@@ -65,6 +65,24 @@ export async function createAccountScenario(
   await expectSuccess(
     member.put(`/alarms/${activeAlarm.id}/response`, { state: 'going' }),
   );
+  await expectSuccess(member.put(`/alarms/${activeAlarm.id}/signals/close`));
+  await expectSuccess(
+    member.post(`/alarms/${helpedAlarm.id}/misuse-reports`, {
+      memberId: friend.id,
+      reason: 'false_alarm',
+    }),
+  );
+  await expectSuccess(
+    friend.post(`/alarms/${helpedAlarm.id}/misuse-reports`, {
+      memberId: member.id,
+      reason: 'other',
+    }),
+  );
+  const blocked = await createMember(server, { name: 'Troels Vang' });
+  await addCircleContact(server, member, blocked);
+  await expectSuccess(
+    member.post('/blocks', { memberId: blocked.id, pin: PIN }),
+  );
   const chunks = createChunkClient(server, member.token, ownAlarm.id);
   await expectSuccess(chunks.putChunk(0));
 
@@ -99,6 +117,7 @@ export async function createAccountScenario(
   return {
     member,
     friend,
+    blocked,
     origin,
     friendPosition,
     ownAlarm,

@@ -8,11 +8,15 @@ import type { TestServer } from './testServer';
 /** Creates a signed-in member with an HTTP client. Pass `pin` only where needed: hashing is slow. */
 export async function createMember(
   { context, url }: TestServer,
-  { name = 'Freja Lund', pin }: { name?: string | null; pin?: string } = {},
+  {
+    name = 'Freja Lund',
+    pin,
+    pseudonymId = randomUUID(),
+  }: { name?: string | null; pin?: string; pseudonymId?: string } = {},
 ) {
   const identity = {
     issuer: context.settings.OIDC_ISSUER,
-    pseudonymId: randomUUID(),
+    pseudonymId,
     displayName: name,
   };
   const { id, key } = await upsertMember(context, identity, 'en');

@@ -2,6 +2,7 @@ import type { AccountExport } from '@bavn/protocol';
 import { readCircle } from '../../circle/readCircle';
 import type { ServerContext } from '../../context';
 import { verifyPin } from '../../members/verifyPin';
+import { exportSafety } from '../../safety/exportSafety';
 import {
   exportAlarms,
   exportRecordings,
@@ -27,6 +28,7 @@ async function readSections(
     responses: await exportResponses(context, memberKey),
     walks: await exportWalks(context, memberKey),
     recordings: await exportRecordings(context, memberKey),
+    safety: await exportSafety(context, memberKey),
     purchases: await exportPurchases(context, memberKey),
     problemReports: await exportProblemReports(context, memberKey),
   };
