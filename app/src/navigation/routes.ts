@@ -43,6 +43,7 @@ export type StackParams = {
 
   Readiness: undefined;
   Practice: undefined;
+  DiscreetMode: undefined;
   TestPin: undefined;
   DuressPin: undefined;
   Visibility: undefined;

@@ -8,8 +8,8 @@ export type NotificationTarget =
 export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */
   id: string;
-  /** Both channels play Bavn's sound; `urgent` is also time-sensitive. */
-  channel: 'urgent' | 'update';
+  /** `silent` only vibrates. The others play Bavn's sound; `urgent` is also time-sensitive. */
+  channel: 'urgent' | 'update' | 'silent';
   /** Localized; Android shows it in the system settings. */
   channelName: string;
   title: string;

@@ -7,6 +7,7 @@ import { startLanguageSync } from './language';
 import { startLifecycleSync } from './lifecycle';
 import { startNotificationServices } from './notifications';
 import { startPermissionServices } from './permissions';
+import { startPracticeService } from './practice';
 import { startRealtimeServices } from './realtime';
 import { startRecordingServices } from './recording';
 import { startSessionServices } from './session';
@@ -27,6 +28,7 @@ const services = [
   startCircleServices,
   startWalkServices,
   startBillingServices,
+  startPracticeService,
 ];
 
 /** A service that throws at start is reported, and stops no other. */

@@ -55,10 +55,11 @@ function pickDeviceSlices({
   device,
   permissions,
   preferences,
+  safety,
   serverClock,
   uploads,
 }: RootState): Partial<RootState> {
-  return { device, permissions, preferences, serverClock, uploads };
+  return { device, permissions, preferences, safety, serverClock, uploads };
 }
 
 export function rootReducer(

@@ -67,5 +67,6 @@ export const brandColors = {
   cautionMarker: '#C2410C',
   staleMarker: '#64748B',
   white: '#FFFFFF',
+  dimmer: 'rgba(0, 0, 0, 0.38)',
   scrim: 'rgba(2, 6, 23, 0.6)',
 } as const;

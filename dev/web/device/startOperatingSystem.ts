@@ -42,7 +42,11 @@ export function startOperatingSystem(device: SimulatedDevice) {
     isKeptAwake: false,
   });
 
-  notificationCenter.arrivals.subscribe(() => playNotificationSound(device));
+  notificationCenter.arrivals.subscribe(({ channel }) => {
+    if (channel !== 'silent') {
+      playNotificationSound(device);
+    }
+  });
 
   setInterval(() => {
     advanceWalk(device);

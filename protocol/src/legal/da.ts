@@ -9,7 +9,7 @@ const privacy: typeof en.privacy = {
       heading: 'Hvem du er',
       paragraphs: [
         'Fra MitID gemmer Bavn et pseudonym og dit navn, men aldrig dit CPR-nummer. Har du navnebeskyttelse, vises du uden navn.',
-        'Bavn gemmer også dine indstillinger, din kreds, dit abonnement og en adresse til notifikationer på din telefon. Din pinkode gemmes kun som en hashværdi.',
+        'Bavn gemmer også dine indstillinger, din kreds, dit abonnement og en adresse til notifikationer på din telefon. Din pinkode og en eventuel nødkode gemmes kun som hashværdier. Hverken appen eller din eksport viser, om du har en nødkode.',
       ],
     },
     idlePosition: {
@@ -24,6 +24,7 @@ const privacy: typeof en.privacy = {
       paragraphs: [
         'Din kreds og medlemmer i nærheden ser dit navn og kan følge din position. Når alarmen slutter, mister medlemmer i nærheden din position, og din kreds får ingen nyere.',
         'Din telefon optager lyd og video. Optagelserne opbevares krypteret, og ingen andre medlemmer kan åbne dem.',
+        'Afslutter du en alarm eller en tur med din nødkode, kører en alarm i det skjulte. Din telefon bliver ved med at sende position og lyd, også hvis du logger ud, og alle, der er alarmeret, kan se, at du har brugt nødkoden. En kontakt, du fjerner imens, beholder den alarm. Den skjulte del vises i din historik og eksport, når du har hentet alarmen frem eller afsluttet den.',
       ],
     },
     helping: {

@@ -7,7 +7,7 @@ const privacy = {
       heading: 'Who you are',
       paragraphs: [
         'From MitID, Bavn keeps a pseudonym and your name, and never your CPR number. If you have name protection, you appear without a name.',
-        'Bavn also stores your settings, your circle, your subscription and an address for notifications to your phone. Your PIN is stored only as a hash.',
+        'Bavn also stores your settings, your circle, your subscription and an address for notifications to your phone. Your PIN, and a duress PIN if you choose one, are stored only as hashes. Neither the app nor your export shows whether you have a duress PIN.',
       ],
     },
     idlePosition: {
@@ -22,6 +22,7 @@ const privacy = {
       paragraphs: [
         'Your circle and the members nearby see your name and your live position. When the alarm ends, members nearby lose your position, and your circle gets no newer one.',
         'Your phone records sound and video. The recordings are stored encrypted, and no other member can open them.',
+        'If you end an alarm or a walk with your duress PIN, an alarm runs hidden. Your phone goes on sending position and sound, also if you sign out, and everyone who was alerted can see that you used it. A contact whom you remove meanwhile keeps that alarm. The hidden part appears in your history and export once you have brought the alarm back or ended it.',
       ],
     },
     helping: {

@@ -4,10 +4,12 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatTimer } from '../../i18n/formatTime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsDiscreet } from '../../store/slices/safetySlice';
 import { muteToggled, selectIsMuted } from '../../store/slices/sosSlice';
 import { space } from '../../theme/metrics';
 import { brandColors } from '../../theme/palette';
 import { IconButton } from '../common/IconButton';
+import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 import { RecordingIndicator } from '../recording/RecordingIndicator';
 
@@ -19,11 +21,12 @@ export function AlarmHeader() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isMuted = useAppSelector(selectIsMuted);
+  const isDiscreet = useAppSelector(selectIsDiscreet);
   const startedAt = useAppSelector(state => state.sos.alarm?.startedAt);
   const title = t(startedAt ? 'alarm.header.active' : 'alarm.header.sending');
   useAnnouncement(title);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isDiscreet && styles.discreet]}>
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -36,12 +39,16 @@ export function AlarmHeader() {
         </Text>
         <RecordingIndicator />
       </View>
-      <IconButton
-        icon={isMuted ? 'volume-off' : 'volume-up'}
-        label={t(isMuted ? 'alarm.header.unmute' : 'alarm.header.mute')}
-        color={brandColors.white}
-        onPress={() => dispatch(muteToggled())}
-      />
+      {isDiscreet ? (
+        <Pill tone="neutral" icon="vibration" label={t('discreet.badge')} />
+      ) : (
+        <IconButton
+          icon={isMuted ? 'volume-off' : 'volume-up'}
+          label={t(isMuted ? 'alarm.header.unmute' : 'alarm.header.mute')}
+          color={brandColors.white}
+          onPress={() => dispatch(muteToggled())}
+        />
+      )}
     </View>
   );
 }
@@ -55,5 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     backgroundColor: brandColors.sos,
   },
+  discreet: { backgroundColor: brandColors.banner },
   texts: { flex: 1, gap: 2 },
 });

@@ -20,10 +20,16 @@ interface Props {
   diameter: number;
   strokeWidth: number;
   isFilling: boolean;
+  isPractice: boolean;
 }
 
 /** Under "reduce motion" the ring advances in one step per second. */
-export function HoldRing({ diameter, strokeWidth, isFilling }: Props) {
+export function HoldRing({
+  diameter,
+  strokeWidth,
+  isFilling,
+  isPractice,
+}: Props) {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
@@ -50,15 +56,19 @@ export function HoldRing({ diameter, strokeWidth, isFilling }: Props) {
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - progress.get()),
   }));
+  const progressColor = isPractice ? palette.action : brandColors.sosProgress;
   const circle = { cx: center, cy: center, r: radius, strokeWidth };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.ring]}>
       <Svg width={diameter} height={diameter} fill="none">
-        <Circle {...circle} stroke={palette.danger.tint} />
+        <Circle
+          {...circle}
+          stroke={palette[isPractice ? 'info' : 'danger'].tint}
+        />
         <AnimatedCircle
           {...circle}
           animatedProps={animatedProps}
-          stroke={isFilling ? brandColors.sosProgress : 'none'}
+          stroke={isFilling ? progressColor : 'none'}
           strokeDasharray={[circumference, circumference]}
           strokeLinecap="round"
         />

@@ -29,6 +29,8 @@ const MAX_DRIFT_DISTANCE = 10_000;
 interface Props {
   /** Including the ring. Defaults to the compact size. */
   diameter?: number;
+  /** Changes the color and every label, so that it cannot pass for the real button. */
+  isPractice?: boolean;
   onHoldCompleted: () => void;
   onHoldChange?: (source: HoldSource | null) => void;
   /** When set, the first touch calls it and no hold starts. */
@@ -50,6 +52,7 @@ function ignoreKeyEvents(handler: () => void) {
  */
 export function SosButton({
   diameter = COMPACT_DIAMETER,
+  isPractice = false,
   onHoldCompleted,
   onHoldChange,
   onBlockedTouch,
@@ -57,6 +60,7 @@ export function SosButton({
   const { t } = useTranslation();
   const { hold, startHold, cancelHold, completeHold } =
     useSosHold(onHoldCompleted);
+  const textKey = isPractice ? 'practice.button' : 'alarm.sos';
   const holdSource = hold?.source ?? null;
   const isAssistiveHold = holdSource === 'assistive';
   const handleTouch = onBlockedTouch ?? startHold;
@@ -74,7 +78,7 @@ export function SosButton({
   useEffect(() => {
     onHoldChange?.(holdSource);
   }, [holdSource, onHoldChange]);
-  useAnnouncement(isAssistiveHold ? t('alarm.sos.countdownStarted') : null);
+  useAnnouncement(isAssistiveHold ? t(`${textKey}.countdownStarted`) : null);
 
   function toggleAssistiveHold() {
     if (hold) {
@@ -97,8 +101,8 @@ export function SosButton({
     <GestureDetector gesture={gesture}>
       <Pressable
         role="button"
-        aria-label={t(isAssistiveHold ? 'alarm.sos.stop' : 'alarm.sos.label')}
-        accessibilityHint={isAssistiveHold ? undefined : t('alarm.sos.hint')}
+        aria-label={t(`${textKey}.${isAssistiveHold ? 'stop' : 'label'}`)}
+        accessibilityHint={isAssistiveHold ? undefined : t(`${textKey}.hint`)}
         onAccessibilityTap={toggleAssistiveHold}
         onPress={handlePress}
         style={{ width: diameter, height: diameter, padding: 2 * ringWidth }}
@@ -107,8 +111,9 @@ export function SosButton({
           diameter={diameter}
           strokeWidth={ringWidth}
           isFilling={hold !== null}
+          isPractice={isPractice}
         />
-        <View style={styles.disc}>
+        <View style={[styles.disc, isPractice && styles.practiceDisc]}>
           <Text
             variant="display"
             color={brandColors.white}
@@ -117,6 +122,15 @@ export function SosButton({
           >
             {hold?.secondsLeft ?? t('alarm.sos.label')}
           </Text>
+          {isPractice && (
+            <Text
+              variant="label"
+              color={brandColors.flame}
+              allowFontScaling={false}
+            >
+              {t('practice.button.caption')}
+            </Text>
+          )}
         </View>
       </Pressable>
     </GestureDetector>
@@ -132,4 +146,5 @@ const styles = StyleSheet.create({
     backgroundColor: brandColors.sos,
     pointerEvents: 'none',
   },
+  practiceDisc: { backgroundColor: brandColors.hero },
 });

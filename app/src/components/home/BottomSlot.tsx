@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/metrics';
+import { PracticeTile } from '../practice/PracticeTile';
 import { FollowedWalkTile } from '../walk/FollowedWalkTile';
 import { OwnWalkTile } from '../walk/OwnWalkTile';
 
@@ -7,7 +8,7 @@ export function BottomSlot() {
   return (
     <View style={styles.row}>
       <OwnWalkTile />
-      <FollowedWalkTile />
+      <FollowedWalkTile fallback={<PracticeTile />} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenDimmer } from './ScreenDimmer';
 
 export const SetOpenSheetCountContext = createContext<Dispatch<
   SetStateAction<number>
@@ -28,6 +29,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
           </View>
         </PortalProvider>
       </SetOpenSheetCountContext>
+      <ScreenDimmer />
     </View>
   );
 }

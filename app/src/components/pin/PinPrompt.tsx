@@ -25,11 +25,14 @@ export interface PinAction {
 }
 
 interface Props extends PinAction {
+  /** Replaces the default header. */
+  header?: ReactNode;
   hasNewPin: boolean;
   onForgotPin: () => void;
 }
 
 export function PinPrompt({
+  header,
   offlineMessage,
   onSubmit,
   formatError,
@@ -100,7 +103,7 @@ export function PinPrompt({
   return (
     <PinForm
       {...texts}
-      header={<PinHeader onBack={() => navigation.goBack()} />}
+      header={header ?? <PinHeader onBack={() => navigation.goBack()} />}
       notice={renderNotice()}
       pin={pin}
       busy={isSubmitting}

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFirstName } from '../../i18n/formatName';
@@ -12,7 +13,7 @@ import { TONE_BY_WALK_STATUS } from './walkStatusTones';
 const ENDED_WALK_VISIBILITY_MS = 2 * DAY_MS;
 
 /** The most urgent followed walk. With several, it opens Circle, which lists them all. */
-export function FollowedWalkTile() {
+export function FollowedWalkTile({ fallback }: { fallback: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cutoffMs = useServerTime(MINUTE_MS) - ENDED_WALK_VISIBILITY_MS;
@@ -20,7 +21,7 @@ export function FollowedWalkTile() {
     ({ endedAt }) => !endedAt || Date.parse(endedAt) > cutoffMs,
   );
   if (!walk) {
-    return null;
+    return fallback;
   }
   const status = getWalkStatus(walk);
   const name = formatFirstName(t, walk.walker.displayName);

@@ -20,13 +20,23 @@ const CHANNELS = {
     importance: AndroidImportance.DEFAULT,
     vibrationPattern: [100, 250],
   },
+  silent: {
+    id: 'silent-v1',
+    importance: AndroidImportance.DEFAULT,
+    vibrationPattern: [100, 60],
+  },
 };
 
 async function prepareNotification(
   notification: LocalNotification,
 ): Promise<Notification> {
   const { id: channelId, ...channelSettings } = CHANNELS[notification.channel];
-  const alertSettings = { ...channelSettings, sound: NOTIFICATION_SOUND };
+  // Without a `sound` key, Notifee plays none.
+  const hasSound = notification.channel !== 'silent';
+  const alertSettings = {
+    ...channelSettings,
+    ...(hasSound && { sound: NOTIFICATION_SOUND }),
+  };
   await notifee.createChannel({
     ...alertSettings,
     id: channelId,
@@ -43,7 +53,7 @@ async function prepareNotification(
     // Android 7 has no channels and reads alertSettings from the notification.
     android: { ...content.android, ...alertSettings, channelId },
     ios: {
-      sound: `${NOTIFICATION_SOUND}.wav`,
+      ...(hasSound && { sound: `${NOTIFICATION_SOUND}.wav` }),
       interruptionLevel:
         notification.channel === 'urgent' ? 'timeSensitive' : 'active',
     },

@@ -4,6 +4,7 @@ export const notifications: typeof en.notifications = {
   channels: {
     urgent: 'Alarmer',
     update: 'Opdateringer',
+    silent: 'Diskret tilstand',
     background: 'Bavn i baggrunden',
   },
   alarm: {

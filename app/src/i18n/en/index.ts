@@ -3,6 +3,7 @@ import { alarm } from './alarm';
 import { billing } from './billing';
 import { circle } from './circle';
 import { common } from './common';
+import { discreet } from './discreet';
 import { duress } from './duress';
 import { history } from './history';
 import { home } from './home';
@@ -26,6 +27,7 @@ export const en = {
   billing,
   circle,
   common,
+  discreet,
   duress,
   history,
   home,

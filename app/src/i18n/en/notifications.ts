@@ -2,6 +2,7 @@ export const notifications = {
   channels: {
     urgent: 'Alarms',
     update: 'Updates',
+    silent: 'Discreet mode',
     background: 'Bavn in the background',
   },
   alarm: {

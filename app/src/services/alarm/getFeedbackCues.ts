@@ -7,7 +7,7 @@ import type { SosState } from '../../store/slices/sosState';
 /** Later helpers are only listed, so that speech does not run through the whole alarm. */
 const MAX_ANNOUNCED_HELPER_COUNT = 3;
 
-interface FeedbackCue {
+export interface FeedbackCue {
   haptic: HapticPattern;
   prompt?: string;
 }

@@ -4,14 +4,19 @@ import type { Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
 import { callPort } from '../callPort';
 import { combineUnsubscribes, watchState } from '../subscriptions';
-import { getFeedbackCues } from './getFeedbackCues';
+import { type FeedbackCue, getFeedbackCues } from './getFeedbackCues';
 
 function selectIsSpeechSuppressed({
   sos,
+  safety,
   device,
   capture,
+  practice,
 }: RootState): boolean {
-  return sos.isMuted || device.isDialerOpen || capture.isAudioInterrupted;
+  // Both flags outlast their alarm, and must not silence a later practice.
+  const isAlarmSilenced =
+    practice.step === null && (sos.isMuted || capture.isAudioInterrupted);
+  return safety.isDiscreet || device.isDialerOpen || isAlarmSilenced;
 }
 
 async function speakPrompt(
@@ -25,6 +30,17 @@ async function speakPrompt(
   }
 }
 
+export function playCue(
+  runtime: Runtime,
+  { haptic, prompt }: FeedbackCue,
+): void {
+  const { ports } = runtime;
+  callPort(ports, () => ports.haptics.vibrate(haptic));
+  if (prompt) {
+    callPort(ports, () => speakPrompt(runtime, prompt));
+  }
+}
+
 export function startSosFeedback(runtime: Runtime): Unsubscribe {
   const { ports, store, i18n } = runtime;
   let previousSos = store.getState().sos;
@@ -35,12 +51,7 @@ export function startSosFeedback(runtime: Runtime): Unsubscribe {
       sos => {
         const cues = getFeedbackCues(i18n.t, previousSos, sos);
         previousSos = sos;
-        for (const { haptic, prompt } of cues) {
-          callPort(ports, () => ports.haptics.vibrate(haptic));
-          if (prompt) {
-            callPort(ports, () => speakPrompt(runtime, prompt));
-          }
-        }
+        cues.forEach(cue => playCue(runtime, cue));
       },
     ),
     watchState(runtime, selectIsSpeechSuppressed, isSuppressed => {

@@ -4,6 +4,7 @@ import { trySendRequest } from '../../api/sendRequest';
 import type { Unsubscribe } from '../../ports/common';
 import { resyncRequested, serverEventReceived } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
+import { selectIsInDiscreetAlarm } from '../../store/discreetSelectors';
 import { notificationAnnounced } from '../../store/slices/noticesSlice';
 import { callPort } from '../callPort';
 import { combineUnsubscribes } from '../subscriptions';
@@ -26,8 +27,13 @@ function announceEvent(event: ServerEvent): AppThunk<Promise<void>> {
       return;
     }
     dispatch(notificationAnnounced(description.id));
-    const channelName = t(`notifications.channels.${description.channel}`);
-    callPort(ports, () => ports.notifier.show({ ...description, channelName }));
+    const channel = selectIsInDiscreetAlarm(state)
+      ? 'silent'
+      : description.channel;
+    const channelName = t(`notifications.channels.${channel}`);
+    callPort(ports, () =>
+      ports.notifier.show({ ...description, channel, channelName }),
+    );
   };
 }
 

@@ -38,12 +38,14 @@ export function startDeletionReminders(runtime: Runtime): Unsubscribe {
       return;
     }
     scheduledAlarmIds.add(alarmId);
+    // The reminder may become due during a later alarm.
+    const channel = store.getState().safety.isDiscreet ? 'silent' : 'update';
     callPort(ports, () =>
       ports.notifier.schedule(
         {
           id: `recording-${alarmId}`,
-          channel: 'update',
-          channelName: i18n.t('notifications.channels.update'),
+          channel,
+          channelName: i18n.t(`notifications.channels.${channel}`),
           title: i18n.t('recording.reminder.title'),
           body: i18n.t('recording.reminder.body', {
             time: formatDate(i18n.t, deleteAt, 'dateTime'),
