@@ -1,7 +1,7 @@
 const privacy = {
   title: 'Privacy',
   summary:
-    'Other members see your position only while you raise an alarm, go to help or share a walk. Bavn shows no ads and sells no data. Your data is hosted in the EU, in Ireland.',
+    'Other members see your position only when you raise an alarm, go to help or share a walk. Bavn shows no ads and sells no data. Your data is hosted in the EU, in Ireland.',
   sections: {
     identity: {
       heading: 'Who you are',

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +32,26 @@ function RecipientSummary() {
   });
 }
 
+function getCaption(
+  t: TFunction,
+  holdSource: HoldSource | null,
+  isBlocked: boolean,
+) {
+  if (holdSource) {
+    return {
+      title: t(`home.hold.${holdSource}.title`),
+      detail: t(`home.hold.${holdSource}.detail`),
+    };
+  }
+  if (isBlocked) {
+    return {
+      title: t('billing.sosBlocked.title'),
+      detail: t('billing.sosBlocked.detail'),
+    };
+  }
+  return { title: t('home.hold.idle.title'), detail: <RecipientSummary /> };
+}
+
 /** SOS and its caption, sized to the space between Home's fixed slots. */
 export function SosPanel({
   fontScale,
@@ -41,6 +62,7 @@ export function SosPanel({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [panelHeight, setPanelHeight] = useState(Infinity);
+  const caption = getCaption(t, holdSource, onBlockedTouch !== undefined);
   const captionHeight = CAPTION_HEIGHT * fontScale;
   const availableHeight = panelHeight - captionHeight - space.lg;
   return (
@@ -62,14 +84,10 @@ export function SosPanel({
       />
       <View style={[styles.caption, { height: captionHeight }]}>
         <Text variant="heading" centered numberOfLines={1}>
-          {t(`home.hold.${holdSource ?? 'idle'}.title`)}
+          {caption.title}
         </Text>
         <Text variant="detail" centered numberOfLines={1} adjustsFontSizeToFit>
-          {holdSource ? (
-            t(`home.hold.${holdSource}.detail`)
-          ) : (
-            <RecipientSummary />
-          )}
+          {caption.detail}
         </Text>
       </View>
     </View>

@@ -23,7 +23,7 @@ export const billing: typeof en.billing = {
   trialDays_other: 'Gratis i {{count}} dage endnu',
   status: {
     trial:
-      'Efter den {{date}} kræver det abonnement at slå alarm og dele ture. Du betaler først fra den dag, du selv tegner det.',
+      'Efter den {{date}} kræver det abonnement at slå alarm og dele ture. Du betaler fra den dag, du tegner det.',
     active:
       'Dit abonnement fornyes den {{date}}. Opsiger du det, beholder du det hele indtil da.',
     renewalDue:
@@ -40,8 +40,17 @@ export const billing: typeof en.billing = {
     },
     expired: {
       title: 'SOS kræver abonnement',
-      detail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
+      detail: 'Du kan stadig hjælpe andre og følge din kreds',
     },
+  },
+  sosBlocked: {
+    title: 'Ring 112, hvis du er i fare',
+    detail: 'Uden abonnement alarmerer SOS ingen',
+  },
+  included: {
+    alarm: 'SOS til folk i nærheden og din kreds',
+    recording: 'Lyd og video fra dine alarmer',
+    walk: 'Ture, som din kreds kan følge',
   },
   paywall: {
     inDanger: 'Er du i fare lige nu?',

@@ -21,7 +21,7 @@ export const billing = {
   trialDays_other: 'Free for {{count}} more days',
   status: {
     trial:
-      'After {{date}}, you need a subscription to raise alarms and share walks. You pay nothing until you subscribe, and from the day you do.',
+      'After {{date}}, you need a subscription to raise alarms and share walks. Payment starts on the day you subscribe.',
     active:
       'Your plan renews on {{date}}. If you cancel, you keep everything until then.',
     renewalDue:
@@ -38,8 +38,17 @@ export const billing = {
     },
     expired: {
       title: 'SOS needs a subscription',
-      detail: 'You can still help others. In danger, call 112.',
+      detail: 'You can still help others and follow your circle',
     },
+  },
+  sosBlocked: {
+    title: 'In danger, call 112',
+    detail: 'Without a subscription, SOS alerts nobody',
+  },
+  included: {
+    alarm: 'SOS to members nearby and your circle',
+    recording: 'Sound and video from your alarms',
+    walk: 'Walks that your circle can follow',
   },
   paywall: {
     inDanger: 'In danger right now?',

@@ -71,7 +71,7 @@ export const settings = {
   report: {
     title: 'Report a problem',
     message:
-      'Bavn is in beta, and your report helps us mend it. Nobody reads reports around the clock. In danger, call 112.',
+      'Bavn is in beta, and your report helps us fix it. Reports are not read around the clock. In danger, call 112.',
     label: 'What happened?',
     placeholder: 'What did you do, and what did you expect?',
     attached: 'Sent from your account, with the app version ({{appVersion}}).',

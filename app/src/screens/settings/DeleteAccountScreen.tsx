@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { StoreLinkButton } from '../../components/billing/StoreLinkButton';
 import { useStorefront } from '../../components/billing/useStorefront';
 import { Button } from '../../components/common/Button';
@@ -37,19 +38,7 @@ export function DeleteAccountScreen({
     );
   }
   return (
-    <Screen
-      header={<TitleBar title={t('settings.deletion.title')} />}
-      footer={
-        isWalking ? (
-          <Callout message={t('settings.failure.walk_active')} />
-        ) : (
-          <Button
-            label={t('common.continue')}
-            onPress={() => setIsConfirmed(true)}
-          />
-        )
-      }
-    >
+    <Screen header={<TitleBar title={t('settings.deletion.title')} />}>
       <Text>{t('settings.deletion.message')}</Text>
       <FactList
         tone="neutral"
@@ -76,6 +65,19 @@ export function DeleteAccountScreen({
         label={t('settings.deletion.exportFirst')}
         onPress={() => navigation.navigate('ExportData')}
       />
+      {/* Not a footer: on a small screen, the member scrolls past the billing warning first. */}
+      <View style={styles.action}>
+        {isWalking ? (
+          <Callout message={t('settings.failure.walk_active')} />
+        ) : (
+          <Button
+            label={t('common.continue')}
+            onPress={() => setIsConfirmed(true)}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { marginTop: 'auto' } });

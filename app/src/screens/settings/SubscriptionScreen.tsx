@@ -1,7 +1,7 @@
 import type { Member } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
+import { PaidPlanDetails } from '../../components/billing/PaidPlanDetails';
 import { PurchaseForm } from '../../components/billing/PurchaseForm';
-import { StoreLinkButton } from '../../components/billing/StoreLinkButton';
 import { IconTile } from '../../components/common/IconTile';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
@@ -39,9 +39,11 @@ function SubscriptionDetails({ member }: { member: Member }) {
           date: formatDate(t, periodEndMs, 'dateWithYear'),
         })}
       </Text>
-      {status === 'active' && <StoreLinkButton action="cancel" />}
-      {status === 'cancelled' && <StoreLinkButton action="resume" />}
-      {(status === 'trial' || status === 'expired') && <PurchaseForm />}
+      {status === 'trial' || status === 'expired' ? (
+        <PurchaseForm />
+      ) : (
+        <PaidPlanDetails willRenew={status === 'active'} />
+      )}
     </>
   );
 }
