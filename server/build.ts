@@ -6,7 +6,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     importMap: 'src/importMap.ts',
-    listReports: 'src/listReports.ts',
+    operator: 'src/operator.ts',
     routingWorker: 'src/places/routing/routingTask.ts',
   },
   outdir: 'dist',

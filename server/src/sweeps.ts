@@ -10,6 +10,7 @@ import { identitySweeps } from './identity/sweeps';
 import { locationSweeps } from './locations/sweeps';
 import { realtimeSweeps } from './realtime/sweeps';
 import { recordingSweeps } from './recordings/sweeps';
+import { safetySweeps } from './safety/sweeps';
 import { walkSweeps } from './walks/sweeps';
 
 /** Idempotent, and safe to run on several servers at once. */
@@ -25,6 +26,7 @@ const sweeps: Record<string, Sweep> = {
   ...circleSweeps,
   ...walkSweeps,
   ...billingSweeps,
+  ...safetySweeps,
   ...realtimeSweeps,
 };
 

@@ -32,6 +32,12 @@ describe('POST /me/export', async () => {
       ],
       walks: [{ id: walk.id, destination: walk.destination, trail: [origin] }],
       recordings: [{ alarmId: ownAlarm.id, seq: 0 }],
+      safety: {
+        blocks: [{ member: { id: scenario.blocked.id } }],
+        signals: [{ kind: 'close' }],
+        misuseReports: [{ memberId: friend.id, reason: 'false_alarm' }],
+        suspendedAt: null,
+      },
       purchases: [{ plan: 'monthly' }],
       problemReports: [{ text: 'From Solveig Ravn' }],
     });
