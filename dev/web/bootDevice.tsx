@@ -1,11 +1,10 @@
-import { createApp } from '@bavn/app/src/createApp';
 import { createRoot } from 'react-dom/client';
 import { ControlsDrawer } from './controls/ControlsDrawer';
 import type { DevicePreset } from './device/devicePresets';
 import { synchronizeClock } from './device/serverClock';
 import { SimulatedDevice } from './device/SimulatedDevice';
 import { startOperatingSystem } from './device/startOperatingSystem';
-import { createBrowserPorts } from './ports/createBrowserPorts';
+import { launchApp } from './launchApp';
 import { SystemUi } from './systemUi/SystemUi';
 
 /** Makes this document one phone: its OS, and the app unless that is closed. */
@@ -27,8 +26,7 @@ export async function bootDevice(preset: DevicePreset): Promise<void> {
       location.reload();
     } else if (!isClosed && !isAppRunning) {
       isAppRunning = true;
-      const App = createApp(createBrowserPorts(system));
-      createRoot(appElement).render(<App />);
+      launchApp(system, appElement);
     }
   }
 

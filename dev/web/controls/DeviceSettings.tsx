@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function DeviceSettings({ device, onClose }: Props) {
-  const { batteryLevel, isScreenReaderEnabled, usesRealCamera } =
+  const { batteryLevel, fontScale, isScreenReaderEnabled, usesRealCamera } =
     useDeviceState(device);
   const batteryPercent = Math.round(batteryLevel * 100);
   return (
@@ -26,6 +26,21 @@ export function DeviceSettings({ device, onClose }: Props) {
             value={batteryPercent}
             onChange={({ target }) =>
               device.updateState({ batteryLevel: target.valueAsNumber / 100 })
+            }
+          />
+        </Field>
+        <Field
+          icon="format_size"
+          label={`Text size ${Math.round(fontScale * 100)}%`}
+        >
+          <input
+            type="range"
+            min={0.8}
+            max={2}
+            step={0.1}
+            value={fontScale}
+            onChange={({ target }) =>
+              device.updateState({ fontScale: target.valueAsNumber })
             }
           />
         </Field>

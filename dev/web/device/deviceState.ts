@@ -43,6 +43,7 @@ export interface DeviceState {
   permissions: PermissionStatuses;
   batteryLevel: number;
   locale: string;
+  fontScale: number;
   isScreenReaderEnabled: boolean;
   isMuted: boolean;
   /** True: records from the computer's camera and microphone. False: a generated picture and tone. */
@@ -86,6 +87,7 @@ export function createDeviceState(
     permissions: createPermissions('granted'),
     batteryLevel: 0.8,
     locale: 'en-DK',
+    fontScale: 1,
     isScreenReaderEnabled: false,
     isMuted: false,
     usesRealCamera: false,

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { TextRendererContext } from '../../theme/textRenderer';
 import { type TextVariant, typeScale } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
 
@@ -25,12 +26,13 @@ export function Text({
   ...textProps
 }: Props) {
   const palette = usePalette();
+  const renderer = useContext(TextRendererContext);
   const maxFontScale = useContext(MaxFontScaleContext);
   const defaultColor = QUIET_VARIANTS.includes(variant)
     ? palette.quietText
     : palette.text;
   return (
-    <NativeText
+    <renderer.Text
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[

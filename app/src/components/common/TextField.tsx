@@ -1,6 +1,8 @@
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, space } from '../../theme/metrics';
+import { TextRendererContext } from '../../theme/textRenderer';
 import { fontFamilies, typeScale } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from './Text';
@@ -17,6 +19,7 @@ export function TextField({
   ...inputProps
 }: Props) {
   const palette = usePalette();
+  const { TextInput } = useContext(TextRendererContext);
   const errorColor = palette.caution.foreground;
   useAnnouncement(errorMessage ?? null);
   return (

@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { selectHomeAlarmIds } from '../../store/homeSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { radii, sizes, space } from '../../theme/metrics';
+import { useFontScale } from '../../theme/textRenderer';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -21,7 +22,8 @@ export function TopSlot() {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const alarmIds = useAppSelector(selectHomeAlarmIds, shallowEqual);
   const [firstId, ...otherIds] = alarmIds;
   const hasOtherActiveAlarm = useAppSelector(state =>

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../../theme/metrics';
+import { useFontScale } from '../../theme/textRenderer';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
@@ -51,7 +52,8 @@ export function PinForm({
 }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasLargeKeys = height / fontScale >= MIN_HEIGHT_FOR_LARGE_KEYS;
   const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
 

@@ -1,8 +1,9 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@bavn/protocol';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { elevations, radii, sizes, space } from '../../theme/metrics';
+import { TextRendererContext } from '../../theme/textRenderer';
 import { fontFamilies, typeScale } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../common/Icon';
@@ -21,6 +22,7 @@ interface Props {
 export function SearchField({ text, onChangeText, onClear }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { TextInput } = useContext(TextRendererContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View

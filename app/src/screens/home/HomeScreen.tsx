@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MaxFontScaleContext } from '../../components/common/Text';
 import { BottomSlot } from '../../components/home/BottomSlot';
 import { HomeHeader } from '../../components/home/HomeHeader';
@@ -10,6 +10,7 @@ import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { HoldSource } from '../../hooks/useSosHold';
 import { useSosPaywall } from '../../hooks/useSosPaywall';
 import { space } from '../../theme/metrics';
+import { useFontScale } from '../../theme/textRenderer';
 
 /** Home does not scroll, so larger text would crowd out SOS. */
 const MAX_FONT_SCALE = 1.3;
@@ -20,7 +21,7 @@ const COMPACT_HEIGHTS = { header: 48, bottomSlot: 66 };
 /** Both slots have fixed heights, so SOS keeps its position whatever they show. */
 export function HomeScreen() {
   const heights = useIsCompactScreen() ? COMPACT_HEIGHTS : REGULAR_HEIGHTS;
-  const systemFontScale = useWindowDimensions().fontScale;
+  const systemFontScale = useFontScale();
   const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
   const [holdSource, setHoldSource] = useState<HoldSource | null>(null);
   const openPaywall = useSosPaywall();

@@ -16,6 +16,7 @@ import { WelcomeLinks } from '../../components/join/WelcomeLinks';
 import { useAppSelector } from '../../store/hooks';
 import { radii, space } from '../../theme/metrics';
 import { brandColors } from '../../theme/palette';
+import { useFontScale } from '../../theme/textRenderer';
 import { usePalette } from '../../theme/usePalette';
 
 const FEATURES = [
@@ -31,7 +32,8 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const endReason = useAppSelector(state => state.session.endReason);
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const pageStyle = { backgroundColor: palette.page };
