@@ -97,6 +97,11 @@ export const misuseReportRequestSchema = z.object({
 export type MisuseReportRequest = z.infer<typeof misuseReportRequestSchema>;
 export type MisuseReason = MisuseReportRequest['reason'];
 
+export const helperListSchema = z.object({
+  helpers: z.array(memberSummarySchema),
+});
+export type HelperList = z.infer<typeof helperListSchema>;
+
 export const suspensionSchema = z.object({
   suspendedAt: timestampSchema.nullable(),
 });

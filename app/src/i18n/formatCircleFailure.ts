@@ -11,6 +11,8 @@ export function formatCircleFailure(t: TFunction, error: unknown): string {
       return t('circle.failure.ownCode');
     case 'circle_link_exists':
       return t('circle.failure.linkExists');
+    case 'member_blocked':
+      return t('safety.blocks.circleRefusal');
     case 'circle_full':
       return t('circle.failure.full', { limit: MAX_CIRCLE_SIZE });
     case 'rate_limited':

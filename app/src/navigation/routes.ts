@@ -1,3 +1,4 @@
+import type { MemberSummary } from '@bavn/protocol';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -19,6 +20,8 @@ export type StackParams = {
 
   ActiveAlarm: undefined;
   CancelAlarm: undefined;
+  /** `BlockMember` under its own name: a shared name would keep the screen across a change of phase. */
+  BlockHelper: { member: MemberSummary };
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   AlarmDetail: { alarmId: string };
@@ -47,7 +50,11 @@ export type StackParams = {
   TestPin: undefined;
   DuressPin: undefined;
   Visibility: undefined;
-  ReportAlarm: { alarmId: string };
+  BlockMember: { member: MemberSummary };
+  Unblock: { blockId: string };
+  Misuse: undefined;
+  /** `sender` is absent for the member's own alarm. */
+  ReportAlarm: { alarmId: string; sender?: MemberSummary };
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

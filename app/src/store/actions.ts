@@ -23,3 +23,6 @@ export const emergencyCallStarted = createAction('device/emergencyCallStarted');
 
 /** The network may be back, so everything that is backing off retries now. */
 export const retryRequested = createAction('network/retryRequested');
+
+/** The member asked for a new fix, so the location watch restarts. */
+export const positionRequested = createAction('tracking/positionRequested');

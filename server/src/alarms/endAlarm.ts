@@ -49,11 +49,11 @@ export async function storeAlarmEnd(
     .where('alarmId', '=', alarmId)
     .where('isSharingLocation', '=', true)
     .execute();
-  // An undelivered duress notice must not ring after the end.
+  // An undelivered duress or signal notice must not ring after the end.
   await transaction
     .deleteFrom('notices')
     .where('subjectKey', '=', sender.key)
-    .where(sql`event ->> 'type'`, '=', 'alarm.duress')
+    .where(sql`event ->> 'type'`, 'in', ['alarm.duress', 'alarm.signal'])
     .execute();
 
   const { circleKeys, nearbyKeys, helperKeys } = await readAudience(

@@ -1,14 +1,16 @@
 import {
   BLOCK_CANDIDATE_RETENTION_MS,
   type BlockCandidate,
+  type HelperList,
 } from '@bavn/protocol';
 import { subMilliseconds } from 'date-fns';
 import { sql } from 'kysely';
 import { wasAlerted } from '../alarms/recipients';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { RequestError } from '../http/RequestError';
 
-const MAX_LISTED_CANDIDATES = 200;
+const MAX_LISTED_MEMBERS = 200;
 
 function getRetentionCutoff({ clock }: ServerContext): Date {
   return subMilliseconds(clock.now(), BLOCK_CANDIDATE_RETENTION_MS);
@@ -43,9 +45,43 @@ export async function listBlockCandidates(
     ) AS candidate
     JOIN members ON key = other_key
     WHERE identity_hash NOT IN (SELECT identity_hash FROM blocks WHERE blocker_key = ${memberKey})
-    ORDER BY met_at DESC, key LIMIT ${MAX_LISTED_CANDIDATES}
+    ORDER BY met_at DESC, key LIMIT ${MAX_LISTED_MEMBERS}
   `.execute(context.db);
   return rows.map(row => ({ ...row, metAt: row.metAt.toISOString() }));
+}
+
+/** Unlike the history, it includes those who recently withdrew or were blocked, so that they can be reported. */
+export async function listAlarmHelpers(
+  context: ServerContext,
+  senderKey: number,
+  alarmId: string,
+): Promise<HelperList> {
+  const { db } = context;
+  await db
+    .selectFrom('senderAlarms')
+    .select('id')
+    .where(eb => eb.and({ id: alarmId, senderKey }))
+    .executeTakeFirstOrThrow(
+      () =>
+        new RequestError('not_found', `The caller raised no alarm ${alarmId}`),
+    );
+  const helpers = await db
+    .selectFrom('senderAlarmResponses')
+    .innerJoin('members', 'key', 'helperKey')
+    .select(['id', 'displayName'])
+    .where('alarmId', '=', alarmId)
+    .where(eb =>
+      eb('state', '<>', 'declined').or(
+        'goingAt',
+        '>',
+        getRetentionCutoff(context),
+      ),
+    )
+    .orderBy('arrivedAt')
+    .orderBy('goingAt')
+    .limit(MAX_LISTED_MEMBERS)
+    .execute();
+  return { helpers };
 }
 
 /** The member with `otherId`, if the two have shared a circle link or an alarm. */

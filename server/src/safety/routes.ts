@@ -2,6 +2,7 @@ import {
   alarmSchema,
   blockListSchema,
   blockRequestSchema,
+  helperListSchema,
   idParamsSchema,
   misuseReportRequestSchema,
   pinRequestSchema,
@@ -13,6 +14,7 @@ import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
 import { blockMember, removeBlock } from './changeBlocks';
 import { retractSignal, sendSignal } from './changeSignals';
+import { listAlarmHelpers } from './encounters';
 import { readBlockList } from './readBlocks';
 import { reportMisuse } from './reportMisuse';
 import { readSuspension } from './suspensions';
@@ -81,6 +83,19 @@ export function registerSafetyRoutes(
     },
     ({ caller, params }) =>
       retractSignal(context, caller, params.id, params.kind),
+  );
+
+  server.get(
+    '/alarms/:id/helpers',
+    {
+      schema: {
+        summary: 'List the helpers of my alarm, including those who withdrew',
+        params: idParamsSchema,
+        response: { 200: helperListSchema },
+      },
+    },
+    ({ caller, params }) =>
+      listAlarmHelpers(context, caller.memberKey, params.id),
   );
 
   server.post(

@@ -94,6 +94,27 @@ describe('a misuse report', () => {
   });
 });
 
+describe('GET /alarms/:id/helpers', () => {
+  test('lists a blocked helper, and no recipient who only declined', async () => {
+    const { sender, helper, bystander, path, putResponse } =
+      await createAlarmScenario(server);
+    await putResponse(helper, 'going');
+    await putResponse(bystander, 'declined');
+
+    await sender.post('/blocks', { memberId: helper.id, pin: PIN });
+
+    expect((await sender.get(`${path}/helpers`)).body.helpers).toEqual([
+      { id: helper.id, displayName: 'Mads Holm' },
+    ]);
+  });
+
+  test('returns 404 to a recipient', async () => {
+    const { contact, path } = await createAlarmScenario(server);
+
+    expect((await contact.get(`${path}/helpers`)).status).toBe(404);
+  });
+});
+
 describe('a suspended member', () => {
   test("is not alerted to a stranger's alarm, also under a new account", async () => {
     const { origin, suspended, neighbor } = await createSuspensionScenario();

@@ -144,6 +144,15 @@ test('an ended alarm neither shows nor accepts signals', async () => {
   ).toBe('alarm_ended');
 });
 
+test('the end of the alarm deletes undelivered signal notices', async () => {
+  const { sender, contact, path } = await createAlarmScenario(server);
+  await sender.put(`${path}/signals/call_112`);
+
+  await sender.post(`${path}/cancel`, { pin: PIN });
+
+  expect(await listNotices(contact)).toMatchObject([{ type: 'alarm.ended' }]);
+});
+
 test('totals equal the sent signals after any concurrent sends and retractions', async () => {
   const changeArbitrary = fc.record({
     role: fc.constantFrom('helper' as const, 'contact' as const),

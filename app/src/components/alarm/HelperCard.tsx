@@ -7,6 +7,7 @@ import {
   SECOND_MS,
   WALKING_SPEED_M_PER_S,
 } from '@bavn/protocol';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -23,8 +24,10 @@ import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { VerifiedName } from '../common/VerifiedName';
+import { HelperSignalText } from '../signals/HelperSignalText';
 
 /** A stale position shows its age in place of a travel time. */
 function HelperDistance({ location }: { location: Position | null }) {
@@ -61,6 +64,8 @@ interface Props {
 export function HelperCard({ helper, isEmphasized, onConfirm }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const navigation = useNavigation();
+  const { id, displayName } = helper;
   const name = formatName(t, helper.displayName);
   const hasArrived = helper.state === 'arrived';
   // Spoken prompts are silent under a screen reader, so the first helper is announced here.
@@ -75,6 +80,7 @@ export function HelperCard({ helper, isEmphasized, onConfirm }: Props) {
         <View style={styles.texts}>
           <VerifiedName displayName={helper.displayName} />
           <HelperDistance location={helper.location} />
+          <HelperSignalText helper={helper} />
           {hasArrived && (
             <Text variant="detailStrong" color={palette.safe.foreground}>
               {t('alarm.helper.arrived')}
@@ -86,6 +92,14 @@ export function HelperCard({ helper, isEmphasized, onConfirm }: Props) {
             </Text>
           )}
         </View>
+        <IconButton
+          icon="block"
+          color={palette.quietText}
+          label={`${t('safety.blocks.block')}: ${name}`}
+          onPress={() =>
+            navigation.navigate('BlockHelper', { member: { id, displayName } })
+          }
+        />
       </View>
       {helper.isConfirmedBySender ? (
         <Callout

@@ -13,6 +13,7 @@ import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
+import { SignalActionRow } from '../signals/SignalActionRow';
 
 interface Props {
   alarmId: string;
@@ -70,26 +71,28 @@ export function ResponseActions({ alarmId, responseState }: Props) {
           onPress={() => going.runCommand(respondToAlarm(alarmId, 'going'))}
         />
       )}
-      {responseState !== 'declined' && (
-        <Button
-          variant="outlined"
-          size={secondarySize}
-          label={t(`alarm.detail.${isHelping ? 'withdraw' : 'decline'}`)}
-          busy={declining.isPending}
-          disabled={going.isPending}
-          onPress={() =>
-            declining.runCommand(respondToAlarm(alarmId, 'declined'))
-          }
-        />
-      )}
-      {responseState === 'declined' && (
-        <Button
-          variant="outlined"
-          size={secondarySize}
-          label={t('common.close')}
-          onPress={() => navigation.goBack()}
-        />
-      )}
+      <SignalActionRow alarmId={alarmId} size={secondarySize}>
+        {responseState !== 'declined' && (
+          <Button
+            variant="outlined"
+            size={secondarySize}
+            label={t(`alarm.detail.${isHelping ? 'withdraw' : 'decline'}`)}
+            busy={declining.isPending}
+            disabled={going.isPending}
+            onPress={() =>
+              declining.runCommand(respondToAlarm(alarmId, 'declined'))
+            }
+          />
+        )}
+        {responseState === 'declined' && (
+          <Button
+            variant="outlined"
+            size={secondarySize}
+            label={t('common.close')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+      </SignalActionRow>
     </>
   );
 }

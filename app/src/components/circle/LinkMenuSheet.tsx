@@ -1,8 +1,10 @@
 import type { CircleLink } from '@bavn/protocol';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRemoveLinkMutation } from '../../api/circleApi';
 import { formatCircleFailure } from '../../i18n/formatCircleFailure';
 import { formatName } from '../../i18n/formatName';
+import { Button } from '../common/Button';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 
 interface Props {
@@ -13,6 +15,7 @@ interface Props {
 /** Unmounts when its link leaves the list. */
 export function LinkMenuSheet({ link, onClose }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [removeLink, { isLoading, error }] = useRemoveLinkMutation();
   const kind = link.status === 'pending' ? 'pending' : link.role;
   return (
@@ -24,6 +27,16 @@ export function LinkMenuSheet({ link, onClose }: Props) {
       errorMessage={error && formatCircleFailure(t, error)}
       onConfirm={() => void removeLink(link.id)}
       onClose={onClose}
-    />
+    >
+      <Button
+        variant="link"
+        size="small"
+        icon="block"
+        label={t('safety.blocks.blockInstead')}
+        onPress={() =>
+          navigation.navigate('BlockMember', { member: link.member })
+        }
+      />
+    </ConfirmSheet>
   );
 }

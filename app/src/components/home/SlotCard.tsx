@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, space } from '../../theme/metrics';
@@ -27,6 +28,8 @@ interface Props extends SlotCardLayout {
   wrappingText: 'title' | 'detail';
   onPress?: () => void;
   onDismiss?: () => void;
+  /** A button that replaces the icons. */
+  action?: ReactElement;
 }
 
 export function SlotCard({
@@ -38,19 +41,21 @@ export function SlotCard({
   isNarrow,
   onPress,
   onDismiss,
+  action,
 }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isFilled = tone === 'danger';
   const textColor = isFilled ? brandColors.white : undefined;
+  const hasIcons = !isNarrow && !action;
   const content = (
     <>
-      {!isNarrow && <IconTile icon={icon} tone={tone} inverse={isFilled} />}
+      {hasIcons && <IconTile icon={icon} tone={tone} inverse={isFilled} />}
       <View style={styles.texts}>
         <Text
           variant="label"
           color={
-            isNarrow && tone === 'caution'
+            !hasIcons && tone === 'caution'
               ? palette.caution.foreground
               : textColor
           }
@@ -66,7 +71,7 @@ export function SlotCard({
           {detail}
         </Text>
       </View>
-      {onPress && !onDismiss && !isNarrow && (
+      {onPress && !onDismiss && hasIcons && (
         <Icon name="chevron-right" color={textColor ?? palette.quietText} />
       )}
     </>
@@ -89,6 +94,7 @@ export function SlotCard({
           {content}
         </View>
       )}
+      {action && <View style={styles.action}>{action}</View>}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -118,6 +124,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
+  action: { justifyContent: 'center', paddingRight: space.md },
   besideDismiss: { paddingRight: 0 },
   texts: { flex: 1 },
 });

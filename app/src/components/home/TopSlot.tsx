@@ -11,9 +11,8 @@ import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Sheet } from '../layout/Sheet';
-import { CoverageCard } from './CoverageCard';
 import { type AlarmRouteName, HomeAlarmCard } from './HomeAlarmCard';
-import { SubscriptionWarning } from './SubscriptionWarning';
+import { ReadinessCard } from './ReadinessCard';
 
 const MIN_REGULAR_WIDTH = 370;
 
@@ -43,12 +42,7 @@ export function TopSlot() {
   }
 
   if (firstId === undefined) {
-    return (
-      <SubscriptionWarning
-        isNarrow={isNarrow}
-        fallback={<CoverageCard isNarrow={isNarrow} />}
-      />
-    );
+    return <ReadinessCard isNarrow={isNarrow} />;
   }
   return (
     <View style={styles.row}>

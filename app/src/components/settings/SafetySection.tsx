@@ -15,6 +15,11 @@ export function SafetySection() {
     <Section title={t('settings.sections.safety')}>
       <ListGroup>
         <ListRow
+          leading={<IconTile icon="verified-user" />}
+          title={t('readiness.title')}
+          onPress={() => navigation.navigate('Readiness')}
+        />
+        <ListRow
           leading={<IconTile icon="school" />}
           title={t('practice.title')}
           onPress={() => navigation.navigate('Practice')}
@@ -34,6 +39,17 @@ export function SafetySection() {
           leading={<IconTile icon="enhanced-encryption" />}
           title={t('duress.title')}
           onPress={() => navigation.navigate('DuressPin')}
+        />
+        <ListRow
+          leading={<IconTile icon="visibility" />}
+          title={t('safety.visibility.title')}
+          detail={t('safety.visibility.rowDetail')}
+          onPress={() => navigation.navigate('Visibility')}
+        />
+        <ListRow
+          leading={<IconTile icon="flag" />}
+          title={t('safety.misuse.title')}
+          onPress={() => navigation.navigate('Misuse')}
         />
       </ListGroup>
     </Section>

@@ -33,16 +33,6 @@ export const billing: typeof en.billing = {
     expired:
       'Tegn abonnement for at slå alarm og dele ture. Du kan stadig hjælpe andre og følge din kreds.',
   },
-  warning: {
-    ending: {
-      title: 'SOS stopper {{date}}',
-      detail: 'Tegn abonnement, så du fortsat kan slå alarm og dele ture',
-    },
-    expired: {
-      title: 'SOS kræver abonnement',
-      detail: 'Du kan stadig hjælpe andre og følge din kreds',
-    },
-  },
   sosBlocked: {
     title: 'Ring 112, hvis du er i fare',
     detail: 'Uden abonnement alarmerer SOS ingen',

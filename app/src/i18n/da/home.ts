@@ -14,45 +14,6 @@ export const home: typeof en.home = {
     withCircle: 'Alarmerer folk nær dig og {{count}} i din kreds',
     emptyCircle: 'Alarmerer folk i nærheden',
   },
-  coverage: {
-    ready: {
-      title: 'Du er klar',
-      detail: 'Du får alarmer inden for {{radius}}',
-    },
-    connecting: {
-      title: 'Opretter forbindelse',
-      detail: 'Tjekker for alarmer i nærheden',
-    },
-    locating: {
-      title: 'Finder din position',
-      detail: 'SOS virker imens',
-    },
-    noLocationPermission: {
-      title: 'Ingen adgang til position',
-      detail: 'Hjælpere kan ikke finde dig, og du får ikke alarmer i nærheden',
-    },
-    offline: {
-      title: 'Ingen forbindelse til Bavn',
-      detail: 'Alarmer når måske ikke frem. Ring 112, hvis du er i fare.',
-    },
-    noNotificationPermission: {
-      title: 'Notifikationer er slået fra',
-      detail: 'Du ser kun alarmer, når du åbner Bavn',
-    },
-    radiusOff: {
-      title: 'Kun alarmer fra kredsen',
-      detail: 'Du har slået alarmer i nærheden fra',
-    },
-    stalePosition: {
-      title: 'Din position er for gammel',
-      detail: 'Du får først alarmer i nærheden, når telefonen finder en ny',
-    },
-    noBackgroundPermission: {
-      title: 'Kun når Bavn er åben',
-      detail:
-        'Tillad position “altid”, så du hele tiden får alarmer i nærheden',
-    },
-  },
   alarmCard: {
     title: '{{name}} har brug for hjælp',
     declined: 'Du har meldt fra',

@@ -1,3 +1,96 @@
 import type { en } from '../en';
 
-export const readiness: typeof en.readiness = {};
+export const readiness: typeof en.readiness = {
+  title: 'Er jeg klar?',
+  ready: {
+    title: 'Du er klar',
+    detail: 'Du får alarmer inden for {{radius}}',
+  },
+  sections: { issues: 'Se på det her', passed: 'I orden' },
+  limits:
+    'Bavn kan ikke se, om din telefon er på lydløs, eller om der er medlemmer i nærheden.',
+  issues: {
+    location: {
+      title: 'Ingen adgang til position',
+      detail: 'Hjælpere kan ikke finde dig, og du får ikke alarmer i nærheden',
+    },
+    offline: {
+      title: 'Ingen forbindelse til Bavn',
+      detail: 'Alarmer når måske ikke frem. Ring 112, hvis du er i fare.',
+    },
+    subscriptionExpired: {
+      title: 'SOS kræver abonnement',
+      detail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
+    },
+    preciseLocation: {
+      title: 'Din position er omtrentlig',
+      detail: 'Hjælpere kan blive sendt flere kilometer forkert',
+    },
+    notifications: {
+      title: 'Notifikationer er slået fra',
+      detail: 'Du ser kun alarmer, når du åbner Bavn',
+    },
+    subscriptionEnding: {
+      title: 'SOS stopper {{date}}',
+      detail: 'Tegn abonnement, så du fortsat kan slå alarm og dele ture',
+    },
+    stalePosition: {
+      title: 'Din position er for gammel',
+      detail:
+        'Du får ikke alarmer i nærheden. Tjek, at placering er slået til.',
+    },
+    backgroundLocation: {
+      title: 'Kun når Bavn er åben',
+      detail:
+        'Tillad position “altid”, så du hele tiden får alarmer i nærheden',
+    },
+    unrestrictedBattery: {
+      title: 'Batteribrug er begrænset',
+      detail: 'Telefonen kan lukke Bavn, så alarmer forsinkes eller udebliver',
+    },
+    connecting: {
+      title: 'Opretter forbindelse',
+      detail: 'Tjekker for alarmer i nærheden',
+    },
+    locating: { title: 'Finder din position', detail: 'SOS virker imens' },
+    suspended: {
+      title: 'Ingen alarmer fra fremmede',
+      detail: 'Bavn har udelukket dig. Din SOS og din kreds virker stadig.',
+    },
+    radiusOff: {
+      title: 'Kun alarmer fra kredsen',
+      detail: 'Du har slået alarmer i nærheden fra',
+    },
+    emptyCircle: {
+      title: 'Din kreds er tom',
+      detail: 'Du er klar, men kun medlemmer i nærheden får din alarm',
+    },
+    microphone: {
+      title: 'Mikrofonen er slået fra',
+      detail: 'Du er klar, men din alarm optager ingen lyd',
+    },
+    camera: {
+      title: 'Kameraet er slået fra',
+      detail: 'Du er klar, men din alarm optager ingen video',
+    },
+  },
+  actions: {
+    allow: 'Tillad',
+    openSettings: 'Indstil',
+    retry: 'Prøv igen',
+    subscribe: 'Se priser',
+    addContact: 'Tilføj',
+    enableRadius: 'Slå til',
+    contactOperator: 'Klag',
+  },
+  checks: {
+    connection: 'Forbundet til Bavn',
+    subscription: 'Du har adgang til SOS',
+    position: 'Nøjagtig og aktuel position',
+    notifications: 'Notifikationer er tilladt',
+    background: 'Bavn må køre i lommen',
+    recording: 'Lyd og video er tilladt',
+    circle: '{{contactCount}} i din kreds',
+    nearby: 'Alarmer i nærheden er slået til',
+  },
+};

@@ -31,16 +31,6 @@ export const billing = {
     expired:
       'Subscribe to raise alarms and share walks. You can still help others and follow your circle.',
   },
-  warning: {
-    ending: {
-      title: 'SOS ends {{date}}',
-      detail: 'Subscribe to keep raising alarms and sharing walks',
-    },
-    expired: {
-      title: 'SOS needs a subscription',
-      detail: 'You can still help others and follow your circle',
-    },
-  },
   sosBlocked: {
     title: 'In danger, call 112',
     detail: 'Without a subscription, SOS alerts nobody',

@@ -9,44 +9,6 @@ export const home = {
     withCircle: 'Alerts members nearby and {{count}} in your circle',
     emptyCircle: 'Alerts members nearby',
   },
-  coverage: {
-    ready: {
-      title: 'You are ready',
-      detail: 'Alarms within {{radius}} reach you',
-    },
-    connecting: {
-      title: 'Connecting',
-      detail: 'Checking for alarms nearby',
-    },
-    locating: {
-      title: 'Finding your position',
-      detail: 'SOS works in the meantime',
-    },
-    noLocationPermission: {
-      title: 'Location is not allowed',
-      detail: 'Helpers cannot find you, and alarms nearby miss you',
-    },
-    offline: {
-      title: 'No connection to Bavn',
-      detail: 'Alarms may not get through. In danger, call 112.',
-    },
-    noNotificationPermission: {
-      title: 'Notifications are off',
-      detail: 'You only see alarms when you open Bavn',
-    },
-    radiusOff: {
-      title: 'Nearby alarms are off',
-      detail: 'You only get alarms from people you look out for',
-    },
-    stalePosition: {
-      title: 'Your position is too old',
-      detail: 'Alarms nearby miss you until your phone finds a new one',
-    },
-    noBackgroundPermission: {
-      title: 'Only while Bavn is open',
-      detail: 'Allow location “always” to get alarms nearby at any time',
-    },
-  },
   alarmCard: {
     title: '{{name}} needs help',
     declined: 'You answered that you can’t help',

@@ -1,1 +1,92 @@
-export const readiness = {};
+export const readiness = {
+  title: 'Am I ready?',
+  ready: {
+    title: 'You are ready',
+    detail: 'Alarms within {{radius}} reach you',
+  },
+  sections: { issues: 'To look at', passed: 'In order' },
+  limits:
+    'Bavn cannot tell whether your phone is on silent, or whether any members are near you.',
+  issues: {
+    location: {
+      title: 'Location is not allowed',
+      detail: 'Helpers cannot find you, and alarms nearby miss you',
+    },
+    offline: {
+      title: 'No connection to Bavn',
+      detail: 'Alarms may not get through. In danger, call 112.',
+    },
+    subscriptionExpired: {
+      title: 'SOS needs a subscription',
+      detail: 'You can still help others. In danger, call 112.',
+    },
+    preciseLocation: {
+      title: 'Location is approximate',
+      detail: 'Helpers may be sent kilometres from where you are',
+    },
+    notifications: {
+      title: 'Notifications are off',
+      detail: 'You only see alarms when you open Bavn',
+    },
+    subscriptionEnding: {
+      title: 'SOS ends {{date}}',
+      detail: 'Subscribe to keep raising alarms and sharing walks',
+    },
+    stalePosition: {
+      title: 'Your position is too old',
+      detail: 'Alarms nearby miss you. Check that location is turned on.',
+    },
+    backgroundLocation: {
+      title: 'Only while Bavn is open',
+      detail: 'Allow location “always” to get alarms nearby at any time',
+    },
+    unrestrictedBattery: {
+      title: 'Battery use is restricted',
+      detail: 'The phone may stop Bavn, so alarms come late or not at all',
+    },
+    connecting: { title: 'Connecting', detail: 'Checking for alarms nearby' },
+    locating: {
+      title: 'Finding your position',
+      detail: 'SOS works in the meantime',
+    },
+    suspended: {
+      title: 'No alarms from strangers',
+      detail: 'Bavn has suspended you. Your SOS and circle still work.',
+    },
+    radiusOff: {
+      title: 'Nearby alarms are off',
+      detail: 'You only get alarms from people you look out for',
+    },
+    emptyCircle: {
+      title: 'Your circle is empty',
+      detail: 'You are ready, but only members nearby get your alarm',
+    },
+    microphone: {
+      title: 'The microphone is off',
+      detail: 'You are ready, but your alarm records no sound',
+    },
+    camera: {
+      title: 'The camera is off',
+      detail: 'You are ready, but your alarm records no video',
+    },
+  },
+  actions: {
+    allow: 'Allow',
+    openSettings: 'Settings',
+    retry: 'Retry',
+    subscribe: 'See plans',
+    addContact: 'Add',
+    enableRadius: 'Turn on',
+    contactOperator: 'Appeal',
+  },
+  checks: {
+    connection: 'Connected to Bavn',
+    subscription: 'SOS is included in your plan',
+    position: 'Precise, recent position',
+    notifications: 'Notifications are allowed',
+    background: 'Allowed to run in your pocket',
+    recording: 'Sound and video are allowed',
+    circle: '{{contactCount}} in your circle',
+    nearby: 'Nearby alarms are on',
+  },
+};

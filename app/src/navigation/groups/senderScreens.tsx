@@ -1,5 +1,6 @@
 import { ActiveAlarmScreen } from '../../screens/alarm/ActiveAlarmScreen';
 import { CancelAlarmScreen } from '../../screens/alarm/CancelAlarmScreen';
+import { BlockMemberScreen } from '../../screens/safety/BlockMemberScreen';
 import { palettes } from '../../theme/palette';
 import { ColorSchemeContext } from '../../theme/usePalette';
 import { Stack } from '../routes';
@@ -17,5 +18,6 @@ export const senderScreens = (
   >
     <Stack.Screen name="ActiveAlarm" component={ActiveAlarmScreen} />
     <Stack.Screen name="CancelAlarm" component={CancelAlarmScreen} />
+    <Stack.Screen name="BlockHelper" component={BlockMemberScreen} />
   </Stack.Group>
 );

@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { ReportButton } from '../../components/safety/ReportButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatShortName } from '../../i18n/formatName';
 import { formatClockTime } from '../../i18n/formatTime';
@@ -46,6 +47,7 @@ export function EndedAlarmView({ alarm }: { alarm: EndedAlarm }) {
         title={t('alarm.end.title')}
         message={message}
       />
+      <ReportButton alarmId={alarm.id} sender={alarm.sender} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { LiveMap } from '../../components/map/LiveMap';
+import { ReportButton } from '../../components/safety/ReportButton';
 import { formatName } from '../../i18n/formatName';
 import type { EndedAlarm } from '../../store/slices/alarmsSlice';
 
@@ -56,6 +57,7 @@ export function ExpiredAlarmView({ alarm, message }: Props) {
       >
         <Callout icon="timer-off" title={title} message={message} />
         <EmergencyLocationCard position={position} />
+        <ReportButton alarmId={alarm.id} sender={alarm.sender} />
       </MapSheetScreen>
     );
   }
@@ -77,6 +79,7 @@ export function ExpiredAlarmView({ alarm, message }: Props) {
           />
         </Callout>
       )}
+      <ReportButton alarmId={alarm.id} sender={alarm.sender} />
     </Screen>
   );
 }

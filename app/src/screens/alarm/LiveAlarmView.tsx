@@ -10,6 +10,8 @@ import { Callout } from '../../components/common/Callout';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { OfflineCallout } from '../../components/common/OfflineCallout';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
+import { OwnAlarmSignals } from '../../components/signals/OwnAlarmSignals';
+import { SignalActionRow } from '../../components/signals/SignalActionRow';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useTimeCondition } from '../../hooks/useTimeCondition';
 import { useAppSelector } from '../../store/hooks';
@@ -21,6 +23,7 @@ export function LiveAlarmView({ isSending }: { isSending: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactScreen();
+  const alarmId = useAppSelector(state => state.sos.alarm?.id);
   const wasStopped = useAppSelector(state => state.sos.attempt?.wasStopped);
   const isSessionReplaced = useAppSelector(selectIsSessionReplaced);
   const callAdviceTimeMs = useAppSelector(selectCallAdviceTimeMs);
@@ -53,16 +56,19 @@ export function LiveAlarmView({ isSending }: { isSending: boolean }) {
       footer={
         <>
           {isCallAdvised && callButton}
-          <Button
-            variant={isCallAdvised ? 'outlined' : 'inverse'}
-            icon="dialpad"
-            label={t('alarm.active.cancel')}
-            onPress={() => navigation.navigate('CancelAlarm')}
-          />
+          <SignalActionRow alarmId={alarmId}>
+            <Button
+              variant={isCallAdvised ? 'outlined' : 'inverse'}
+              icon="dialpad"
+              label={t('alarm.active.cancel')}
+              onPress={() => navigation.navigate('CancelAlarm')}
+            />
+          </SignalActionRow>
         </>
       }
     >
       <ResponseSummary isCallAdvised={isCallAdvised} />
+      <OwnAlarmSignals />
       <OfflineCallout message={t('alarm.active.offline')} />
       {wasStopped && (
         <Callout announced message={t('alarm.active.wasStopped')} />

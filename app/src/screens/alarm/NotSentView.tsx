@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SenderLocationCard } from '../../components/alarm/EmergencyLocationCard';
+import { TextPositionButton } from '../../components/alarm/TextPositionButton';
 import { UnsentHeadline } from '../../components/alarm/UnsentHeadline';
 import { Button } from '../../components/common/Button';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { Screen } from '../../components/layout/Screen';
 import { UnsentRecordingOffer } from '../../components/recording/UnsentRecordingOffer';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { stopTrying } from '../../services/alarm/sosCommands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsRecording } from '../../store/slices/captureSlice';
@@ -14,6 +16,7 @@ import { selectIsRecording } from '../../store/slices/captureSlice';
 export function NotSentView() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompactScreen();
   const [isStopSheetOpen, setIsStopSheetOpen] = useState(false);
   const localId = useAppSelector(state => state.sos.attempt?.localId);
   const isRecording = useAppSelector(selectIsRecording);
@@ -24,7 +27,8 @@ export function NotSentView() {
     <Screen
       footer={
         <>
-          <EmergencyCallButton size="large" />
+          <EmergencyCallButton size={isCompact ? 'regular' : 'large'} />
+          <TextPositionButton />
           <Button
             variant="quiet"
             size="small"

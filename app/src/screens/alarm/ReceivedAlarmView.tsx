@@ -10,6 +10,8 @@ import { OfflineCallout } from '../../components/common/OfflineCallout';
 import { Text } from '../../components/common/Text';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { ReportButton } from '../../components/safety/ReportButton';
+import { ReceivedAlarmSignals } from '../../components/signals/ReceivedAlarmSignals';
 import { formatFirstName } from '../../i18n/formatName';
 import type { AlarmSummary } from '../../store/helperSelectors';
 import { space } from '../../theme/metrics';
@@ -87,6 +89,7 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
           message={t('duress.warning.message')}
         />
       )}
+      <ReceivedAlarmSignals alarmId={alarm.id} />
       <OfflineCallout message={t('alarm.detail.offline')} />
       {isConfirming && <ResponseStatus alarm={alarm} />}
       <DirectionsCard alarm={alarm} />
@@ -97,6 +100,9 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
           {t('alarm.detail.safetyAdvice')}
         </Text>
       </View>
+      {responseState === 'declined' && (
+        <ReportButton alarmId={alarm.id} sender={alarm.sender} />
+      )}
     </MapSheetScreen>
   );
 }

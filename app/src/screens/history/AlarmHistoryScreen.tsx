@@ -16,6 +16,7 @@ import { RecordingSection } from '../../components/history/RecordingSection';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { SaveCopyButton } from '../../components/recording/SaveCopyButton';
+import { ReportButton } from '../../components/safety/ReportButton';
 import { useTimeCondition } from '../../hooks/useTimeCondition';
 import { formatDate } from '../../i18n/formatTime';
 import type { ScreenProps } from '../../navigation/routes';
@@ -77,6 +78,7 @@ function LoadedAlarm({
       )}
       <AlarmEvents alarm={alarm} />
       <AlarmTrail trail={alarm.trail} />
+      {alarm.alertedCount > 0 && <ReportButton alarmId={alarm.id} />}
     </Screen>
   );
 }

@@ -76,6 +76,15 @@ function getHelperCues(
   ];
 }
 
+/** A signal is never spoken: the sender may be hiding. */
+function getSignalCues(previous: SosState, current: SosState): FeedbackCue[] {
+  const getNewestTime = ({ alarm }: SosState) =>
+    alarm?.helperSignals?.[0]?.sentAt ?? '';
+  return getNewestTime(current) > getNewestTime(previous)
+    ? [{ haptic: 'tick' }]
+    : [];
+}
+
 /** The vibrations and spoken prompts for one change of the sender's state. */
 export function getFeedbackCues(
   t: TFunction,
@@ -85,5 +94,6 @@ export function getFeedbackCues(
   return [
     ...getPhaseCues(t, previous, current),
     ...(current.alarm ? getHelperCues(t, previous.alarm, current.alarm) : []),
+    ...getSignalCues(previous, current),
   ];
 }

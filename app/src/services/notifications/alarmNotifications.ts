@@ -60,6 +60,19 @@ export const alarmDescribers: EventDescribers = {
           body: t('duress.warning.notification'),
           target: { kind: 'alarm', id: alarmId },
         },
+  'alarm.signal': ({ noticeId, alarmId, sender, kind }, { t, state }) => {
+    if (selectEndedAlarm(state, alarmId)) {
+      return null;
+    }
+    const name = formatSubjectName(t, sender.displayName);
+    return {
+      id: `alarm.signal/${noticeId}`,
+      channel: kind === 'call_112' ? 'urgent' : 'update',
+      title: `${name}: ${t(`safety.signals.kinds.${kind}`)}`,
+      body: t('safety.signals.notificationBody'),
+      target: { kind: 'alarm', id: alarmId },
+    };
+  },
   'alarm.ended': (event, { t, state }) => {
     if (!event.noticeId || event.sender.id === state.session.member?.id) {
       return null;

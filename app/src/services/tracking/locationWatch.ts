@@ -8,6 +8,7 @@ import {
 import { shallowEqual } from 'react-redux';
 import type { Unsubscribe } from '../../ports/common';
 import type { LocationFix } from '../../ports/location';
+import { positionRequested } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
 import {
@@ -79,6 +80,10 @@ function runWatch(runtime: Runtime, mode: TrackingMode): Unsubscribe {
   restartWatch();
   return combineUnsubscribes(
     watchForegroundReturn(runtime, restartWatch),
+    runtime.startListening({
+      actionCreator: positionRequested,
+      effect: restartWatch,
+    }),
     stopWatch,
   );
 }

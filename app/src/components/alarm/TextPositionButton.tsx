@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { usePorts } from '../../hooks/usePorts';
+import { formatPositionSms } from '../../i18n/formatPositionSms';
+import { useAppSelector } from '../../store/hooks';
+import { selectSenderPosition } from '../../store/senderSelectors';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+
+/** Opens the system's SMS composer, which can work where mobile data does not. */
+export function TextPositionButton() {
+  const { t } = useTranslation();
+  const { externalApps } = usePorts();
+  const isCompact = useIsCompactScreen();
+  const position = useAppSelector(selectSenderPosition);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function openComposer() {
+    setHasFailed(false);
+    externalApps
+      .composeSms(formatPositionSms(t, position))
+      .catch(() => setHasFailed(true));
+  }
+
+  return (
+    <>
+      <Button
+        variant="outlined"
+        size={isCompact ? 'small' : 'regular'}
+        icon="sms"
+        label={t('safety.sms.button')}
+        onPress={openComposer}
+      />
+      {hasFailed && <Callout announced message={t('safety.sms.failed')} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useReadiness } from '../../hooks/useReadiness';
+import type { ReadinessIssue } from '../../services/readiness/assessReadiness';
+import { Button } from '../common/Button';
+import { APPEARANCE_BY_ISSUE } from '../readiness/issueAppearance';
+import { useIssueAction } from '../readiness/useIssueAction';
+import { SlotCard, type SlotCardLayout } from './SlotCard';
+
+interface IssueCardProps extends SlotCardLayout {
+  issue: ReadinessIssue;
+  title: string;
+  detail: string;
+  onPress: () => void;
+}
+
+function IssueCard({ issue, ...cardProps }: IssueCardProps) {
+  const action = useIssueAction(issue);
+  return (
+    <SlotCard
+      {...cardProps}
+      {...APPEARANCE_BY_ISSUE[issue]}
+      wrappingText="detail"
+      action={
+        action && !cardProps.isNarrow ? (
+          <Button
+            {...action}
+            variant="tonal"
+            size="small"
+            accessibilityLabel={`${action.label}: ${cardProps.title}`}
+          />
+        ) : undefined
+      }
+    />
+  );
+}
+
+/** Names the most serious issue, and opens the list of all. */
+export function ReadinessCard({ isNarrow }: SlotCardLayout) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { issues, textValues } = useReadiness();
+  const [issue] = issues;
+  const openScreen = () => navigation.navigate('Readiness');
+  return issue ? (
+    <IssueCard
+      issue={issue}
+      title={t(`readiness.issues.${issue}.title`, textValues)}
+      detail={t(`readiness.issues.${issue}.detail`)}
+      isNarrow={isNarrow}
+      onPress={openScreen}
+    />
+  ) : (
+    <SlotCard
+      icon="verified-user"
+      tone="safe"
+      title={t('readiness.ready.title')}
+      detail={t('readiness.ready.detail', textValues)}
+      wrappingText="detail"
+      isNarrow={isNarrow}
+      onPress={openScreen}
+    />
+  );
+}
