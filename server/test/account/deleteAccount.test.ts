@@ -5,6 +5,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createAccountScenario } from '../support/accountScenario';
 import { raiseAlarm } from '../support/alarms';
 import { PIN } from '../support/alarmScenario';
+import { createCancelledAlarm } from '../support/duress';
 import { createMember, type TestMember } from '../support/members';
 import { createTestStore } from '../support/purchases';
 import { connectSocket } from '../support/socketClient';
@@ -116,6 +117,22 @@ describe('after the deletion', async () => {
   test('her contact is told once to fetch the circle', async () => {
     expect(await friendSocket.readFrames('circle.updated')).toHaveLength(1);
   });
+});
+
+test('a contact who was retained on a concealed alarm leaves no key in it', async () => {
+  const { sender, contact, link, alarm } = await createCancelledAlarm(server);
+  await sender.delete(`/circle/links/${link.id}`);
+  await contact.put('/me/pin', { pin: PIN });
+
+  await deleteAccount(contact);
+
+  expect(
+    await db
+      .selectFrom('alarms')
+      .select(['circleKeys', 'retainedContactKeys'])
+      .where('id', '=', alarm.id)
+      .executeTakeFirst(),
+  ).toEqual({ circleKeys: [], retainedContactKeys: [] });
 });
 
 describe('a refusal', () => {

@@ -159,6 +159,16 @@ test('a PIN test with the regular PIN ends the alarm, and replaces the duress no
   expect(await listNoticeTypes(contact)).toEqual(['alarm.ended']);
 });
 
+test('after a PIN test, the export holds the time of the duress PIN', async () => {
+  const { sender, contact, readAlarm } = await createCancelledAlarm(server);
+  const { duressAt } = await readAlarm(contact);
+  await sender.post('/me/pin/test', { pin: PIN });
+
+  const { body } = await sender.post('/me/export', { pin: PIN });
+
+  expect(body.alarms).toMatchObject([{ duressAt }]);
+});
+
 test('a PIN test makes the concealed chunks of an expired alarm readable', async () => {
   const { sender, alarm } = await createCancelledAlarm(server);
   const chunks = createChunkClient(server, sender.token, alarm.id);

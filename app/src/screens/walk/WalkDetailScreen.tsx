@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
@@ -6,15 +7,36 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { useFetchOnMount } from '../../hooks/useFetchOnMount';
 import type { ScreenProps } from '../../navigation/routes';
 import { fetchWalk } from '../../services/walk/walkCommands';
+import { selectReceivedAlarms } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectWalk } from '../../store/walkSelectors';
 import { WalkView } from './WalkView';
 
-export function WalkDetailScreen({ route }: ScreenProps<'WalkDetail'>) {
+export function WalkDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'WalkDetail'>) {
   const { walkId } = route.params;
   const { t } = useTranslation();
   const walk = useAppSelector(state => selectWalk(state, walkId));
   const query = useFetchOnMount(fetchWalk, walkId);
+  const [walkerId, setWalkerId] = useState(walk?.walker.id);
+  if (walk && walk.walker.id !== walkerId) {
+    setWalkerId(walk.walker.id);
+  }
+  // A walk that is ended under duress becomes unreadable, and its alarm replaces it.
+  const alarmId = useAppSelector(state =>
+    walk
+      ? undefined
+      : selectReceivedAlarms(state).find(({ sender }) => sender.id === walkerId)
+          ?.id,
+  );
+  useEffect(() => {
+    if (alarmId) {
+      navigation.replace('AlarmDetail', { alarmId });
+    }
+  }, [alarmId, navigation]);
+
   if (walk) {
     return <WalkView walk={walk} />;
   }

@@ -40,6 +40,7 @@ export async function exportAlarms(
       state: row.state,
       startedAt: row.startedAt.toISOString(),
       endedAt: row.endedAt?.toISOString() ?? null,
+      duressAt: row.duressAt?.toISOString(),
       resolvedByHelperId: row.resolvedByHelperId,
       helpers: helpers.filter(({ alarmId }) => alarmId === row.id),
       trail: row.trailId ? await readTrail(db, row.trailId) : [],
