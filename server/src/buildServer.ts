@@ -46,12 +46,15 @@ export async function buildServer(dependencies: ServerDependencies) {
   const db = connectDatabase(databaseUrl, logConnectionError, poolSize);
   const sosDb = connectReservedDatabase(databaseUrl, logConnectionError);
   const locationDb = connectReservedDatabase(databaseUrl, logConnectionError);
+  const recipientDb = connectReservedDatabase(databaseUrl, logConnectionError);
   const hub = new Hub(databaseUrl, db, log);
   const backgroundTasks = new BackgroundTasks(log);
   server.addHook('onClose', async () => {
     await backgroundTasks.close();
     await hub.close();
-    await Promise.all([db.destroy(), sosDb.destroy(), locationDb.destroy()]);
+    await Promise.all(
+      [db, sosDb, locationDb, recipientDb].map(pool => pool.destroy()),
+    );
   });
   await hub.open();
 
@@ -60,6 +63,7 @@ export async function buildServer(dependencies: ServerDependencies) {
     db,
     sosDb,
     locationDb,
+    recipientDb,
     backgroundTasks,
     hub,
     keys: deriveKeys(dependencies.settings.SERVER_SECRET),

@@ -13,6 +13,8 @@ export interface ServerContext extends ServerDependencies {
   sosDb: Database;
   /** Reserved for position reports, so that their volume delays no other request. */
   locationDb: Database;
+  /** Reserved for the requests that thousands of recipients send at once, so that they delay no PIN. */
+  recipientDb: Database;
   backgroundTasks: BackgroundTasks;
   hub: Hub;
   keys: Keys;

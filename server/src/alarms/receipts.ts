@@ -11,8 +11,16 @@ async function storeReceipts(
   alarmId: string,
   memberKeys: number[],
 ): Promise<void> {
-  await markRecipients(context.db, alarmId, 'reachedKeys', memberKeys);
-  scheduleSenderUpdate(context, alarmId);
+  if (
+    await markRecipients(
+      context.recipientDb,
+      alarmId,
+      'reachedKeys',
+      memberKeys,
+    )
+  ) {
+    scheduleSenderUpdate(context, alarmId);
+  }
 }
 
 /** Handles `alarm.ack`. The receipts that arrive together are stored by one statement. */

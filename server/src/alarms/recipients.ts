@@ -38,17 +38,17 @@ export function selectLockedAlarmId(alarmId: string) {
   return sql`(SELECT id FROM alarms WHERE id = ${alarmId} FOR NO KEY UPDATE)`;
 }
 
-/** Adds those of `memberKeys` that are recipients to `column`. Idempotent. */
+/** Adds those of `memberKeys` that are recipients to `column`. Idempotent. Returns whether a row matched. */
 export async function markRecipients(
   db: Database,
   alarmId: string,
   column: 'reachedKeys' | 'pushedKeys',
   memberKeys: readonly number[],
-): Promise<void> {
+): Promise<boolean> {
   if (memberKeys.length === 0) {
-    return;
+    return false;
   }
-  await sql`
+  const { numAffectedRows } = await sql`
     UPDATE alarm_recipients SET ${sql.ref(column)} = ARRAY(
       SELECT unnest(${sql.ref(column)})
       UNION (SELECT unnest(batch.keys) INTERSECT SELECT unnest(member_keys))
@@ -59,6 +59,7 @@ export async function markRecipients(
     ) AS batch
     WHERE alarm_id = ${selectLockedAlarmId(alarmId)} AND alarm_recipients.bucket = batch.bucket
   `.execute(db);
+  return Boolean(numAffectedRows);
 }
 
 /** Removes `memberKey` from the recipients of every alarm. */

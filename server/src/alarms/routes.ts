@@ -24,6 +24,8 @@ export function registerAlarmRoutes(
   server: HttpServer,
   context: ServerContext,
 ): void {
+  const recipientContext = { ...context, db: context.recipientDb };
+
   server.post(
     '/alarms',
     {
@@ -40,24 +42,26 @@ export function registerAlarmRoutes(
   server.get(
     '/alarms',
     {
+      config: { pool: 'recipientDb' },
       schema: {
         summary: 'List the active alarms that I raised or was alerted to',
         response: { 200: alarmListSchema },
       },
     },
-    ({ caller }) => listAlarms(context, caller),
+    ({ caller }) => listAlarms(recipientContext, caller),
   );
 
   server.get(
     '/alarms/:id',
     {
+      config: { pool: 'recipientDb' },
       schema: {
         summary: 'Read an alarm',
         params: idParamsSchema,
         response: { 200: alarmSchema },
       },
     },
-    ({ caller, params }) => getAlarm(context, caller, params.id),
+    ({ caller, params }) => getAlarm(recipientContext, caller, params.id),
   );
 
   server.get(
@@ -75,6 +79,7 @@ export function registerAlarmRoutes(
   server.put(
     '/alarms/:id/receipt',
     {
+      config: { pool: 'recipientDb' },
       schema: {
         summary: 'Acknowledge that this device received an alarm',
         params: idParamsSchema,
@@ -82,7 +87,7 @@ export function registerAlarmRoutes(
       },
     },
     async ({ caller, params }, reply) => {
-      await storeReceipt(context, caller, params.id);
+      await storeReceipt(recipientContext, caller, params.id);
       return reply.status(204).send();
     },
   );
@@ -90,6 +95,7 @@ export function registerAlarmRoutes(
   server.put(
     '/alarms/:id/response',
     {
+      config: { pool: 'recipientDb' },
       schema: {
         summary: 'Respond to an alarm, or change the response',
         params: idParamsSchema,
@@ -98,7 +104,7 @@ export function registerAlarmRoutes(
       },
     },
     ({ caller, params, body }) =>
-      respondToAlarm(context, caller, params.id, body),
+      respondToAlarm(recipientContext, caller, params.id, body),
   );
 
   server.post(

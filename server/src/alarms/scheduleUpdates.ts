@@ -16,12 +16,14 @@ export function scheduleSenderUpdate(
     key: `sender-update:${alarmId}`,
     intervalMs: SENDER_UPDATE_INTERVAL_MS,
     async run() {
-      const row = await context.db
+      // Most updates follow a helper's position, and must not queue behind the recipients' requests.
+      const db = context.locationDb;
+      const row = await db
         .selectFrom('alarms')
         .select('senderKey')
         .where('id', '=', alarmId)
         .executeTakeFirst();
-      const alarm = await readOwnAlarm(context, alarmId);
+      const alarm = await readOwnAlarm({ ...context, db }, alarmId);
       if (row && alarm?.state === 'active') {
         context.hub.publish([row.senderKey], {
           type: 'response.updated',

@@ -7,8 +7,8 @@ const MAX_BATCH_SIZE = 500;
 const MIN_BATCH_INTERVAL_MS = 20;
 /** A batch that waits for a lock or a dead connection delays the next by at most this. */
 const MAX_BATCH_INTERVAL_MS = 250;
-/** SQLSTATE classes that one item can cause: data exception, constraint violation, deadlock. */
-const ITEM_ERROR_PATTERN = /^(22|23|40)/;
+/** SQLSTATE classes that one item can cause: data exception and constraint violation. */
+const ITEM_ERROR_PATTERN = /^(22|23)/;
 
 type RunBatch<Item, Result> = (items: readonly Item[]) => Promise<Result>;
 

@@ -8,7 +8,7 @@ declare module 'fastify' {
     /** Omitted: a full session is required. `upload` also admits upload-only sessions. */
     access?: 'public' | 'upload';
     /** The pool for the token lookup, if the route has a reserved one. */
-    pool?: 'sosDb' | 'locationDb';
+    pool?: 'sosDb' | 'locationDb' | 'recipientDb';
   }
   interface FastifyRequest {
     /** Unset on routes with `access: 'public'`. */

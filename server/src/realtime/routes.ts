@@ -28,8 +28,11 @@ export function registerRealtimeRoutes(
   context: ServerContext,
 ): void {
   const admitFrame = createFrameLimiter(server);
-  server.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
-    serveSocket(context, request.caller, socket, () => admitFrame(request)),
+  server.get(
+    SOCKET_PATH,
+    { websocket: true, config: { pool: 'recipientDb' } },
+    (socket, request) =>
+      serveSocket(context, request.caller, socket, () => admitFrame(request)),
   );
 
   server.get(
