@@ -282,7 +282,9 @@ test('an alarm is delivered while every connection of the main pool is busy', as
     await createMemberAt(server, origin),
   );
   const transactions = await Promise.all(
-    Array.from({ length: 10 }, () => db.startTransaction().execute()),
+    Array.from({ length: server.context.settings.DATABASE_POOL_SIZE }, () =>
+      db.startTransaction().execute(),
+    ),
   );
 
   try {
