@@ -1,7 +1,7 @@
 import type { Alarm, ResponseRequest } from '@bavn/protocol';
 import { alarmsApi } from '../../api/alarmsApi';
 import { toRequestFailure } from '../../api/requestFailure';
-import { sendRequest, trySendRequest } from '../../api/sendRequest';
+import { sendRequest } from '../../api/sendRequest';
 import { serverEventReceived } from '../../store/actions';
 import { alarmFetched, alarmRemoved } from '../../store/alarmActions';
 import { selectOpenAlarmIds } from '../../store/alarmSelectors';
@@ -66,20 +66,24 @@ export function confirmContact(
   );
 }
 
-/** Never rejects: after a failure, the next resync fetches again. */
+function ignoreNotFound(error: unknown): void {
+  if (toRequestFailure(error).code !== 'not_found') {
+    throw error;
+  }
+}
+
 export function fetchOpenAlarms(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const list = await dispatch(
-      trySendRequest(endpoints.listOpenAlarms, undefined),
+      sendRequest(endpoints.listOpenAlarms, undefined),
     );
-    if (!list) {
-      return;
-    }
     list.alarms.forEach(alarm => dispatch(storeAlarm(alarm)));
     // An unlisted alarm has ended, or is newer than the list. Only reading it tells which.
     const unlistedIds = selectOpenAlarmIds(getState()).filter(
       alarmId => !list.alarms.some(({ id }) => id === alarmId),
     );
-    await Promise.allSettled(unlistedIds.map(id => dispatch(fetchAlarm(id))));
+    await Promise.all(
+      unlistedIds.map(id => dispatch(fetchAlarm(id)).catch(ignoreNotFound)),
+    );
   };
 }

@@ -1,15 +1,19 @@
+import { SECOND_MS } from '@bavn/protocol';
 import { alarmsApi } from '../../api/alarmsApi';
 import { trySendRequest } from '../../api/sendRequest';
 import type { Unsubscribe } from '../../ports/common';
-import { resyncRequested, serverEventReceived } from '../../store/actions';
+import { serverEventReceived } from '../../store/actions';
 import { selectOpenAlarmIds } from '../../store/alarmSelectors';
 import type { Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
 import { selectIsSocketOpen } from '../../store/slices/connectionSlice';
 import { pointsAcknowledged } from '../../store/slices/trackingSlice';
+import { fetchOnResync } from '../realtime/fetchOnResync';
 import { frameSendRequested } from '../realtime/socketActions';
 import { combineUnsubscribes, watchState } from '../subscriptions';
 import { fetchAlarm, fetchOpenAlarms } from './alarmCommands';
+
+const MIN_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Tells the sender that this device has the alarm. Each resync repeats a receipt that may be lost. */
 function startAlarmReceipts({ store, startListening }: Runtime): Unsubscribe {
@@ -44,6 +48,19 @@ function selectResultIdWithoutHelper({
     : null;
 }
 
+/** Ignores a failure, since each caller repeats the fetch. */
+function refreshOpenAlarms({ store }: Runtime): void {
+  store.dispatch(fetchOpenAlarms()).catch(() => undefined);
+}
+
+/** A server that loses the result of a commit publishes no event, and no socket closes. */
+function startPeriodicRefresh(runtime: Runtime): Unsubscribe {
+  // The jitter spreads out the recipients of one alarm.
+  const intervalMs = MIN_REFRESH_INTERVAL_MS * (1 + Math.random());
+  const timer = setInterval(() => refreshOpenAlarms(runtime), intervalMs);
+  return () => clearInterval(timer);
+}
+
 export function startAlarmSync(runtime: Runtime): Unsubscribe {
   return combineUnsubscribes(
     startAlarmReceipts(runtime),
@@ -53,21 +70,26 @@ export function startAlarmSync(runtime: Runtime): Unsubscribe {
         runtime.store.dispatch(fetchAlarm(alarmId)).catch(() => undefined);
       }
     }),
-    runtime.startListening({
-      // A duress PIN also resets the helpers' pairings.
-      predicate: action =>
-        resyncRequested.match(action) ||
-        (serverEventReceived.match(action) &&
-          action.payload.type === 'alarm.duress'),
-      effect: (_action, { dispatch }) => dispatch(fetchOpenAlarms()),
-    }),
+    // A duress PIN also resets the helpers' pairings.
+    fetchOnResync(
+      runtime,
+      fetchOpenAlarms(),
+      ({ type }) => type === 'alarm.duress',
+    ),
+    watchState(
+      runtime,
+      state =>
+        selectIsSocketOpen(state) && selectOpenAlarmIds(state).length > 0,
+      shouldRefresh =>
+        shouldRefresh ? startPeriodicRefresh(runtime) : undefined,
+    ),
     // A new position may match a running alarm, and without a socket no event reports that.
     runtime.startListening({
       predicate: (action, state) =>
         pointsAcknowledged.match(action) &&
         !selectIsSocketOpen(state) &&
         selectOpenAlarmIds(state).length === 0,
-      effect: (_action, { dispatch }) => dispatch(fetchOpenAlarms()),
+      effect: () => refreshOpenAlarms(runtime),
     }),
   );
 }

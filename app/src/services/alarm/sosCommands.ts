@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import { alarmsApi } from '../../api/alarmsApi';
 import { sendRequest } from '../../api/sendRequest';
+import { resyncRequested } from '../../store/actions';
 import type { AppThunk } from '../../store/createRuntime';
 import {
   oldAttemptConfirmed,
@@ -8,7 +9,7 @@ import {
   sosStarted,
   sosStopped,
 } from '../../store/slices/sosSlice';
-import { fetchOpenAlarms, updateAlarm } from './alarmCommands';
+import { updateAlarm } from './alarmCommands';
 
 export function startAttempt(): AppThunk {
   return (dispatch, _getState, { ports }) => {
@@ -38,7 +39,7 @@ export function stopTrying(): AppThunk {
     // Only the PIN or a helper ends an acknowledged alarm.
     if (attempt && attempt.phase !== 'active') {
       dispatch(sosStopped(attempt));
-      void dispatch(fetchOpenAlarms());
+      dispatch(resyncRequested());
     }
   };
 }

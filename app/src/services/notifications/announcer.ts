@@ -1,12 +1,13 @@
 import type { ServerEvent } from '@bavn/protocol';
 import { noticesApi } from '../../api/noticesApi';
-import { trySendRequest } from '../../api/sendRequest';
+import { sendRequest, trySendRequest } from '../../api/sendRequest';
 import type { Unsubscribe } from '../../ports/common';
-import { resyncRequested, serverEventReceived } from '../../store/actions';
+import { serverEventReceived } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
 import { selectIsInDiscreetAlarm } from '../../store/discreetSelectors';
 import { notificationAnnounced } from '../../store/slices/noticesSlice';
 import { callPort } from '../callPort';
+import { fetchOnResync } from '../realtime/fetchOnResync';
 import { combineUnsubscribes } from '../subscriptions';
 import { checkShouldRing } from './alarmNotifications';
 import { describeEvent } from './describeEvent';
@@ -37,6 +38,13 @@ function announceEvent(event: ServerEvent): AppThunk<Promise<void>> {
   };
 }
 
+function fetchNotices(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const { notices } = await dispatch(sendRequest(listNotices, undefined));
+    notices.forEach(event => dispatch(serverEventReceived(event)));
+  };
+}
+
 /** Announces each event once, whether it came by socket, push or fetch. */
 export function startAnnouncer(runtime: Runtime): Unsubscribe {
   return combineUnsubscribes(
@@ -51,12 +59,6 @@ export function startAnnouncer(runtime: Runtime): Unsubscribe {
         }
       },
     }),
-    runtime.startListening({
-      actionCreator: resyncRequested,
-      async effect(_action, { dispatch }) {
-        const list = await dispatch(trySendRequest(listNotices, undefined));
-        list?.notices.forEach(event => dispatch(serverEventReceived(event)));
-      },
-    }),
+    fetchOnResync(runtime, fetchNotices()),
   );
 }

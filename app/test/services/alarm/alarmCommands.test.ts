@@ -203,7 +203,9 @@ describe('fetching open alarms', () => {
       return { alarms: [createReceivedAlarm()] };
     });
 
-    await scenario.dispatch(fetchOpenAlarms());
+    await expect(scenario.dispatch(fetchOpenAlarms())).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
 
     expect(selectReceivedAlarms(scenario.getState())).toEqual([]);
   });
