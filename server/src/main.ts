@@ -34,11 +34,12 @@ async function startServer(): Promise<void> {
   });
 
   if (settings.METRICS_PORT !== undefined) {
-    await buildMetricsServer(server, context)
+    const metricsUrl = await buildMetricsServer(server, context)
       .listen({ host: settings.METRICS_HOST, port: settings.METRICS_PORT })
       .catch((error: Error) => {
         throw new SettingsError(`METRICS_HOST, METRICS_PORT: ${error.message}`);
       });
+    server.log.info(`Metrics listening at ${metricsUrl}`);
   }
   await server
     .listen({ host: settings.HOST, port: settings.PORT })

@@ -17,6 +17,8 @@ export const CPU_BOUND_ROUTES = [
   'PUT /me/duress-pin',
   'POST /me/export',
   'DELETE /me',
+  'POST /blocks',
+  'DELETE /blocks/:id',
   'POST /alarms/:id/cancel',
   'POST /walks/:id/arrive',
   'POST /walks/:id/extend',
