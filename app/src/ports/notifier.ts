@@ -8,7 +8,7 @@ export type NotificationTarget =
 export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */
   id: string;
-  /** `silent` only vibrates. The others play Bavn's sound; `urgent` is also time-sensitive. */
+  /** All but `silent` play Bavn's sound; `urgent` is also time-sensitive. */
   channel: 'urgent' | 'update' | 'silent';
   /** Localized; Android shows it in the system settings. */
   channelName: string;

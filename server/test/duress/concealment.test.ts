@@ -19,6 +19,7 @@ import {
   setDuressPin,
 } from '../support/duress';
 import { createChunkClient } from '../support/recordings';
+import { connectSocket } from '../support/socketClient';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -80,6 +81,20 @@ test("nothing that happens during the concealment changes the sender's history",
 
   expect((await scenario.readAlarm(bystander)).state).toBe('expired');
   expect(await readBodies()).toEqual(expectedBodies);
+});
+
+test("a helper's signal and confirmation reach the sender by neither socket nor notice", async () => {
+  const { sender, helper, path, confirmContact } =
+    await createCancelledAlarm(server);
+  const socket = await connectSocket(server, sender);
+
+  expect((await helper.put(`${path}/signals/close`)).status).toBe(200);
+  await confirmContact(helper);
+  await server.context.backgroundTasks.waitForRunningTasks();
+  await socket.flush();
+
+  expect(socket.frames.filter(({ type }) => type !== 'pong')).toEqual([]);
+  expect(await listNoticeTypes(sender)).toEqual([]);
 });
 
 test('the export shows an end by PIN, and nothing from the concealment', async () => {

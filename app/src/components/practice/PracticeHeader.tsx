@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.sm,
     paddingLeft: space.lg,
+    marginBottom: space.md,
     backgroundColor: brandColors.flame,
   },
   texts: { flex: 1 },

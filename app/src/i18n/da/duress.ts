@@ -10,7 +10,7 @@ export const duress: typeof en.duress = {
     title: 'Sådan slutter den skjulte alarm',
     testPin:
       'Tast din sædvanlige pinkode under “Test min pinkode” i Indstillinger.',
-    hold: 'Eller hold SOS nede for at se den igen, og afslut som normalt. Kun det virker, hvis pinkoden er skiftet imens.',
+    hold: 'Eller hold SOS nede for at se den igen, og afslut som normalt. Er pinkoden skiftet imens, er det den eneste måde.',
   },
   limits: {
     title: 'Det kan stadig ses',

@@ -3,11 +3,11 @@ export const duress = {
   pinMessage:
     'A duress PIN is a second PIN for when you are under threat. Enter your usual PIN to set it up.',
   intro:
-    'If you are forced to end an alarm or a walk, enter your duress PIN. Your phone shows the usual ending, but an alarm runs hidden: position and sound are sent on, and your circle and helpers are told that you may be under threat.',
+    'If you are forced to end an alarm or a walk, enter your duress PIN. Your phone shows the usual ending, but an alarm runs hidden: it keeps sending position and sound, and your circle and helpers are told that you may be under threat.',
   ending: {
     title: 'How the hidden alarm ends',
     testPin: 'Enter your usual PIN under “Test my PIN” in Settings.',
-    hold: 'Or hold SOS to see it again, and end it as usual. Only this works if the PIN was changed meanwhile.',
+    hold: 'Or hold SOS to see it again, and end it as usual. If the PIN was changed meanwhile, this is the only way.',
   },
   limits: {
     title: 'What can still show',

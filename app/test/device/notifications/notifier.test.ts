@@ -50,6 +50,12 @@ test.each(['urgent', 'update'] as const)(
   },
 );
 
+test('the silent channel has no sound', async () => {
+  await createNotifier().show({ ...notification, channel: 'silent' });
+
+  expect(nativeNotifee.createChannel.mock.lastCall[0].sound).toBeUndefined();
+});
+
 test('a notification has the press action that opens the app', async () => {
   await createNotifier().show(notification);
 
