@@ -21,12 +21,29 @@ test('sends the injected clock in the server time header', async () => {
 });
 
 test('omits query strings from the log', async () => {
-  await server.anonymous.get('/health/live?code=secret-code');
-  expect(server.logLines.join('')).toContain('/health/live');
+  await server.anonymous.get('/me?code=secret-code');
+  expect(server.logLines.join('')).toContain('/me');
   expect(server.logLines.join('')).not.toContain('secret-code');
 });
 
 test('lists registered routes in the OpenAPI document', async () => {
   const { body } = await server.anonymous.get('/openapi.json');
   expect(body.paths).toHaveProperty(['/health/ready']);
+});
+
+test('refuses a JSON body over 64 KiB', async () => {
+  const response = await server.anonymous.post('/sign-in', {
+    language: 'x'.repeat(64 * 1024),
+  });
+  expect(response).toMatchObject({
+    status: 413,
+    body: { error: { code: 'payload_too_large' } },
+  });
+});
+
+test('forbids scripts on its pages, and framing them', async () => {
+  const { headers } = await server.anonymous.get('/privacy');
+  expect(headers.get('content-security-policy')).toMatch(
+    /default-src 'none'.*frame-ancestors 'none'/,
+  );
 });
