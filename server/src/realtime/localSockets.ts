@@ -14,12 +14,15 @@ export interface Connection {
 }
 
 /** Terminates a socket that does not drain. Its client reconnects and fetches. */
-function sendPayload(socket: WebSocket, payload: Buffer): void {
+function terminateIfCongested(socket: WebSocket): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
     socket.terminate();
-  } else {
-    socket.send(payload, TEXT_FRAME);
   }
+}
+
+function sendPayload(socket: WebSocket, payload: Buffer): void {
+  terminateIfCongested(socket);
+  socket.send(payload, TEXT_FRAME);
 }
 
 function encodeFrame(frame: ServerFrame): Buffer {
@@ -52,6 +55,8 @@ export class LocalSockets {
     const resetIdleCount = () => this.idleHeartbeatCounts.set(connection, 0);
     resetIdleCount();
     socket.on('message', resetIdleCount).on('pong', resetIdleCount);
+    // `ws` queues a pong for each ping, also to a client that does not read.
+    socket.on('ping', () => terminateIfCongested(socket));
     socket.once('close', () => {
       this.idleHeartbeatCounts.delete(connection);
       connections.delete(connection);

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { SESSION_REVOKED_CLOSE_CODE, SOCKET_PATH } from '@bavn/protocol';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createMember, type TestMember } from '../support/members';
 import { connectSocket } from '../support/socketClient';
@@ -110,6 +110,18 @@ test('a socket that does not read is terminated', async () => {
 
   await expect.poll(() => findConnection(member)).toBeUndefined();
   client.socket.terminate();
+});
+
+test('a socket that does not read its pongs is terminated', async () => {
+  const member = await createMember(server);
+  const client = await connectSocket(server, member);
+  const { socket } = findConnection(member);
+  vi.spyOn(socket, 'bufferedAmount', 'get').mockReturnValue(1024 ** 2);
+
+  client.socket.ping();
+  await once(socket, 'ping');
+
+  expect(socket.readyState).not.toBe(socket.OPEN);
 });
 
 test('a socket that is idle for two heartbeats is terminated', async () => {
