@@ -75,9 +75,12 @@ async function findDestinations(
     candidates.sort(compareCandidates);
     const conclusiveCandidates = candidates.filter(isConclusive);
     if (conclusiveCandidates.some(candidate => candidate.isInRange)) {
-      // The best match of an earlier, more literal attempt stays first.
+      // The best match of an earlier, more literal attempt stays first if it has the house number.
       const [earlierMatches = []] = distantMatches;
-      return [...earlierMatches.slice(0, 1), ...candidates, ...earlierMatches];
+      const leadingMatches = earlierMatches
+        .slice(0, 1)
+        .filter(match => match.unknownHouseNumber === null);
+      return [...leadingMatches, ...candidates, ...earlierMatches];
     }
     if (conclusiveCandidates.length > 0) {
       distantMatches.push(candidates);

@@ -61,6 +61,7 @@ describe('with imported streets', () => {
       createAddress('Ny Vestergade 5, 1471 København K', 0, 100),
       createAddress('Vestergade 5, 8000 Aarhus C', ...AARHUS_OFFSET_M),
       createAddress('Elmevej 3, 2500 Valby', -4000, 0),
+      createAddress('Elmevej 5, 2500 Valby', -4000, 20),
       createAddress('Almevej 3, 8000 Aarhus C', ...AARHUS_OFFSET_M),
       createNode(200, 800, { railway: 'station', name: 'Nørreport' }),
       createNode(0, -200, { tourism: 'theme_park', name: 'Tivoli' }),
@@ -200,6 +201,11 @@ describe('with imported streets', () => {
       'Almevej 3, 8000 Aarhus C',
       'Elmevej 3, 2500 Valby',
     ]);
+  });
+
+  test('a nearby address with a typo precedes a distant street without the number', async () => {
+    const [firstLabel] = await searchLabels('Almevej 5');
+    expect(firstLabel).toBe('Elmevej 5, 2500 Valby');
   });
 
   test.each(['', ' , ', '%', '\0', 'Xyzzyqvej 4'])(
