@@ -46,7 +46,11 @@ export function ReadinessCard({ isNarrow }: SlotCardLayout) {
     <IssueCard
       issue={issue}
       title={t(`readiness.issues.${issue}.title`, textValues)}
-      detail={t(`readiness.issues.${issue}.detail`)}
+      detail={
+        issue === 'emptyCircle'
+          ? t('readiness.ready.emptyCircleDetail')
+          : t(`readiness.issues.${issue}.detail`)
+      }
       isNarrow={isNarrow}
       onPress={openScreen}
     />

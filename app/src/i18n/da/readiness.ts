@@ -5,14 +5,15 @@ export const readiness: typeof en.readiness = {
   ready: {
     title: 'Du er klar',
     detail: 'Du får alarmer inden for {{radius}}',
+    emptyCircleDetail: 'Du er klar, men kun medlemmer i nærheden får din alarm',
   },
-  sections: { issues: 'Se på det her', passed: 'I orden' },
+  sections: { issues: 'Kræver et kig', passed: 'I orden' },
   limits:
     'Bavn kan ikke se, om din telefon er på lydløs, eller om der er medlemmer i nærheden.',
   issues: {
     location: {
       title: 'Ingen adgang til position',
-      detail: 'Hjælpere kan ikke finde dig, og du får ikke alarmer i nærheden',
+      detail: 'Hjælpere kan ikke finde dig, og du får ikke alarmer tæt på',
     },
     offline: {
       title: 'Ingen forbindelse til Bavn',
@@ -36,8 +37,7 @@ export const readiness: typeof en.readiness = {
     },
     stalePosition: {
       title: 'Din position er for gammel',
-      detail:
-        'Du får ikke alarmer i nærheden. Tjek, at placering er slået til.',
+      detail: 'Du får ikke alarmer tæt på. Er placering slået til?',
     },
     backgroundLocation: {
       title: 'Kun når Bavn er åben',
@@ -63,15 +63,15 @@ export const readiness: typeof en.readiness = {
     },
     emptyCircle: {
       title: 'Din kreds er tom',
-      detail: 'Du er klar, men kun medlemmer i nærheden får din alarm',
+      detail: 'Kun medlemmer i nærheden får din alarm',
     },
     microphone: {
       title: 'Mikrofonen er slået fra',
-      detail: 'Du er klar, men din alarm optager ingen lyd',
+      detail: 'Din alarm virker, men optager ingen lyd',
     },
     camera: {
       title: 'Kameraet er slået fra',
-      detail: 'Du er klar, men din alarm optager ingen video',
+      detail: 'Din alarm virker, men optager ingen video',
     },
   },
   actions: {

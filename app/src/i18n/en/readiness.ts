@@ -3,6 +3,7 @@ export const readiness = {
   ready: {
     title: 'You are ready',
     detail: 'Alarms within {{radius}} reach you',
+    emptyCircleDetail: 'You are ready, but only members nearby get your alarm',
   },
   sections: { issues: 'To look at', passed: 'In order' },
   limits:
@@ -59,15 +60,15 @@ export const readiness = {
     },
     emptyCircle: {
       title: 'Your circle is empty',
-      detail: 'You are ready, but only members nearby get your alarm',
+      detail: 'Only members nearby get your alarm',
     },
     microphone: {
       title: 'The microphone is off',
-      detail: 'You are ready, but your alarm records no sound',
+      detail: 'Your alarm works, but records no sound',
     },
     camera: {
       title: 'The camera is off',
-      detail: 'You are ready, but your alarm records no video',
+      detail: 'Your alarm works, but records no video',
     },
   },
   actions: {
@@ -81,7 +82,7 @@ export const readiness = {
   },
   checks: {
     connection: 'Connected to Bavn',
-    subscription: 'SOS is included in your plan',
+    subscription: 'You have access to SOS',
     position: 'Precise, recent position',
     notifications: 'Notifications are allowed',
     background: 'Allowed to run in your pocket',

@@ -11,7 +11,10 @@ import { Text } from '../../components/common/Text';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { ReportButton } from '../../components/safety/ReportButton';
-import { ReceivedAlarmSignals } from '../../components/signals/ReceivedAlarmSignals';
+import {
+  ReceivedCallStatus,
+  SenderSignals,
+} from '../../components/signals/ReceivedAlarmSignals';
 import { formatFirstName } from '../../i18n/formatName';
 import type { AlarmSummary } from '../../store/helperSelectors';
 import { space } from '../../theme/metrics';
@@ -89,10 +92,11 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
           message={t('duress.warning.message')}
         />
       )}
-      <ReceivedAlarmSignals alarmId={alarm.id} />
+      <SenderSignals alarmId={alarm.id} />
       <OfflineCallout message={t('alarm.detail.offline')} />
       {isConfirming && <ResponseStatus alarm={alarm} />}
       <DirectionsCard alarm={alarm} />
+      <ReceivedCallStatus alarmId={alarm.id} />
       {!isConfirming && <ResponseStatus alarm={alarm} />}
       <View style={styles.advice}>
         <Icon name="info" color={palette.quietText} size={20} />
