@@ -3,11 +3,16 @@ import parseRange from 'range-parser';
 import { RequestError } from '../http/RequestError';
 import type { ByteRange } from './mediaFiles';
 
-const MEDIA_TYPE_PATTERN = /^(audio|video)\/[\w.+-]{1,64}(?=\s*(;|$))/;
+const MEDIA_TYPE_PATTERN = /^(audio|video)\/[\w.+*-]{1,64}$/;
+const SUFFIX_RANGE_PATTERN = /^bytes=-[1-9]\d*$/;
 const UNSATISFIABLE_RANGE = -1;
 const MALFORMED_RANGE = -2;
 
-/** Drops parameters such as `codecs`. */
+export function stripMediaTypeParameters(contentType = ''): string {
+  return contentType.replace(/;.*/, '').trim();
+}
+
+/** `contentType` must have no parameters. */
 export function parseMediaType(contentType = ''): {
   kind: MediaKind;
   mimeType: string;
@@ -29,7 +34,10 @@ export function parseByteRange(
 ): ByteRange | 'unsatisfiable' | null {
   const ranges = parseRange(sizeBytes, header, { combine: true });
   if (ranges === UNSATISFIABLE_RANGE) {
-    return 'unsatisfiable';
+    // range-parser refuses a suffix longer than the file, which RFC 9110 defines as the whole file.
+    return SUFFIX_RANGE_PATTERN.test(header)
+      ? { start: 0, end: sizeBytes - 1 }
+      : 'unsatisfiable';
   }
   if (
     ranges === MALFORMED_RANGE ||

@@ -15,7 +15,11 @@ import type { HttpServer } from '../http/createHttpServer';
 import { handleError } from '../http/errorHandler';
 import { RequestError } from '../http/RequestError';
 import { readMediaFile } from './mediaFiles';
-import { parseByteRange, parseMediaType } from './mediaHeaders';
+import {
+  parseByteRange,
+  parseMediaType,
+  stripMediaTypeParameters,
+} from './mediaHeaders';
 import { getChunk, listChunks } from './readChunks';
 import { storeChunk } from './storeChunk';
 
@@ -46,6 +50,11 @@ function registerUploadRoute(server: HttpServer, context: ServerContext): void {
   // Leaves the body unread, for the handler to stream.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', (_request, _body, done) => done(null));
+  // Recorders send `video/webm;codecs=vp8,opus`, whose unquoted comma Fastify refuses.
+  server.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    headers['content-type'] = stripMediaTypeParameters(headers['content-type']);
+    done();
+  });
 
   server.put(
     '/alarms/:id/recordings/:seq',

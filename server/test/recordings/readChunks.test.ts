@@ -40,6 +40,7 @@ test.each([
   ['bytes=65000-140000', 65_000, 140_000],
   ['bytes=100000-', 100_000, 149_999],
   ['bytes=-10', 149_990, 149_999],
+  ['bytes=-999999', 0, 149_999],
   ['bytes=149999-999999', 149_999, 149_999],
 ])('Range: %s is served', async (range, start, end) => {
   const response = await getChunk(1, { range });

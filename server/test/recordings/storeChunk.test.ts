@@ -62,6 +62,16 @@ test('the receipt describes the chunk, with deletion 48 hours after the alarm be
   });
 });
 
+test.each([
+  ['video/webm;codecs=vp8,opus', 'video/webm'],
+  ['video/mp4 ; codecs="avc1.42E01E, mp4a.40.2"', 'video/mp4'],
+  ['audio/*', 'audio/*'],
+])('Content-Type: %s is stored as %s', async (contentType, mimeType) => {
+  const { putChunk } = await createRecordingAlarm(server);
+  const response = await putChunk(0, 'bytes', { 'content-type': contentType });
+  expect(response.body).toMatchObject({ seq: 0, mimeType });
+});
+
 test('the stored file holds no plaintext', async () => {
   const { putChunk, listFilePaths } = await createRecordingAlarm(server);
   await putChunk(1, Buffer.alloc(200_000, 'RIFFWAVE'));
