@@ -29,7 +29,7 @@ export async function runDevServer(
   const { server, url } = await startDevServer({
     port,
     databaseUrl,
-    // Sweeps delete files that have no row, so databases must not share a directory.
+    // A copy of a database holds the same alarms, and its clock may be advanced.
     mediaDirectory: join(MEDIA_ROOT, new URL(databaseUrl).pathname),
     mapExtractPath: process.env.MAP_EXTRACT,
     logLevel: 'warn',

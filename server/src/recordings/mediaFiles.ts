@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rm, statfs } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { idSchema } from '@bavn/protocol';
@@ -109,6 +109,24 @@ export async function removeMedia(
     recursive: true,
     force: true,
   });
+}
+
+/** Time since the last write, on the system clock that stamps files. 0 if another sweep has removed the path. */
+export async function getMediaAgeMs(
+  { settings }: ServerContext,
+  relativePath: string,
+): Promise<number> {
+  try {
+    const { mtimeMs } = await stat(
+      join(settings.MEDIA_DIRECTORY, relativePath),
+    );
+    return Date.now() - mtimeMs;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+      return 0;
+    }
+    throw error;
+  }
 }
 
 /** The ids of the alarms that have a directory. Other entries are ignored. */

@@ -18,4 +18,6 @@ export interface RecordingsTable {
 
 export interface RecordingTables {
   recordings: RecordingsTable;
+  /** Deleted alarms whose directory is yet to be removed. A trigger fills it. */
+  mediaDeletions: { alarmId: string };
 }

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HOUR_MS, MINUTE_MS } from '@bavn/protocol';
 import { expect, test } from 'vitest';
@@ -7,6 +8,15 @@ import { createRecordingAlarm } from '../support/recordings';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
+
+/** A directory as another database's server leaves it, last written `ageMs` ago. */
+async function createUnknownDirectory(ageMs: number) {
+  const path = join(server.context.settings.MEDIA_DIRECTORY, randomUUID());
+  const modifiedAt = new Date(Date.now() - ageMs);
+  await mkdir(path);
+  await utimes(path, modifiedAt, modifiedAt);
+  return path;
+}
 
 test('acceptance 7: the cleanup job removes the file and the row after 48 hours', async () => {
   const { putChunk, listFilePaths, listRows, directory } =
@@ -62,6 +72,18 @@ test("the next sweep removes a deleted member's media, and nobody else's", async
 
   expect(existsSync(deleted.directory)).toBe(false);
   expect(retained.listFilePaths()).toHaveLength(1);
+});
+
+test('an unknown directory under 48 hours old is kept, also by a server whose clock is ahead', async () => {
+  const directory = await createUnknownDirectory(47 * HOUR_MS);
+  await server.advanceClock(49 * HOUR_MS);
+  expect(existsSync(directory)).toBe(true);
+});
+
+test('an unknown directory is removed 48 hours after its last write', async () => {
+  const directory = await createUnknownDirectory(48 * HOUR_MS + MINUTE_MS);
+  await server.advanceClock(0);
+  expect(existsSync(directory)).toBe(false);
 });
 
 test('the sweep leaves entries that are not alarm directories', async () => {

@@ -17,5 +17,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (alarm_id, seq)
     );
     CREATE INDEX ON recordings (delete_at);
+
+    CREATE TABLE media_deletions (alarm_id uuid PRIMARY KEY);
+    CREATE FUNCTION queue_media_deletions() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      INSERT INTO media_deletions SELECT id FROM deleted_alarms ON CONFLICT DO NOTHING;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER queue_media_deletions AFTER DELETE ON alarms
+      REFERENCING OLD TABLE AS deleted_alarms
+      FOR EACH STATEMENT EXECUTE FUNCTION queue_media_deletions();
   `.execute(db);
 }
