@@ -1,14 +1,19 @@
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
-/** Presses SOS with the page's timers paused, so that a hold has an exact duration on any machine. */
-async function pressSosWithPausedClock({ page, app }: Phone) {
+/** Pauses the page's timers, so that a hold has an exact duration on any machine. */
+async function hoverSosWithPausedClock({ page, app }: Phone) {
   await page.clock.install();
   await page.reload();
   const sosButton = app.getByRole('button', { name: 'SOS' });
   await sosButton.hover();
   await page.clock.pauseAt(Date.now() + 60_000);
-  await page.mouse.down();
+  return sosButton;
+}
+
+async function pressSosWithPausedClock(phone: Phone) {
+  const sosButton = await hoverSosWithPausedClock(phone);
+  await phone.page.mouse.down();
   await expect(sosButton).toHaveText('3');
   return sosButton;
 }
@@ -54,6 +59,40 @@ test('a finger that drifts 60 points, off the button, still raises the alarm', a
   });
 
   await expect(app.getByText('Alarm active')).toBeVisible();
+});
+
+test('a second finger neither cancels nor restarts the hold', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const sosButton = await hoverSosWithPausedClock(phone);
+  const box = (await sosButton.boundingBox())!;
+  const first = { id: 1, x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const second = { ...first, id: 2, x: first.x + 40 };
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await dispatchTouch('touchStart', [first]);
+  await page.clock.runFor(1000);
+  await dispatchTouch('touchStart', [first, second]);
+  await page.clock.runFor(1000);
+  await dispatchTouch('touchEnd', [second]);
+  await page.clock.runFor(1000);
+
+  expect(await phone.getOutputs('vibration')).toContain('holdCompleted');
+});
+
+test('lifting outside the button cancels the hold', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await pressSosWithPausedClock(phone);
+
+  await phone.page.mouse.move(5, 400);
+  await phone.page.mouse.up();
+  await phone.page.clock.runFor(3000);
+
+  expect(await phone.getOutputs('vibration')).toEqual(['tick']);
 });
 
 test('a call that takes the screen during the hold cancels it', async ({

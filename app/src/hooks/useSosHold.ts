@@ -6,7 +6,7 @@ import { usePorts } from './usePorts';
 const HOLD_SECOND_COUNT = 3;
 export const HOLD_DURATION_MS = HOLD_SECOND_COUNT * SECOND_MS;
 
-/** A `touch` hold is completed by its gesture, an `assistive` one by the countdown. */
+/** Lifting cancels a `touch` hold; a second activation cancels an `assistive` one. */
 export type HoldSource = 'touch' | 'assistive';
 
 interface Hold {
@@ -19,7 +19,6 @@ export function useSosHold(onCompleted: () => void) {
   const ports = usePorts();
   const { haptics, lifecycle } = ports;
   const [hold, setHold] = useState<Hold | null>(null);
-  // Gesture events can arrive before a render, so the timer marks a running hold.
   const tickTimer = useRef<ReturnType<typeof setInterval> | null>(null);
 
   const cancelHold = useCallback(() => {
@@ -31,9 +30,6 @@ export function useSosHold(onCompleted: () => void) {
   }, []);
 
   function completeHold() {
-    if (tickTimer.current === null) {
-      return;
-    }
     cancelHold();
     onCompleted();
     callPort(ports, () => haptics.vibrate('holdCompleted'));
@@ -47,7 +43,7 @@ export function useSosHold(onCompleted: () => void) {
         setHold({ source, secondsLeft });
         callPort(ports, () => haptics.vibrate('tick'));
         secondsLeft -= 1;
-      } else if (source === 'assistive') {
+      } else {
         completeHold();
       }
     }
@@ -67,5 +63,5 @@ export function useSosHold(onCompleted: () => void) {
     };
   }, [lifecycle, cancelHold]);
 
-  return { hold, startHold, cancelHold, completeHold };
+  return { hold, startHold, cancelHold };
 }

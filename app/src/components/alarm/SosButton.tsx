@@ -6,25 +6,16 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {
-  GestureDetector,
-  PointerType,
-  useLongPressGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import {
-  HOLD_DURATION_MS,
-  type HoldSource,
-  useSosHold,
-} from '../../hooks/useSosHold';
+import { useHoldGesture } from '../../hooks/useHoldGesture';
+import { type HoldSource, useSosHold } from '../../hooks/useSosHold';
 import { radii } from '../../theme/metrics';
 import { brandColors } from '../../theme/palette';
 import { Text } from '../common/Text';
 import { HoldRing } from './HoldRing';
 
 const COMPACT_DIAMETER = 96;
-/** Exceeds any screen, so that a drifting finger never fails the gesture. */
-const MAX_DRIFT_DISTANCE = 10_000;
 
 interface Props {
   /** Including the ring. Defaults to the compact size. */
@@ -37,19 +28,7 @@ interface Props {
   onBlockedTouch?: () => void;
 }
 
-/** The gesture also reports key presses, which `onPress` handles. */
-function ignoreKeyEvents(handler: () => void) {
-  return ({ pointerType }: { pointerType: PointerType }) => {
-    if (pointerType !== PointerType.KEY) {
-      handler();
-    }
-  };
-}
-
-/**
- * Keep it out of scroll views, which would take over a drifting touch.
- * A second finger on the button fails the long press and resets the ring.
- */
+/** Keep it out of scroll views, which would take over a drifting touch. */
 export function SosButton({
   diameter = COMPACT_DIAMETER,
   isPractice = false,
@@ -58,22 +37,12 @@ export function SosButton({
   onBlockedTouch,
 }: Props) {
   const { t } = useTranslation();
-  const { hold, startHold, cancelHold, completeHold } =
-    useSosHold(onHoldCompleted);
+  const { hold, startHold, cancelHold } = useSosHold(onHoldCompleted);
   const textKey = isPractice ? 'practice.button' : 'alarm.sos';
   const holdSource = hold?.source ?? null;
   const isAssistiveHold = holdSource === 'assistive';
   const handleTouch = onBlockedTouch ?? startHold;
-  const gesture = useLongPressGesture({
-    testID: 'sos-hold',
-    minDuration: HOLD_DURATION_MS,
-    maxDistance: MAX_DRIFT_DISTANCE,
-    shouldCancelWhenOutside: false,
-    disableReanimated: true,
-    onBegin: ignoreKeyEvents(() => handleTouch('touch')),
-    onActivate: ignoreKeyEvents(completeHold),
-    onFinalize: ignoreKeyEvents(cancelHold),
-  });
+  const gesture = useHoldGesture(() => handleTouch('touch'), cancelHold);
 
   useEffect(() => {
     onHoldChange?.(holdSource);
