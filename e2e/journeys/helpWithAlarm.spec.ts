@@ -90,7 +90,7 @@ test('on a small phone, SOS keeps its position when alarms arrive', async ({
 }) => {
   const { app } = await openPhone({ viewport: { width: 320, height: 568 } });
   await expect(app.getByText('You are ready')).toBeVisible();
-  const sosButton = app.getByRole('button', { name: 'SOS' });
+  const sosButton = app.getByRole('button', { name: /^SOS/ });
   await sosButton.hover();
   const initialBox = await sosButton.boundingBox();
 

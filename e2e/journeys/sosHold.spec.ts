@@ -5,7 +5,7 @@ import type { Phone } from '../support/Phone';
 async function hoverSosWithPausedClock({ page, app }: Phone) {
   await page.clock.install();
   await page.reload();
-  const sosButton = app.getByRole('button', { name: 'SOS' });
+  const sosButton = app.getByRole('button', { name: /^SOS/ });
   await sosButton.hover();
   await page.clock.pauseAt(Date.now() + 60_000);
   return sosButton;
@@ -44,7 +44,7 @@ test('a finger that drifts 60 points, off the button, still raises the alarm', a
   openPhone,
 }) => {
   const { page, app } = await openPhone();
-  const box = await app.getByRole('button', { name: 'SOS' }).boundingBox();
+  const box = await app.getByRole('button', { name: /^SOS/ }).boundingBox();
   const x = box!.x + box!.width / 2;
   const y = box!.y + box!.height - 30;
   const session = await page.context().newCDPSession(page);
@@ -114,6 +114,6 @@ test('a call that takes the screen during the hold cancels it', async ({
 
 test('the Enter key starts the countdown', async ({ openPhone }) => {
   const { app } = await openPhone();
-  await app.getByRole('button', { name: 'SOS' }).press('Enter');
+  await app.getByRole('button', { name: /^SOS/ }).press('Enter');
   await expect(app.getByText('Alarm active')).toBeVisible();
 });
