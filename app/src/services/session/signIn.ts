@@ -58,9 +58,11 @@ function redeemLink(
 function trackSignIn(
   runSteps: () => Promise<SignInFailure | null>,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { flushState }) => {
     dispatch(signInStarted());
     dispatch(signInFinished(await runSteps().catch(toSignInFailure)));
+    // The assertion is spent, so a restart cannot repeat the exchange.
+    await flushState();
   };
 }
 

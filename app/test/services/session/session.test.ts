@@ -29,6 +29,16 @@ describe('sign-in', () => {
     );
   });
 
+  test('has stored the session when it resolves', async () => {
+    const device = createDeviceWithBroker();
+    const { store } = await device.launchApp();
+    const storedText = store
+      .dispatch(signInWithBroker('session'))
+      .then(() => [...device.storedItems.values()].join());
+    await advanceTime();
+    expect(await storedText).toContain(member.id);
+  });
+
   test.each([
     [null, 'cancelled'],
     ['bavn://sign-in?failure=refused', 'refused'],
