@@ -7,6 +7,7 @@ export const prompts: typeof en.prompts = {
   notSent: 'Alarmen er ikke sendt. Ring 1 1 2.',
   helperComing: '{{name}} er på vej.',
   helperAsksToConfirm: '{{name}} beder dig bekræfte, at du er i sikkerhed.',
+  lastHelperWithdrew: 'Der er ikke længere nogen på vej. Ring 1 1 2.',
   ended: 'Alarmen er afsluttet.',
   expired:
     'Alarmen er udløbet. Hold S O S nede igen, hvis du har brug for hjælp.',

@@ -6,6 +6,7 @@ export const prompts = {
   notSent: 'Alarm not sent. Call 1 1 2.',
   helperComing: '{{name}} is on the way.',
   helperAsksToConfirm: '{{name}} asks you to confirm that you are safe.',
+  lastHelperWithdrew: 'Nobody is on the way any more. Call 1 1 2.',
   ended: 'The alarm has ended.',
   expired: 'The alarm has expired. Hold S O S again if you need help.',
 };

@@ -47,8 +47,12 @@ function getPhaseCues(
 function getHelperCues(
   t: TFunction,
   previous: OwnAlarm | null,
-  { helpers }: OwnAlarm,
+  { helpers, goingCount }: OwnAlarm,
 ): FeedbackCue[] {
+  const previousGoingCount = previous?.goingCount ?? 0;
+  if (goingCount === 0 && previousGoingCount > 0) {
+    return [{ haptic: 'notSent', prompt: t('prompts.lastHelperWithdrew') }];
+  }
   const getPreviousState = (helper: Helper) =>
     previous?.helpers.find(({ id }) => id === helper.id)?.state;
   const createCue = (
@@ -61,7 +65,7 @@ function getHelperCues(
 
   const remainingCount = Math.max(
     0,
-    MAX_ANNOUNCED_HELPER_COUNT - (previous?.goingCount ?? 0),
+    MAX_ANNOUNCED_HELPER_COUNT - previousGoingCount,
   );
   const newHelpers = helpers
     .filter(helper => helper.state === 'going' && !getPreviousState(helper))

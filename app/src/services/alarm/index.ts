@@ -3,6 +3,7 @@ import type { Runtime } from '../../store/createRuntime';
 import { sosRestored } from '../../store/slices/sosSlice';
 import { combineUnsubscribes } from '../subscriptions';
 import { startAlarmSync } from './alarmSync';
+import { startHelperWithdrawal } from './helperWithdrawal';
 import { startSosFeedback } from './sosFeedback';
 import { startSosSender } from './sosSender';
 import { startUploadOnlySignOut } from './uploadOnlySession';
@@ -13,6 +14,7 @@ export function startAlarmServices(runtime: Runtime): Unsubscribe {
     startSosSender(runtime),
     startAlarmSync(runtime),
     startSosFeedback(runtime),
+    startHelperWithdrawal(runtime),
     startUploadOnlySignOut(runtime),
   );
 }

@@ -87,6 +87,19 @@ test('says to call 112 when nobody was alerted', async () => {
   ]);
 });
 
+test('says to call 112 when the last helper withdraws, and not before', async () => {
+  const alarmId = await scenario.raiseActiveAlarm();
+  const helpers = [11, 12].map(index => createHelper({ id: createId(index) }));
+  await updateHelpers(alarmId, helpers);
+  scenario.spies.speak.mockClear();
+
+  await updateHelpers(alarmId, helpers.slice(1));
+  expect(getPrompts()).toEqual([]);
+  await updateHelpers(alarmId, []);
+
+  expect(getPrompts()).toEqual(['Nobody is on the way any more. Call 1 1 2.']);
+});
+
 test('names only the first three helpers', async () => {
   const alarmId = await scenario.raiseActiveAlarm();
   const helpers = [11, 12, 13, 14, 15].map(index =>
