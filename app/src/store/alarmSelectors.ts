@@ -32,14 +32,30 @@ export function selectEndedAlarm(
   return state.alarms.ended.find(({ id }) => id === alarmId);
 }
 
+export function selectActiveAlarmIdOfSender(
+  state: RootState,
+  senderId: string,
+): string | undefined {
+  return Object.values(state.alarms.activeById).find(
+    ({ sender }) => sender.id === senderId,
+  )?.id;
+}
+
+/** Omits the notice of a sender who has raised a new alarm. */
 export const selectUnreadEndNotices = createSelector(
   [
     (state: RootState) => state.alarms.ended,
+    (state: RootState) => state.alarms.activeById,
     (state: RootState) => state.session.member?.id,
   ],
-  (endedAlarms, memberId) =>
+  (endedAlarms, activeById, memberId) =>
     endedAlarms.filter(
-      alarm => alarm.noticeStatus === 'unread' && alarm.sender.id !== memberId,
+      alarm =>
+        alarm.noticeStatus === 'unread' &&
+        alarm.sender.id !== memberId &&
+        Object.values(activeById).every(
+          ({ sender }) => sender.id !== alarm.sender.id,
+        ),
     ),
 );
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { QueryStatus } from '../../components/common/QueryStatus';
@@ -7,13 +8,19 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { useFetchOnMount } from '../../hooks/useFetchOnMount';
 import type { ScreenProps } from '../../navigation/routes';
 import { fetchAlarm } from '../../services/alarm/alarmCommands';
-import { selectEndedAlarm } from '../../store/alarmSelectors';
+import {
+  selectActiveAlarmIdOfSender,
+  selectEndedAlarm,
+} from '../../store/alarmSelectors';
 import { selectAlarmSummary } from '../../store/helperSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { EndedAlarmView } from './EndedAlarmView';
 import { ReceivedAlarmView } from './ReceivedAlarmView';
 
-export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
+export function AlarmDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'AlarmDetail'>) {
   const { alarmId } = route.params;
   const { t } = useTranslation();
   const alarm = useAppSelector(
@@ -22,6 +29,17 @@ export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
   );
   const endedAlarm = useAppSelector(state => selectEndedAlarm(state, alarmId));
   const query = useFetchOnMount(fetchAlarm, alarmId);
+  const newerAlarmId = useAppSelector(
+    state =>
+      endedAlarm && selectActiveAlarmIdOfSender(state, endedAlarm.sender.id),
+  );
+
+  // "You do not need to go" is false once the sender has raised a new alarm.
+  useEffect(() => {
+    if (newerAlarmId) {
+      navigation.setParams({ alarmId: newerAlarmId });
+    }
+  }, [navigation, newerAlarmId]);
 
   if (endedAlarm) {
     return <EndedAlarmView alarm={endedAlarm} />;

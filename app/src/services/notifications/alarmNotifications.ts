@@ -3,6 +3,7 @@ import { formatDistance } from '../../i18n/formatDistance';
 import { formatSubjectName } from '../../i18n/formatName';
 import type { Unsubscribe } from '../../ports/common';
 import {
+  selectActiveAlarmIdOfSender,
   selectEndedAlarm,
   selectReceivedAlarm,
 } from '../../store/alarmSelectors';
@@ -19,6 +20,10 @@ const VERIFICATION_TIMEOUT_MS = 3 * SECOND_MS;
 
 function getNotificationId(alarmId: string): string {
   return `alarm.new/${alarmId}`;
+}
+
+function getEndNotificationId(alarmId: string): string {
+  return `alarm.ended/${alarmId}`;
 }
 
 /** Gives a distance at most: the text shows on the lock screen. */
@@ -77,9 +82,13 @@ export const alarmDescribers: EventDescribers = {
     if (!event.noticeId || event.sender.id === state.session.member?.id) {
       return null;
     }
+    // A late notice would read as the end of the sender's new alarm.
+    if (selectActiveAlarmIdOfSender(state, event.sender.id)) {
+      return null;
+    }
     const name = formatSubjectName(t, event.sender.displayName);
     return {
-      id: `alarm.ended/${event.alarmId}`,
+      id: getEndNotificationId(event.alarmId),
       channel: event.state === 'expired' ? 'urgent' : 'update',
       title: t(`notifications.alarmEnded.${event.state}.title`, { name }),
       body: t(`notifications.alarmEnded.${event.state}.body`),
@@ -108,7 +117,27 @@ export function checkShouldRing(
   };
 }
 
-/** Removes an alarm's notification when the alarm ends or the member answers it. */
+/** An alarm's notification is outdated by its end or an answer; an end notice by the sender's next alarm. */
+function listOutdatedNotificationIds(
+  previousState: RootState,
+  state: RootState,
+): string[] {
+  const settledAlarmIds = Object.keys(previousState.alarms.activeById).filter(
+    alarmId =>
+      selectIsUnanswered(previousState, alarmId) &&
+      !selectIsUnanswered(state, alarmId),
+  );
+  const supersededAlarms = state.alarms.ended.filter(
+    ({ sender }) =>
+      !selectActiveAlarmIdOfSender(previousState, sender.id) &&
+      selectActiveAlarmIdOfSender(state, sender.id),
+  );
+  return [
+    ...settledAlarmIds.map(getNotificationId),
+    ...supersededAlarms.map(({ id }) => getEndNotificationId(id)),
+  ];
+}
+
 export function startAlarmNotificationCleanup({
   ports,
   startListening,
@@ -117,16 +146,12 @@ export function startAlarmNotificationCleanup({
     predicate: (_action, state, previousState) =>
       state.alarms.activeById !== previousState.alarms.activeById,
     effect(_action, listener) {
-      const previousState = listener.getOriginalState();
-      for (const alarmId of Object.keys(previousState.alarms.activeById)) {
-        if (
-          selectIsUnanswered(previousState, alarmId) &&
-          !selectIsUnanswered(listener.getState(), alarmId)
-        ) {
-          callPort(ports, () =>
-            ports.notifier.cancel(getNotificationId(alarmId)),
-          );
-        }
+      const notificationIds = listOutdatedNotificationIds(
+        listener.getOriginalState(),
+        listener.getState(),
+      );
+      for (const notificationId of notificationIds) {
+        callPort(ports, () => ports.notifier.cancel(notificationId));
       }
     },
   });

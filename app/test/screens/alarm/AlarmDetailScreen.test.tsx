@@ -2,6 +2,7 @@ import { SECOND_MS } from '@bavn/protocol';
 import { act, screen } from '@testing-library/react-native';
 import {
   createEndEvent,
+  createId,
   createPosition,
   createReceivedAlarm,
   createResponse,
@@ -39,6 +40,20 @@ test('a notification that launches the app opens its alarm', async () => {
 test('an alarm that the member may not read says so', async () => {
   await renderAlarmDetail(() => createErrorResponse('not_found'));
   expect(screen.getByText('This alarm is no longer available')).toBeVisible();
+});
+
+test('a new alarm of the same sender replaces the ended one', async () => {
+  const app = await renderAlarmDetail(() =>
+    createReceivedAlarm({ state: 'resolved_pin' }),
+  );
+  expect(screen.getByText(/You do not need to go/)).toBeVisible();
+
+  await app.receiveEvent({
+    type: 'alarm.new',
+    alarm: createReceivedAlarm({ id: createId(101) }),
+  });
+
+  expect(screen.getByRole('button', { name: 'I’m going' })).toBeVisible();
 });
 
 test('the position stops being "Live" after three missed updates', async () => {

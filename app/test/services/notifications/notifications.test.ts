@@ -157,6 +157,26 @@ describe('the end of an alarm', () => {
     ).toHaveLength(2);
   });
 
+  test("the sender's next alarm removes the notice", async () => {
+    await scenario.receiveEvent(createEndEvent({ noticeId: NOTICE_ID }));
+    const [{ id }] = getNotifications();
+
+    await scenario.receiveEvent(createAlarmEvent({ id: createId(101) }));
+
+    expect(scenario.spies.cancelNotification).toHaveBeenCalledWith(id);
+    expect(selectUnreadEndNotices(scenario.getState())).toEqual([]);
+  });
+
+  test("a notice that arrives after the sender's next alarm is silent", async () => {
+    await scenario.receiveEvent(createAlarmEvent({ id: createId(101) }));
+
+    await scenario.receiveEvent(createEndEvent({ noticeId: NOTICE_ID }));
+
+    expect(getNotifications()).toMatchObject([
+      { title: 'Sofie Holm needs help' },
+    ]);
+  });
+
   test('a read notice stays read when it is repeated', async () => {
     const event = createEndEvent({ noticeId: NOTICE_ID });
     await scenario.receiveEvent(event);
