@@ -62,7 +62,10 @@ export async function markRecipients(
   return Boolean(numAffectedRows);
 }
 
-/** Removes `memberKey` from the recipients of every alarm. */
+/** No member has this key. */
+const DELETED_MEMBER_KEY = sql.lit(0);
+
+/** Removes `memberKey` from the recipients of every alarm. An ended alarm keeps its count. */
 export async function eraseRecipientKey(
   db: Database,
   memberKey: number,
@@ -72,10 +75,13 @@ export async function eraseRecipientKey(
       UPDATE alarms SET circle_keys = array_remove(circle_keys, ${memberKey}),
         retained_contact_keys = array_remove(retained_contact_keys, ${memberKey})
       WHERE ${wasAlerted(memberKey)}
-      RETURNING id
+      RETURNING id, state
     )
     UPDATE alarm_recipients SET
-      member_keys = array_remove(member_keys, ${memberKey}),
+      member_keys = CASE state
+        WHEN 'active' THEN array_remove(member_keys, ${memberKey})
+        ELSE array_replace(member_keys, ${memberKey}, ${DELETED_MEMBER_KEY})
+      END,
       reached_keys = array_remove(reached_keys, ${memberKey}),
       pushed_keys = array_remove(pushed_keys, ${memberKey})
     FROM alerted_alarms

@@ -114,6 +114,11 @@ describe('after the deletion', async () => {
     });
   });
 
+  test('an ended alarm still counts her as alerted', async () => {
+    const { body } = await friend.get(`/history/alarms/${helpedAlarm.id}`);
+    expect(body.alertedCount).toBe(helpedAlarm.alertedCount);
+  });
+
   test('her contact is told once to fetch the circle', async () => {
     expect(await friendSocket.readFrames('circle.updated')).toHaveLength(1);
   });
