@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { EmergencyBanner } from './components/layout/EmergencyBanner';
+import { FontScaleLimit } from './components/layout/FontScaleLimit';
 import { SheetHost } from './components/layout/SheetHost';
 import { PortsContext } from './hooks/usePorts';
 import { RootStack } from './navigation/RootStack';
@@ -33,12 +34,16 @@ export function App({ runtime }: { runtime: Runtime }) {
               <SafeAreaProvider>
                 <StatusBar barStyle="light-content" />
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                  <EmergencyBanner />
-                  <SheetHost>
-                    <PersistGate persistor={runtime.persistor}>
-                      <RootStack />
-                    </PersistGate>
-                  </SheetHost>
+                  <FontScaleLimit region="pinned">
+                    <EmergencyBanner />
+                  </FontScaleLimit>
+                  <FontScaleLimit region="scrolling">
+                    <SheetHost>
+                      <PersistGate persistor={runtime.persistor}>
+                        <RootStack />
+                      </PersistGate>
+                    </SheetHost>
+                  </FontScaleLimit>
                 </KeyboardAvoidingView>
               </SafeAreaProvider>
             </GestureHandlerRootView>

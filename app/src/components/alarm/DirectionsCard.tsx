@@ -80,11 +80,11 @@ export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
       {isSheetOpen && (
         <Sheet
           title={t('alarm.detail.position')}
+          footer={<EmergencyCallButton />}
           onClose={() => setIsSheetOpen(false)}
         >
           <EmergencyLocationCard position={senderPosition} />
           <OpenInMapsButton position={senderPosition} />
-          <EmergencyCallButton />
         </Sheet>
       )}
     </>

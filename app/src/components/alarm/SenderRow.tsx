@@ -1,7 +1,5 @@
 import { MINUTE_MS } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFacts } from '../../i18n/formatList';
 import { formatAge } from '../../i18n/formatTime';
@@ -10,10 +8,8 @@ import {
   selectAlarmPosition,
 } from '../../store/helperSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../theme/metrics';
-import { Avatar } from '../common/Avatar';
+import { MemberHeadline } from '../common/MemberHeadline';
 import { Text } from '../common/Text';
-import { VerifiedName } from '../common/VerifiedName';
 import { PositionAgePill } from '../map/PositionAge';
 
 function AlarmProgress({ alarm }: { alarm: AlarmSummary }) {
@@ -38,21 +34,13 @@ function SenderPositionPill({ alarmId }: { alarmId: string }) {
 }
 
 export function SenderRow({ alarm }: { alarm: AlarmSummary }) {
-  const isCompact = useIsCompactScreen();
-  const { displayName } = alarm.sender;
   return (
-    <View style={styles.row}>
-      {!isCompact && <Avatar displayName={displayName} tone="danger" />}
-      <View style={styles.texts}>
-        <VerifiedName displayName={displayName} />
-        <AlarmProgress alarm={alarm} />
-      </View>
-      <SenderPositionPill alarmId={alarm.id} />
-    </View>
+    <MemberHeadline
+      displayName={alarm.sender.displayName}
+      tone="danger"
+      status={<SenderPositionPill alarmId={alarm.id} />}
+    >
+      <AlarmProgress alarm={alarm} />
+    </MemberHeadline>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  texts: { flex: 1 },
-});

@@ -72,6 +72,6 @@ export function IncomingRequests() {
 
 const styles = StyleSheet.create({
   footer: { gap: space.md, padding: space.lg, paddingTop: 0 },
-  actions: { flexDirection: 'row', gap: space.md },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

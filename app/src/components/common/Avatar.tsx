@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMonogram } from '../../i18n/formatName';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { radii, sizes } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
@@ -11,8 +12,12 @@ interface Props {
   tone?: Tone;
 }
 
+/** Decorative, so large text takes its room. */
 export function Avatar({ displayName, tone = 'info' }: Props) {
   const { tint, foreground } = usePalette()[tone];
+  if (useHasLargeText()) {
+    return null;
+  }
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: tint }]}>
       {displayName === null ? (

@@ -4,6 +4,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { opacities, radii, sizes, space } from '../../theme/metrics';
 import { brandColors, type Palette } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
@@ -62,6 +63,7 @@ export function Button({
   style,
 }: Props) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const { tint, foreground } = getColorsByVariant(palette)[variant];
   const { minHeight, textVariant, iconSize } = METRICS_BY_SIZE[size];
   const borderColor = variant === 'outlined' ? palette.line : tint;
@@ -79,7 +81,9 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={foreground} />}
-      {icon && !busy && <Icon name={icon} color={foreground} size={iconSize} />}
+      {icon && !busy && !hasLargeText && (
+        <Icon name={icon} color={foreground} size={iconSize} />
+      )}
       <Text
         variant={textVariant}
         color={foreground}

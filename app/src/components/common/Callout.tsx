@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { radii, space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
@@ -27,11 +28,12 @@ export function Callout({
   children,
 }: Props) {
   const { tint, foreground } = usePalette()[tone];
+  const hasLargeText = useHasLargeText();
   useAnnouncement(announced ? message : null);
   return (
     <View style={[styles.callout, { backgroundColor: tint }]}>
       <View style={styles.row}>
-        <Icon name={icon} color={foreground} size={20} />
+        {!hasLargeText && <Icon name={icon} color={foreground} size={20} />}
         <View style={styles.texts}>
           {title !== undefined && (
             <Text variant="detailStrong" color={foreground}>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { radii, sizes } from '../../theme/metrics';
 import { palettes, type Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
@@ -13,6 +14,7 @@ interface Props {
   inverse?: boolean;
 }
 
+/** Decorative, so large text takes its room. */
 export function IconTile({
   icon,
   tone = 'info',
@@ -23,6 +25,9 @@ export function IconTile({
   const { tint, foreground } = inverse
     ? { ...palettes.light[tone], tint: palettes.light.card }
     : palette[tone];
+  if (useHasLargeText()) {
+    return null;
+  }
   return (
     <View style={[styles.tile, hero && styles.hero, { backgroundColor: tint }]}>
       <Icon name={icon} color={foreground} size={hero ? 36 : 22} />

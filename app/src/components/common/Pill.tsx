@@ -25,6 +25,7 @@ export function Pill({ label, tone = 'info', icon }: Props) {
 
 const styles = StyleSheet.create({
   pill: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

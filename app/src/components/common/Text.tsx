@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
+import { useMaxFontScale } from '../../theme/fontScaleLimits';
 import { TextRendererContext } from '../../theme/textRenderer';
 import { type TextVariant, typeScale } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
@@ -14,9 +15,6 @@ interface Props extends TextProps {
 
 const QUIET_VARIANTS: TextVariant[] = ['detail', 'caption', 'overline'];
 
-/** Regions of fixed height lower the limit, so that large text is not clipped. */
-export const MaxFontScaleContext = createContext(2);
-
 export function Text({
   variant = 'body',
   color,
@@ -27,7 +25,7 @@ export function Text({
 }: Props) {
   const palette = usePalette();
   const renderer = useContext(TextRendererContext);
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = useMaxFontScale(variant);
   const defaultColor = QUIET_VARIANTS.includes(variant)
     ? palette.quietText
     : palette.text;

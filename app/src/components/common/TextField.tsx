@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMaxFontScale } from '../../theme/fontScaleLimits';
 import { radii, sizes, space } from '../../theme/metrics';
 import { TextRendererContext } from '../../theme/textRenderer';
 import { fontFamilies, typeScale } from '../../theme/typeScale';
@@ -20,6 +21,7 @@ export function TextField({
 }: Props) {
   const palette = usePalette();
   const { TextInput } = useContext(TextRendererContext);
+  const maxFontScale = useMaxFontScale('label');
   const errorColor = palette.caution.foreground;
   useAnnouncement(errorMessage ?? null);
   return (
@@ -29,6 +31,7 @@ export function TextField({
       </Text>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={palette.quietText}
         {...inputProps}
         style={[

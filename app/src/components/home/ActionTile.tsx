@@ -44,7 +44,7 @@ export function ActionTile({
     >
       {!isCompact && <IconTile icon={icon} tone={tone} />}
       <View>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         <Text

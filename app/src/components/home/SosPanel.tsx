@@ -6,16 +6,16 @@ import { useAcceptedContacts } from '../../hooks/useAcceptedContacts';
 import type { HoldSource } from '../../hooks/useSosHold';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
+import { useLimitedFontScale } from '../../theme/fontScaleLimits';
 import { space } from '../../theme/metrics';
 import { SosButton } from '../alarm/SosButton';
 import { Text } from '../common/Text';
 
 const MIN_DIAMETER = 96;
 const MAX_DIAMETER = 244;
-const CAPTION_HEIGHT = 56;
+const CAPTION_TEXT_HEIGHT = 44;
 
 interface Props {
-  fontScale: number;
   holdSource: HoldSource | null;
   onHoldChange: (source: HoldSource | null) => void;
   onBlockedTouch?: () => void;
@@ -53,17 +53,12 @@ function getCaption(
 }
 
 /** SOS and its caption, sized to the space between Home's fixed slots. */
-export function SosPanel({
-  fontScale,
-  holdSource,
-  onHoldChange,
-  onBlockedTouch,
-}: Props) {
+export function SosPanel({ holdSource, onHoldChange, onBlockedTouch }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [panelHeight, setPanelHeight] = useState(Infinity);
   const caption = getCaption(t, holdSource, onBlockedTouch !== undefined);
-  const captionHeight = CAPTION_HEIGHT * fontScale;
+  const captionHeight = space.md + CAPTION_TEXT_HEIGHT * useLimitedFontScale();
   const availableHeight = panelHeight - captionHeight - space.lg;
   return (
     <View
@@ -83,7 +78,7 @@ export function SosPanel({
         onHoldCompleted={() => dispatch(raiseAlarm())}
       />
       <View style={[styles.caption, { height: captionHeight }]}>
-        <Text variant="heading" centered numberOfLines={1}>
+        <Text variant="heading" centered numberOfLines={1} adjustsFontSizeToFit>
           {caption.title}
         </Text>
         <Text variant="detail" centered numberOfLines={1} adjustsFontSizeToFit>

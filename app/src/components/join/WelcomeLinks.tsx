@@ -2,17 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useExternalLink } from '../../hooks/useExternalLink';
-import { useAppDispatch } from '../../store/hooks';
-import { languageSelected } from '../../store/slices/preferencesSlice';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 
 const OFFICIAL_SOURCES = ['emergency', 'mitId'] as const;
 
-/** The official sources, the privacy text, and the switch to the other language. */
+/** The official sources and the privacy text. */
 export function WelcomeLinks() {
-  const { t, i18n } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { openUrl, errorMessage } = useExternalLink();
 
@@ -34,14 +31,6 @@ export function WelcomeLinks() {
           label={t('about.privacy')}
           onPress={() =>
             navigation.navigate('LegalDocument', { document: 'privacy' })
-          }
-        />
-        <Button
-          variant="link"
-          size="small"
-          label={t('join.otherLanguage')}
-          onPress={() =>
-            dispatch(languageSelected(i18n.language === 'da' ? 'en' : 'da'))
           }
         />
       </View>

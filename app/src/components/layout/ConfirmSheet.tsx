@@ -33,23 +33,30 @@ export function ConfirmSheet({
 }: Props) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {errorMessage !== undefined && (
+            <Callout announced message={errorMessage} />
+          )}
+          <Button
+            variant={primaryAction === 'confirm' ? 'primary' : 'outlined'}
+            label={confirmLabel}
+            busy={busy}
+            onPress={onConfirm}
+          />
+          <Button
+            variant={primaryAction === 'cancel' ? 'primary' : 'outlined'}
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
       <Text>{message}</Text>
       {children}
-      {errorMessage !== undefined && (
-        <Callout announced message={errorMessage} />
-      )}
-      <Button
-        variant={primaryAction === 'confirm' ? 'primary' : 'outlined'}
-        label={confirmLabel}
-        busy={busy}
-        onPress={onConfirm}
-      />
-      <Button
-        variant={primaryAction === 'cancel' ? 'primary' : 'outlined'}
-        label={cancelLabel ?? t('common.cancel')}
-        onPress={onClose}
-      />
     </Sheet>
   );
 }

@@ -10,9 +10,6 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-/** The banner is on every screen, so unbounded scaling would crowd out SOS. */
-const MAX_FONT_SCALE = 1.3;
-
 export function EmergencyBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -29,21 +26,12 @@ export function EmergencyBanner() {
         onPress={() => void dispatch(dialEmergencyNumber())}
         style={styles.row}
       >
-        <Text
-          variant="detail"
-          color={brandColors.white}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.message}
-        >
+        <Text variant="detail" color={brandColors.white} style={styles.message}>
           {message}
         </Text>
         <View style={styles.callPill}>
           <Icon name="call" color={brandColors.white} size={16} />
-          <Text
-            variant="detailStrong"
-            color={brandColors.white}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text variant="detailStrong" color={brandColors.white}>
             {t('common.callEmergency')}
           </Text>
         </View>

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { elevations, radii } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { FontScaleLimit } from './FontScaleLimit';
+import { Screen } from './Screen';
 import { ScrollingBody } from './ScrollingBody';
 
 const MIN_MAP_HEIGHT_RATIO = 0.27;
@@ -30,9 +34,24 @@ export function MapSheetScreen({
   const insets = useSafeAreaInsets();
   const minHeight =
     useWindowDimensions().height * MIN_MAP_HEIGHT_RATIO + mapTopInset;
+  const isCompact = useIsCompactScreen();
+  const hasLargeText = useHasLargeText();
+
+  // A pinned map would leave room for two lines, so it follows the text.
+  if (isCompact && hasLargeText) {
+    return (
+      <Screen
+        header={<View style={{ paddingBottom: mapTopInset }}>{header}</View>}
+        footer={footer}
+      >
+        {children}
+        <View style={styles.scrollingMap}>{map}</View>
+      </Screen>
+    );
+  }
   return (
     <View style={[styles.screen, { backgroundColor: palette.page }]}>
-      {header}
+      <FontScaleLimit region="pinned">{header}</FontScaleLimit>
       <View style={[styles.map, { minHeight }]}>{map}</View>
       <View
         style={[
@@ -49,6 +68,7 @@ export function MapSheetScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   map: { flexGrow: 1, overflow: 'hidden' },
+  scrollingMap: { height: 220, borderRadius: radii.card, overflow: 'hidden' },
   sheet: {
     flexShrink: 1,
     marginTop: -radii.sheet,

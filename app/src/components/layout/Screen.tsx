@@ -3,6 +3,7 @@ import { type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../theme/usePalette';
+import { FontScaleLimit } from './FontScaleLimit';
 import { ScrollingBody } from './ScrollingBody';
 
 interface Props {
@@ -26,7 +27,7 @@ export function Screen({ header, footer, children }: Props) {
         },
       ]}
     >
-      {header}
+      <FontScaleLimit region="pinned">{header}</FontScaleLimit>
       <ScrollingBody footer={footer}>{children}</ScrollingBody>
     </View>
   );

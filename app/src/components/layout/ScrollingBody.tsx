@@ -1,15 +1,23 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface Props {
   footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Scrolling content above a pinned footer. A divider shows that content continues under the footer. */
-export function ScrollingBody({ footer, children }: Props) {
+export function ScrollingBody({ footer, contentStyle, children }: Props) {
   const palette = usePalette();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -20,7 +28,10 @@ export function ScrollingBody({ footer, children }: Props) {
         contentContainerStyle={[
           styles.content,
           Boolean(footer) && styles.aboveFooter,
+          contentStyle,
         ]}
+        // A hardware keyboard scrolls only what it can focus.
+        tabIndex={contentHeight > viewportHeight ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) =>
           setViewportHeight(nativeEvent.layout.height)
@@ -36,7 +47,7 @@ export function ScrollingBody({ footer, children }: Props) {
             { borderColor: isOverflowing ? palette.line : palette.page },
           ]}
         >
-          {footer}
+          <FontScaleLimit region="pinned">{footer}</FontScaleLimit>
         </View>
       ) : null}
     </>

@@ -6,7 +6,6 @@ import {
   BackHandler,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -18,6 +17,8 @@ import { brandColors, palettes } from '../../theme/palette';
 import { ColorSchemeContext } from '../../theme/usePalette';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { FontScaleLimit } from './FontScaleLimit';
+import { ScrollingBody } from './ScrollingBody';
 import { SetOpenSheetCountContext } from './SheetHost';
 
 const ENTERING_ANIMATION = FadeInDown.duration(150);
@@ -25,12 +26,14 @@ const ENTERING_ANIMATION = FadeInDown.duration(150);
 interface Props {
   title: string;
   onClose: () => void;
+  /** The main actions, pinned below the scrolling content. */
+  footer?: ReactNode;
   /** Rendered in `SheetHost`, outside the navigator's context. */
   children: ReactNode;
 }
 
 /** A modal bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, footer, children }: Props) {
   const { t } = useTranslation();
   const colorScheme = useContext(ColorSchemeContext);
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
@@ -88,18 +91,20 @@ export function Sheet({ title, onClose, children }: Props) {
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
+              <FontScaleLimit region="pinned">
+                <Text role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </Text>
+              </FontScaleLimit>
               <IconButton
                 icon="close"
                 label={t('common.close')}
                 onPress={onClose}
               />
             </View>
-            <ScrollView contentContainerStyle={styles.content}>
+            <ScrollingBody footer={footer} contentStyle={styles.content}>
               {children}
-            </ScrollView>
+            </ScrollingBody>
           </Animated.View>
         </View>
       </ColorSchemeContext>
@@ -124,5 +129,5 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   title: { flex: 1 },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  content: { paddingTop: space.xs },
 });

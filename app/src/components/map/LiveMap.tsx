@@ -7,6 +7,7 @@ import { elevations, radii, space } from '../../theme/metrics';
 import { brandColors } from '../../theme/palette';
 import { ColorSchemeContext, usePalette } from '../../theme/usePalette';
 import { IconButton } from '../common/IconButton';
+import { FontScaleLimit } from '../layout/FontScaleLimit';
 import { MapFallback } from './MapFallback';
 import { type MarkerAppearance, MarkerView } from './MarkerView';
 
@@ -67,12 +68,14 @@ export function LiveMap({
 
   if (!MapView || focusPoints.length === 0) {
     return (
-      <MapFallback
-        origin={markers.find(isOwnMarker)?.position}
-        target={markers.find(marker => !isOwnMarker(marker))?.position}
-        emptyMessage={emptyMessage ?? t('map.noPosition')}
-        insets={insets}
-      />
+      <FontScaleLimit region="pinned">
+        <MapFallback
+          origin={markers.find(isOwnMarker)?.position}
+          target={markers.find(marker => !isOwnMarker(marker))?.position}
+          emptyMessage={emptyMessage ?? t('map.noPosition')}
+          insets={insets}
+        />
+      </FontScaleLimit>
     );
   }
   return (

@@ -9,6 +9,7 @@ import {
   requestPermissions,
 } from '../../services/permissions/permissionRequests';
 import { useAppDispatch } from '../../store/hooks';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../common/Button';
@@ -31,8 +32,10 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const title = t(`permissions.titles.${group}`);
   const isRestricted = state === 'limited' || state === 'denied';
+  const isStacked = hasLargeText && state !== 'granted';
 
   const renderButton = (label: string, onPress: () => void) => (
     <Button
@@ -71,8 +74,11 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
         }
         title={title}
         detail={t(`permissions.details.${name}`)}
-        trailing={trailingByState[state]}
+        trailing={isStacked ? undefined : trailingByState[state]}
       />
+      {isStacked && (
+        <View style={styles.stacked}>{trailingByState[state]}</View>
+      )}
       {isRestricted && (
         <View style={styles.explanation}>
           <Text variant="detail">{t(`permissions.limits.${name}`)}</Text>
@@ -89,5 +95,6 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
 }
 
 const styles = StyleSheet.create({
+  stacked: { alignItems: 'flex-start', padding: space.lg, paddingTop: 0 },
   explanation: { gap: space.md, padding: space.lg, paddingTop: 0 },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { opacities, radii, space } from '../../theme/metrics';
+import { opacities, radii, sizes, space } from '../../theme/metrics';
 import { fontFamilies } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../common/Icon';
@@ -12,9 +12,6 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
-
-/** Keys have a fixed height, so that the whole keypad stays on screen. */
-const MAX_FONT_SCALE = 1.3;
 
 export interface KeypadAction {
   label: string;
@@ -52,11 +49,7 @@ export function Keypad({
         disabled && styles.disabled,
       ]}
     >
-      <Text
-        variant="title"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.digit}
-      >
+      <Text variant="title" style={styles.digit}>
         {digit}
       </Text>
     </Touchable>
@@ -76,7 +69,8 @@ export function Keypad({
               variant="detailStrong"
               color={palette.action}
               centered
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              // Two unscaled lines fill the smallest key.
+              maxFontSizeMultiplier={keyHeight / sizes.touchTarget}
             >
               {action.label}
             </Text>

@@ -13,6 +13,7 @@ import { usePalette } from '../../theme/usePalette';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
+import { FontScaleLimit } from '../layout/FontScaleLimit';
 import { Keypad, type KeypadAction } from './Keypad';
 import { PinDots } from './PinDots';
 
@@ -70,50 +71,53 @@ export function PinForm({
         { backgroundColor: palette.page, paddingBottom: insets.bottom },
       ]}
     >
-      {header}
-      <ScrollView contentContainerStyle={styles.content}>
-        {hasIcon && <IconTile hero icon="lock" />}
-        <Text
-          role="heading"
-          variant={hasLargeKeys ? 'title' : 'heading'}
-          centered
-        >
-          {title}
-        </Text>
-        <View style={styles.message}>
-          {notice ?? (
-            <Text variant="detail" centered>
-              {message}
-            </Text>
-          )}
-        </View>
+      <FontScaleLimit region="pinned">
+        {header}
+        <ScrollView style={styles.texts} contentContainerStyle={styles.content}>
+          {hasIcon && <IconTile hero icon="lock" />}
+          <Text
+            role="heading"
+            variant={hasLargeKeys ? 'title' : 'heading'}
+            centered
+          >
+            {title}
+          </Text>
+          <View style={styles.message}>
+            {notice ?? (
+              <Text variant="detail" centered>
+                {message}
+              </Text>
+            )}
+          </View>
+        </ScrollView>
         <View style={styles.dots}>
           <PinDots digitCount={pin.length} />
         </View>
-      </ScrollView>
-      <View style={styles.controls}>
-        <Keypad
-          keyHeight={hasLargeKeys ? LARGE_KEY_HEIGHT : sizes.touchTarget}
-          disabled={locked}
-          action={keypadAction}
-          onDigit={digit => changePin(pin + digit)}
-          onDelete={() => changePin(pin.slice(0, -1))}
-        />
-        <Button
-          label={submitLabel}
-          disabled={locked || pin.length < MIN_PIN_LENGTH}
-          busy={busy}
-          onPress={onSubmit}
-        />
-      </View>
+        <View style={styles.controls}>
+          <Keypad
+            keyHeight={hasLargeKeys ? LARGE_KEY_HEIGHT : sizes.touchTarget}
+            disabled={locked}
+            action={keypadAction}
+            onDigit={digit => changePin(pin + digit)}
+            onDelete={() => changePin(pin.slice(0, -1))}
+          />
+          <Button
+            label={submitLabel}
+            disabled={locked || pin.length < MIN_PIN_LENGTH}
+            busy={busy}
+            onPress={onSubmit}
+          />
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  texts: { flexGrow: 0 },
+  content: { gap: space.sm, paddingHorizontal: space.lg },
   message: { minHeight: 64 },
-  dots: { flexGrow: 1, justifyContent: 'center' },
+  dots: { flexGrow: 1, minHeight: space.xl, justifyContent: 'center' },
   controls: { gap: space.md, padding: space.lg, paddingTop: space.sm },
 });

@@ -48,7 +48,11 @@ export function ArrivalTimeRow({ draft, hasFollowers }: Props) {
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <Sheet title={t('walk.times.title')} onClose={closeSheet}>
+        <Sheet
+          title={t('walk.times.title')}
+          footer={<Button label={t('common.done')} onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
           <ListGroup>
             <MinuteStepper
               label={t('walk.times.duration')}
@@ -67,7 +71,6 @@ export function ArrivalTimeRow({ draft, hasFollowers }: Props) {
               onChange={draft.setGraceMin}
             />
           </ListGroup>
-          <Button label={t('common.done')} onPress={closeSheet} />
         </Sheet>
       )}
     </>

@@ -9,12 +9,15 @@ import { OfflineCallout } from '../../components/common/OfflineCallout';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { space } from '../../theme/metrics';
 
 export function CircleScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useGetCircleLinksQuery();
+  const isCompact = useIsCompactScreen();
+  const buttonSize = isCompact ? 'small' : 'regular';
   return (
     <Screen>
       <View>
@@ -25,13 +28,15 @@ export function CircleScreen() {
       </View>
       <View style={styles.actions}>
         <Button
-          icon="person-add"
+          size={buttonSize}
+          icon={isCompact ? undefined : 'person-add'}
           label={t('circle.add.title')}
           onPress={() => navigation.navigate('AddContact')}
           style={styles.action}
         />
         <Button
           variant="outlined"
+          size={buttonSize}
           label={t('circle.code.show')}
           onPress={() => navigation.navigate('InviteCode')}
           style={styles.action}

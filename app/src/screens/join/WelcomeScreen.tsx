@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Callout } from '../../components/common/Callout';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { Text } from '../../components/common/Text';
+import { LanguageSwitch } from '../../components/join/LanguageSwitch';
 import { MitIdSignIn } from '../../components/join/MitIdSignIn';
 import { WelcomeLinks } from '../../components/join/WelcomeLinks';
+import { ScrollingBody } from '../../components/layout/ScrollingBody';
 import { useAppSelector } from '../../store/hooks';
 import { radii, space } from '../../theme/metrics';
 import { brandColors } from '../../theme/palette';
@@ -45,7 +42,10 @@ export function WelcomeScreen() {
 
   return (
     <View style={[styles.fill, pageStyle, { paddingBottom: insets.bottom }]}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollingBody
+        contentStyle={styles.content}
+        footer={<MitIdSignIn purpose="session" />}
+      >
         <View style={styles.hero}>
           <BrandMark size={isCompact ? 64 : 104} color={brandColors.white} />
           <Text role="heading" variant="display" color={brandColors.white}>
@@ -54,6 +54,7 @@ export function WelcomeScreen() {
           <Text color={brandColors.heroText} centered>
             {t('join.tagline')}
           </Text>
+          <LanguageSwitch />
         </View>
         <View style={[styles.sheet, pageStyle]}>
           {endReason !== null && endReason !== 'signedOut' && (
@@ -77,19 +78,21 @@ export function WelcomeScreen() {
             </View>
           ))}
           {!isCompact && disclaimer}
+          <WelcomeLinks />
         </View>
-      </ScrollView>
-      <View style={styles.footer}>
-        <MitIdSignIn purpose="session" />
-        <WelcomeLinks />
-      </View>
+      </ScrollingBody>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, backgroundColor: brandColors.hero },
+  content: {
+    gap: 0,
+    padding: 0,
+    paddingBottom: 0,
+    backgroundColor: brandColors.hero,
+  },
   hero: {
     flexGrow: 1,
     alignItems: 'center',
@@ -102,16 +105,10 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingHorizontal: space.lg,
     paddingTop: space.xl,
-    paddingBottom: space.xs,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
   feature: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   disclaimer: { paddingVertical: space.md },
   bottomAligned: { marginTop: 'auto' },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
 });

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SosButton } from '../../components/alarm/SosButton';
-import { MaxFontScaleContext, Text } from '../../components/common/Text';
+import { Text } from '../../components/common/Text';
+import { FontScaleLimit } from '../../components/layout/FontScaleLimit';
 import { PracticeHeader } from '../../components/practice/PracticeHeader';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { HoldSource } from '../../hooks/useSosHold';
 import { space } from '../../theme/metrics';
 
-/** The button must not be in a scroll view, so larger text would crowd it out. */
-const MAX_FONT_SCALE = 1.3;
 const REGULAR_DIAMETER = 244;
 const COMPACT_DIAMETER = 180;
 
@@ -20,7 +19,7 @@ export function PracticeHoldView({ onCompleted }: { onCompleted: () => void }) {
   const isCompact = useIsCompactScreen();
   const [holdSource, setHoldSource] = useState<HoldSource | null>(null);
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <FontScaleLimit region="pinned">
       <PracticeHeader />
       <View style={styles.panel}>
         <SosButton
@@ -40,7 +39,7 @@ export function PracticeHoldView({ onCompleted }: { onCompleted: () => void }) {
       >
         {t('practice.closesByItself')}
       </Text>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }
 

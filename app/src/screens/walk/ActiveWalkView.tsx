@@ -7,7 +7,6 @@ import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
 import { ListGroup } from '../../components/common/ListGroup';
 import { OfflineCallout } from '../../components/common/OfflineCallout';
-import { MaxFontScaleContext } from '../../components/common/Text';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { RouteProgress } from '../../components/walk/RouteProgress';
@@ -17,9 +16,6 @@ import { WalkerMap } from '../../components/walk/WalkerMap';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
 import { space } from '../../theme/metrics';
-
-/** The footer does not scroll, so larger text would push SOS off the screen. */
-const MAX_FOOTER_FONT_SCALE = 1.2;
 
 export function ActiveWalkView({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
@@ -32,7 +28,7 @@ export function ActiveWalkView({ walk }: { walk: Walk }) {
       map={<WalkerMap walk={walk} />}
       // In the footer, SOS keeps its position when callouts come and go.
       footer={
-        <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
+        <>
           <View style={styles.row}>
             <View style={styles.fill}>
               <WalkCountdown walk={walk} />
@@ -57,7 +53,7 @@ export function ActiveWalkView({ walk }: { walk: Walk }) {
               style={styles.fill}
             />
           </View>
-        </MaxFontScaleContext>
+        </>
       }
     >
       {walk.state === 'overdue' && (

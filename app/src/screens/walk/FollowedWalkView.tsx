@@ -1,12 +1,10 @@
 import type { Walk } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/common/Avatar';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
+import { MemberHeadline } from '../../components/common/MemberHeadline';
 import { OfflineCallout } from '../../components/common/OfflineCallout';
 import { Pill } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
-import { VerifiedName } from '../../components/common/VerifiedName';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { TrailMap } from '../../components/walk/TrailMap';
@@ -32,37 +30,26 @@ export function FollowedWalkView({ walk }: { walk: Walk }) {
       map={<TrailMap walk={walk} />}
       footer={needsAttention && <EmergencyCallButton />}
     >
-      <View style={styles.walker}>
-        <Avatar displayName={displayName} tone={tone} />
-        <View style={styles.identity}>
-          <VerifiedName displayName={displayName} />
-          <Text variant="detail">
-            {t('walk.expectedAt', {
-              time: formatDate(
-                t,
-                walk.etaAt,
-                walk.endedAt ? 'dateTime' : 'clockTime',
-              ),
-            })}
-          </Text>
-        </View>
-        <Pill tone={tone} label={statusLabel} />
-      </View>
+      <MemberHeadline
+        displayName={displayName}
+        tone={tone}
+        status={<Pill tone={tone} label={statusLabel} />}
+      >
+        <Text variant="detail">
+          {t('walk.expectedAt', {
+            time: formatDate(
+              t,
+              walk.etaAt,
+              walk.endedAt ? 'dateTime' : 'clockTime',
+            ),
+          })}
+        </Text>
+      </MemberHeadline>
       <OfflineCallout message={t('walk.follow.offline')} />
+      <WalkerFacts walk={walk} />
       {needsAttention && (
         <Text variant="detail">{`${t(`walk.follow.${status}`)} ${t('walk.follow.advice')}`}</Text>
       )}
-      <WalkerFacts walk={walk} />
     </MapSheetScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  walker: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.md,
-  },
-  identity: { flexGrow: 1, flexBasis: 120 },
-});
