@@ -6,7 +6,6 @@ import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { elevations, radii } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { FontScaleLimit } from './FontScaleLimit';
-import { Screen } from './Screen';
 import { ScrollingBody } from './ScrollingBody';
 
 const MIN_MAP_HEIGHT_RATIO = 0.27;
@@ -36,30 +35,24 @@ export function MapSheetScreen({
     useWindowDimensions().height * MIN_MAP_HEIGHT_RATIO + mapTopInset;
   const isCompact = useIsCompactScreen();
   const hasLargeText = useHasLargeText();
-
   // A pinned map would leave room for two lines, so it follows the text.
-  if (isCompact && hasLargeText) {
-    return (
-      <Screen
-        header={<View style={{ paddingBottom: mapTopInset }}>{header}</View>}
-        footer={footer}
-      >
-        {children}
-        <View style={styles.scrollingMap}>{map}</View>
-      </Screen>
-    );
-  }
+  const isMapInline = isCompact && hasLargeText;
   return (
     <View style={[styles.screen, { backgroundColor: palette.page }]}>
       <FontScaleLimit region="pinned">{header}</FontScaleLimit>
-      <View style={[styles.map, { minHeight }]}>{map}</View>
+      {!isMapInline && <View style={[styles.map, { minHeight }]}>{map}</View>}
       <View
         style={[
-          styles.sheet,
+          isMapInline
+            ? [styles.screen, { marginTop: mapTopInset }]
+            : styles.sheet,
           { backgroundColor: palette.page, paddingBottom: insets.bottom },
         ]}
       >
-        <ScrollingBody footer={footer}>{children}</ScrollingBody>
+        <ScrollingBody footer={footer}>
+          {children}
+          {isMapInline && <View style={styles.inlineMap}>{map}</View>}
+        </ScrollingBody>
       </View>
     </View>
   );
@@ -68,7 +61,7 @@ export function MapSheetScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   map: { flexGrow: 1, overflow: 'hidden' },
-  scrollingMap: { height: 220, borderRadius: radii.card, overflow: 'hidden' },
+  inlineMap: { height: 220, borderRadius: radii.card, overflow: 'hidden' },
   sheet: {
     flexShrink: 1,
     marginTop: -radii.sheet,
