@@ -42,7 +42,7 @@ export function submitPracticePin(pin: string): AppThunk<Promise<void>> {
 }
 
 export function startPracticeService(runtime: Runtime): Unsubscribe {
-  const { store, ports, i18n, startListening } = runtime;
+  const { store, ports, i18n } = runtime;
   const closePractice = () =>
     void store.dispatch(practiceStepChanged('closed'));
   return combineUnsubscribes(
@@ -54,14 +54,14 @@ export function startPracticeService(runtime: Runtime): Unsubscribe {
             closePractice,
           ),
     ),
-    startListening({
+    runtime.startListening({
       predicate: (action, { practice }) =>
         foregroundChanged.match(action) &&
         !action.payload &&
         practice.step !== null,
       effect: closePractice,
     }),
-    startListening({
+    runtime.startListening({
       actionCreator: practiceStepChanged,
       effect(_action, { getState, getOriginalState }) {
         const previousStep = selectPracticeStep(getOriginalState());

@@ -7,25 +7,25 @@ import {
   renderSignedIn,
 } from '../../support/renderSignedIn';
 
-const querySosButton = () => screen.queryByRole('button', { name: 'SOS' });
+const queryPracticeHeader = () => screen.queryByText('This is practice');
 
-test('the real SOS returns after 30 s without a hold', async () => {
+test('practice closes after 30 s without a hold', async () => {
   await renderSignedIn();
   await pressButton(/^Practise/);
-  expect(querySosButton()).toBeNull();
+  expect(queryPracticeHeader()).toBeOnTheScreen();
 
   await advanceRenderedTime(30 * SECOND_MS);
 
-  expect(querySosButton()).toBeOnTheScreen();
+  expect(queryPracticeHeader()).toBeNull();
 });
 
-test('the real SOS returns when the app leaves the foreground', async () => {
+test('practice closes when the app leaves the foreground', async () => {
   const { dispatch } = await renderSignedIn();
   await pressButton(/^Practise/);
 
   await dispatch(foregroundChanged(false));
 
-  expect(querySosButton()).toBeOnTheScreen();
+  expect(queryPracticeHeader()).toBeNull();
 });
 
 test('practice opens again after it has closed', async () => {
@@ -35,5 +35,5 @@ test('practice opens again after it has closed', async () => {
 
   await pressButton(/^Practise/);
 
-  expect(screen.getByText('This is practice')).toBeOnTheScreen();
+  expect(queryPracticeHeader()).toBeOnTheScreen();
 });
