@@ -194,18 +194,23 @@ function checkImageSets(files: ProjectFiles): string[] {
   });
 }
 
-function checkAppDelegate(files: ProjectFiles): string[] {
-  const source = files.read(`${SOURCES}/AppDelegate.swift`);
-  const expected = [
-    `withModuleName: "${requirements.componentName}"`,
-    `forBundleRoot: "${requirements.devEntry}"`,
-    'RCTLinkingManager.application(application, open:',
-  ];
-  return reportMissing(
-    'AppDelegate code',
-    expected,
-    expected.filter(code => source.includes(code)),
-  );
+function checkStartupCode(files: ProjectFiles): string[] {
+  const expectedCodeByFile = {
+    'Info.plist': ['$(PRODUCT_MODULE_NAME).SceneDelegate'],
+    'AppDelegate.swift': [`forBundleRoot: "${requirements.devEntry}"`],
+    'SceneDelegate.swift': [
+      `withModuleName: "${requirements.componentName}"`,
+      'RCTLinkingManager.application(UIApplication.shared, open:',
+    ],
+  };
+  return Object.entries(expectedCodeByFile).flatMap(([fileName, expected]) => {
+    const source = files.read(`${SOURCES}/${fileName}`);
+    return reportMissing(
+      `${fileName} code`,
+      expected,
+      expected.filter(code => source.includes(code)),
+    );
+  });
 }
 
 export function findIosProblems(files: ProjectFiles): string[] {
@@ -214,6 +219,6 @@ export function findIosProblems(files: ProjectFiles): string[] {
     checkPermissions,
     checkXcodeProject,
     checkImageSets,
-    checkAppDelegate,
+    checkStartupCode,
   ].flatMap(check => check(files));
 }

@@ -31,7 +31,8 @@ describe('native project checks', () => {
     ['da.lproj/InfoPlist.strings', 'NSMicrophoneUsageDescription'],
     ['Podfile', 'LocationAlways'],
     ['project.pbxproj', 'bavn_alarm.wav'],
-    ['AppDelegate.swift', 'RCTLinkingManager'],
+    ['Info.plist', 'SceneDelegate'],
+    ['SceneDelegate.swift', 'RCTLinkingManager'],
   ])('report that %s lacks %s', (fileName, text) => {
     const problems = findProblems({
       read(file, encoding) {
