@@ -14,9 +14,8 @@ test('when the trial has run out, SOS opens the paywall until a purchase succeed
   await expect(app.getByText(/Free for \d+ more days/)).toBeVisible();
   await phone.closeApp();
   await advanceClock(93 * DAY_MS);
-  const memberResponse = phone.page.waitForResponse(/\/me$/);
   await phone.openApp();
-  await (await memberResponse).finished();
+  await expect(app.getByText(/SOS alerts nobody/)).toBeVisible();
 
   await phone.tapButton(/^SOS$/);
   await expect(app.getByText('Your free months have ended')).toBeVisible();

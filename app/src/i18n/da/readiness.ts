@@ -20,7 +20,7 @@ export const readiness: typeof en.readiness = {
       detail: 'Alarmer når måske ikke frem. Ring 112, hvis du er i fare.',
     },
     subscriptionExpired: {
-      title: 'SOS kræver abonnement',
+      title: 'Du mangler abonnement',
       detail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
     },
     preciseLocation: {
@@ -32,8 +32,8 @@ export const readiness: typeof en.readiness = {
       detail: 'Du ser kun alarmer, når du åbner Bavn',
     },
     subscriptionEnding: {
-      title: 'SOS stopper {{date}}',
-      detail: 'Tegn abonnement, så du fortsat kan slå alarm og dele ture',
+      title: 'Abonnér senest {{date}}',
+      detail: 'Derefter kræver SOS og ture et abonnement',
     },
     stalePosition: {
       title: 'Din position er for gammel',

@@ -18,7 +18,7 @@ export const readiness = {
       detail: 'Alarms may not get through. In danger, call 112.',
     },
     subscriptionExpired: {
-      title: 'SOS needs a subscription',
+      title: 'Subscribe to use SOS',
       detail: 'You can still help others. In danger, call 112.',
     },
     preciseLocation: {
@@ -30,8 +30,8 @@ export const readiness = {
       detail: 'You only see alarms when you open Bavn',
     },
     subscriptionEnding: {
-      title: 'SOS ends {{date}}',
-      detail: 'Subscribe to keep raising alarms and sharing walks',
+      title: 'Subscribe by {{date}}',
+      detail: 'After that, SOS and walks need a subscription',
     },
     stalePosition: {
       title: 'Your position is too old',

@@ -163,6 +163,6 @@ test('Home warns in the last week, and the warning opens the plans', async () =>
     member: { ...member, trialEndsAt: createTimestamp(3 * DAY_MS) },
     ports: { billing: createFakeBilling() },
   });
-  await pressButton(/^See plans: SOS ends/);
+  await pressButton(/^See plans: Subscribe by/);
   expect(await screen.findByText('249 kr.')).toBeVisible();
 });
