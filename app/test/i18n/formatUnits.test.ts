@@ -78,7 +78,7 @@ test('a date and time follow the language', () => {
   const localTimeMs = new Date(2027, 0, 7, 2, 14).getTime();
   expect(formatInBothLanguages(formatDate, localTimeMs, 'dateTime')).toEqual([
     '7 January 02:14',
-    '7. januar kl. 02.14',
+    '7. januar kl.\u00a002.14',
   ]);
 });
 

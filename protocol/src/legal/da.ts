@@ -62,7 +62,7 @@ const privacy: typeof en.privacy = {
       paragraphs: [
         'Kort tegnes af Apple på iPhone og af Google på Android. De får din IP-adresse, oplysninger om din telefon og det område, kortet viser. Åbner du en rutevejledning i en kortapp, får den at vide, hvor du skal hen.',
         'Hvis appen fejler, kan der blive sendt en rapport til Bugsnag, en amerikansk virksomhed, som behandler den uden for EU. Den indeholder fejlen, oplysninger om din telefon og et tilfældigt enheds-id, men hverken navn, position eller pinkode.',
-        'MitID-brokeren får at vide, at du logger på Bavn. App Store eller Google Play står for din betaling, og Bavn ser aldrig dit betalingskort.',
+        'MitID-brokeren får at vide, at du logger ind på Bavn. App Store eller Google Play står for din betaling, og Bavn ser aldrig dit betalingskort.',
       ],
     },
     rights: {
@@ -119,13 +119,13 @@ const accountDeletion: typeof en.accountDeletion = {
     inApp: {
       heading: 'I appen',
       paragraphs: [
-        'Åbn Indstillinger, vælg “Slet konto”, og indtast din pinkode. Afslut først en igangværende alarm eller tur.',
+        'Åbn Indstillinger, vælg “Slet konto”, og tast din pinkode. Afslut først en igangværende alarm eller tur.',
       ],
     },
     withoutPhone: {
       heading: 'Hvis du har mistet din telefon eller pinkode',
       paragraphs: [
-        'Installér Bavn på en hvilken som helst telefon, og log på med MitID. Det kræver ikke abonnement, og med MitID kan du også vælge en ny pinkode. Bavn har hverken din mailadresse eller dit telefonnummer, så kun MitID kan bevise, at kontoen er din.',
+        'Installér Bavn på en hvilken som helst telefon, og log ind med MitID. Det kræver ikke abonnement, og med MitID kan du også vælge en ny pinkode. Bavn har hverken din mailadresse eller dit telefonnummer, så kun MitID kan bevise, at kontoen er din.',
       ],
     },
     scope: {

@@ -47,26 +47,27 @@ export const alarm: typeof en.alarm = {
     waiting: 'Venter på, at nogen svarer',
     nobodyAlerted: 'Ring 112. Ingen har fået alarmen.',
     nobodyComing: 'Ring 112. Ingen er på vej endnu.',
-    stillLooking: 'Bavn leder stadig efter folk i nærheden.',
+    stillLooking: 'Bavn leder stadig efter medlemmer i nærheden.',
     going_one: '{{count}} person er på vej',
     going_other: '{{count}} personer er på vej',
     alerted: '{{count}} alarmeret',
     reached_one: 'nået frem til {{count}} telefon',
     reached_other: 'nået frem til {{count}} telefoner',
-    unlistedHelpers: '{{count}} mere er på vej længere væk fra',
+    unlistedHelpers: '{{count}} mere er på vej, men er længere væk',
     offline:
       'Ingen forbindelse. Alarmen er stadig aktiv, men din position og listen her er måske ikke opdateret.',
     wasStopped:
       'Alarmen nåede frem, før du stoppede. Afslut den med din pinkode, hvis du er i sikkerhed.',
     cancel: 'Afslut med pinkode',
     sessionReplaced:
-      'Du er logget på en anden telefon. Se dine hjælpere, og afslut alarmen der. Denne telefon sender fortsat sin position.',
+      'Du er logget ind på en anden telefon. Se dine hjælpere, og afslut alarmen der. Denne telefon sender fortsat sin position.',
   },
   helper: {
     noPosition: 'På vej · ukendt afstand',
-    arrived: 'Melder at være hos dig',
+    arrived: 'Melder sig fremme hos dig',
     code: 'Spørg efter koden {{code}}',
     confirm: 'Jeg er i sikkerhed hos hjælperen',
+    unnamed: 'Hjælperen',
     confirmTitle: 'Er du i sikkerhed hos hjælperen?',
     confirmMessage:
       '{{name}} skal også bekræfte, og så slutter alarmen. Bekræft kun, når I er sammen.',
@@ -77,8 +78,8 @@ export const alarm: typeof en.alarm = {
     waiting: 'Du har bekræftet. Alarmen slutter, når hjælperen også gør det.',
   },
   cancel: {
-    title: 'Indtast din pinkode',
-    message: 'Alarmen er aktiv, indtil pinkoden er rigtig.',
+    title: 'Tast din pinkode',
+    message: 'Alarmen er aktiv, indtil du taster den rigtige pinkode.',
     submit: 'Afslut alarmen',
     stillActive: 'Alarmen er stadig aktiv.',
     offline: 'Ingen forbindelse. Alarmen er stadig aktiv. Prøv igen om lidt.',
@@ -121,18 +122,18 @@ export const alarm: typeof en.alarm = {
     expiredTitle: 'Ingen kontakt i 2 timer, ikke meldt i sikkerhed',
     expiredCardTitle: '{{name}} er ikke meldt i sikkerhed',
     reasons: {
-      resolved_pin: 'Med pinkode kl. {{time}}',
-      resolved_contact: 'Hos en hjælper kl. {{time}}',
+      resolved_pin: 'Med pinkode kl.\u00a0{{time}}',
+      resolved_contact: 'Hos en hjælper kl.\u00a0{{time}}',
       expired: 'Ingen kontakt i 2 timer',
     },
     messages: {
       resolved_pin:
-        '{{name}} afsluttede alarmen med sin pinkode kl. {{time}}. Du behøver ikke tage derhen.',
+        '{{name}} afsluttede alarmen med sin pinkode kl.\u00a0{{time}}. Du behøver ikke tage derhen.',
       resolved_contact:
-        '{{name}} og en hjælper bekræftede begge sikker kontakt kl. {{time}}. Tak, fordi du var klar.',
+        '{{name}} og en hjælper bekræftede begge sikker kontakt kl.\u00a0{{time}}. Tak, fordi du var der.',
       expired:
-        '{{name}} afsluttede aldrig alarmen, og den udløb kl. {{time}}. Ring 112, hvis du er bekymret.',
+        '{{name}} afsluttede aldrig alarmen, og den udløb kl.\u00a0{{time}}. Ring 112, hvis du er bekymret.',
     },
-    trailFailed: 'Den senest kendte position kunne ikke hentes.',
+    trailFailed: 'Den seneste position kunne ikke hentes.',
   },
 };

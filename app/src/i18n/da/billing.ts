@@ -4,18 +4,18 @@ export const billing: typeof en.billing = {
   title: 'Abonnement',
   plans: {
     monthly: {
-      name: 'Månedsabonnement',
+      name: 'Månedligt abonnement',
       title: 'Månedligt',
       detail: 'Fornyes hver måned',
     },
     yearly: {
-      name: 'Årsabonnement',
+      name: 'Årligt abonnement',
       title: 'Årligt',
       detail: 'Fornyes hvert år',
     },
   },
   summary: {
-    trial: 'Gratis til {{date}}',
+    trial: 'Gratis indtil {{date}}',
     cancelled: 'Udløber {{date}}',
     expired: 'Intet abonnement',
   },
@@ -38,13 +38,13 @@ export const billing: typeof en.billing = {
     detail: 'Uden abonnement alarmerer SOS ingen',
   },
   included: {
-    alarm: 'SOS til folk i nærheden og din kreds',
+    alarm: 'SOS til medlemmer i nærheden og din kreds',
     recording: 'Lyd og video fra dine alarmer',
     walk: 'Ture, som din kreds kan følge',
   },
   paywall: {
     inDanger: 'Er du i fare lige nu?',
-    noAlarmSent: 'Der er ikke sendt alarm. Er du i fare nu?',
+    noAlarmSent: 'Alarmen er ikke sendt. Er du i fare nu?',
     trialEnded: 'Din gratisperiode er slut',
     planEnded: 'Dit abonnement er udløbet',
     subscribed: 'Du kan igen slå alarm og dele ture.',

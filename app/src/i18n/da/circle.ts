@@ -16,7 +16,7 @@ export const circle: typeof en.circle = {
   },
   request: {
     detail: 'Vil have dig med i sin kreds',
-    accept: 'Accepter',
+    accept: 'Acceptér',
     decline: 'Afvis',
   },
   link: {

@@ -2,12 +2,12 @@ import type { en } from '../en';
 
 export const common: typeof en.common = {
   appName: 'Bavn',
-  banner: 'Bavn erstatter ikke 112.',
+  banner: 'Bavn erstatter ikke\u00a0112.',
   callEmergency: 'Ring 112',
-  dialerFailed: 'Opkaldet kunne ikke åbnes. Tast selv 112.',
+  dialerFailed: 'Opkaldet kunne ikke startes. Tast selv 112.',
   back: 'Tilbage',
   close: 'Luk',
-  cancel: 'Annuller',
+  cancel: 'Annullér',
   continue: 'Fortsæt',
   done: 'Færdig',
   retry: 'Prøv igen',

@@ -15,15 +15,15 @@ export const duress: typeof en.duress = {
   limits: {
     title: 'Det kan stadig ses',
     indicators:
-      'Telefonens egne symboler for mikrofon og position, og på Android Bavns baggrundsnotifikation.',
+      'Telefonens egne symboler for mikrofon og placering, og på Android Bavns baggrundsnotifikation.',
     otherActions:
-      'Til alt andet, fx +10 min eller eksport, giver nødkoden svaret “Prøv igen senere”.',
+      'Til alt andet, fx +10 min. eller eksport, giver nødkoden svaret “Prøv igen senere”.',
     members:
       'Alle i din kreds og medlemmer i nærheden kan se alarmen på deres egen telefon.',
   },
   note: 'Bavn viser aldrig, om du har en nødkode. En ny erstatter den gamle.',
   choose: 'Vælg en nødkode',
-  remove: 'Brug ingen nødkode',
+  remove: 'Fjern eventuel nødkode',
   saved: {
     title: 'Din nødkode er gemt',
     message:
@@ -43,7 +43,7 @@ export const duress: typeof en.duress = {
   warning: {
     title: '{{name}} bliver måske truet',
     notification:
-      'Alarmen kører stadig. Ring eller skriv ikke til personen. Ring 112.',
+      'Alarmen er stadig aktiv. Ring eller skriv ikke til personen. Ring 112.',
     message:
       'Nødkoden er brugt, så telefonen skjuler alarmen. Ring eller skriv ikke til personen. Ring 112.',
   },

@@ -2,7 +2,7 @@ import type { en } from '../en';
 
 export const history: typeof en.history = {
   empty: {
-    title: 'Her er ikke noget endnu',
+    title: 'Ingen historik endnu',
     message:
       'Når en af dine alarmer er slut, kan du se her, hvad der skete. Optagelsen gemmes i 48 timer, og kun du kan afspille den.',
   },
@@ -36,13 +36,13 @@ export const history: typeof en.history = {
       detail: 'bekræftet af jer begge',
     },
     expired: {
-      title: 'Ikke bekræftet i sikkerhed',
+      title: 'Ikke meldt i sikkerhed',
       detail: 'ingen kontakt i 2 timer',
     },
   },
   safeWith: 'I sikkerhed hos {{name}}',
   trail: {
     title: 'Her var du',
-    summary: 'Din sidste position, kl. {{time}}, var {{coordinates}}.',
+    summary: 'Din seneste position var {{coordinates}} (kl.\u00a0{{time}}).',
   },
 };

@@ -1,7 +1,7 @@
 import type { en } from '../en';
 
 export const join: typeof en.join = {
-  tagline: 'Hjælp fra bekræftede folk tæt på dig',
+  tagline: 'Hjælp fra bekræftede personer nær dig',
   features: {
     identity: {
       title: 'Alle er bekræftet med MitID',

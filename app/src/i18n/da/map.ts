@@ -3,12 +3,12 @@ import type { en } from '../en';
 export const map: typeof en.map = {
   recenter: 'Centrér kortet',
   openInMaps: 'Åbn i kort',
-  openFailed: 'Der kunne ikke åbnes en kort-app.',
+  openFailed: 'Der kunne ikke åbnes en kortapp.',
   noPosition: 'Ingen position endnu',
   veryClose: 'Helt tæt på dig',
   nearPlace: 'Ved {{place}}',
   distanceFromPlace: '{{distance}} fra {{place}}',
   live: 'Live',
   accuracyAndAge: 'Inden for {{accuracy}} · {{age}}',
-  stalePosition: 'Sidst set {{age}}, inden for {{accuracy}}',
+  stalePosition: 'Seneste position {{age}}, inden for {{accuracy}}',
 };

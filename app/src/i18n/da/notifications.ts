@@ -23,8 +23,8 @@ export const notifications: typeof en.notifications = {
       body: 'Begge har bekræftet sikker kontakt. Alarmen er afsluttet.',
     },
     expired: {
-      title: '{{name}} er ikke bekræftet i sikkerhed',
-      body: 'Ingen kontakt i 2 timer, ikke bekræftet i sikkerhed. Ring 112, hvis du er bekymret.',
+      title: '{{name}} er ikke meldt i sikkerhed',
+      body: 'Ingen kontakt i 2 timer, ikke meldt i sikkerhed. Ring 112, hvis du er bekymret.',
     },
   },
   background: {

@@ -2,9 +2,9 @@ import type { en } from '../en';
 
 export const pin: typeof en.pin = {
   deleteDigit: 'Slet det sidste ciffer',
-  digitCount_one: '{{count}} ciffer indtastet',
-  digitCount_other: '{{count}} cifre indtastet',
-  alarmRunning: 'Alarmen kører stadig',
+  digitCount_one: '{{count}} ciffer tastet',
+  digitCount_other: '{{count}} cifre tastet',
+  alarmRunning: 'Alarmen er stadig aktiv',
   forgot: 'Glemt pinkode?',
   wrong_one: 'Forkert pinkode. {{count}} forsøg tilbage.',
   wrong_other: 'Forkert pinkode. {{count}} forsøg tilbage.',
@@ -17,7 +17,7 @@ export const pin: typeof en.pin = {
       'For mange forkerte forsøg. Du kan prøve igen inden for et minut.',
   },
   advice:
-    '4 til 6 cifre. Den afslutter en alarm eller en tur, så vælg en, du husker under pres.',
+    '4 til 6 cifre. Du afslutter alarmer og ture med den, så vælg en, du kan huske under pres.',
   first: {
     title: 'Vælg en pinkode',
     refused:
@@ -25,14 +25,14 @@ export const pin: typeof en.pin = {
   },
   replacement: {
     title: 'Vælg en ny pinkode',
-    refused: 'Pinkoden kunne ikke gemmes. Gå tilbage, og begynd forfra.',
+    refused: 'Pinkoden kunne ikke gemmes. Gå tilbage, og start forfra.',
   },
   duress: {
     title: 'Vælg en nødkode',
     advice:
       '4 til 6 cifre, som du kan huske og ikke kommer til at taste ved en fejl.',
     refused:
-      'Der gik for lang tid. Gå tilbage til Indstillinger, og begynd forfra.',
+      'Der gik for lang tid. Gå tilbage til Indstillinger, og start forfra.',
     notDistinct: 'Det er din sædvanlige pinkode. Start forfra med andre cifre.',
   },
   repeat: {

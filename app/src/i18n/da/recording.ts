@@ -27,7 +27,7 @@ export const recording: typeof en.recording = {
     videoOnly: 'Ingen lyd',
     gaps_one: '1 hul i optagelsen · {{duration}}',
     gaps_other: '{{count}} huller i optagelsen · {{duration}}',
-    failed: 'Denne del kunne ikke afspilles. Tjek din forbindelse.',
+    failed: 'Denne del kunne ikke afspilles. Tjek dit netværk.',
     skip: 'Spring over',
   },
   deletion: {
@@ -45,7 +45,7 @@ export const recording: typeof en.recording = {
     save: 'Gem en kopi',
     preparing: 'Gør kopien klar',
     progress: '{{percent}} % · hold Bavn åben',
-    cancel: 'Annuller kopien',
+    cancel: 'Afbryd kopieringen',
     failed:
       'Kopien kunne ikke laves. Tjek, at der er plads på telefonen, og prøv igen.',
   },

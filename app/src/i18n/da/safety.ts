@@ -28,7 +28,7 @@ export const safety: typeof en.safety = {
     limitReached: 'Du kan ikke sende det signal flere gange under denne alarm.',
     notificationBody: 'Et signal fra alarmen. Tryk for at åbne den.',
     emergencyCall: {
-      none: 'Intet opkald til 112 er meldt',
+      none: 'Intet 112-opkald meldt',
       own: 'Du har ringet 112',
       named: '{{name}} har ringet 112',
       counted_one: 'Nogen har ringet 112',
@@ -37,7 +37,7 @@ export const safety: typeof en.safety = {
   },
   sms: {
     button: 'Send position på sms',
-    body: 'Jeg har brug for hjælp. Ring 112 for mig. Min position kl. {{time}}: {{coordinates}} (inden for {{accuracy}}). {{url}}',
+    body: 'Jeg har brug for hjælp. Ring 112 for mig. Min position kl.\u00a0{{time}}: {{coordinates}} (inden for {{accuracy}}). {{url}}',
     bodyWithoutPosition:
       'Jeg har brug for hjælp. Ring 112 for mig. Min telefon kan ikke finde min position. Jeg er her: ',
     failed: 'Beskeder kunne ikke åbnes. Ring 112, eller skriv selv sms’en.',
@@ -66,7 +66,7 @@ export const safety: typeof en.safety = {
     },
     missing: {
       title: 'Hvis du ikke er meldt i sikkerhed',
-      withCircle: 'Din kreds kan se din sidste position i 30 dage.',
+      withCircle: 'Din kreds kan se din seneste position i 30 dage.',
       emptyCircle: 'Ingen, for din kreds er tom.',
     },
     helping: {
@@ -100,7 +100,7 @@ export const safety: typeof en.safety = {
     },
     blockPinMessage: '{{name}} mister adgangen med det samme.',
     blockOffline:
-      'Der er ikke forbindelse til Bavn, så blokeringen er ikke bekræftet. Prøv igen.',
+      'Der er ingen forbindelse til Bavn, så blokeringen er ikke bekræftet. Prøv igen.',
     doneTitle: '{{name}} er blokeret',
     doneMessage:
       'Personen får ikke besked. Du kan ophæve det i Indstillinger under “Hvem kan se mig”.',

@@ -19,7 +19,7 @@ export const settings: typeof en.settings = {
   },
   language: {
     title: 'Sprog',
-    detail: 'Gælder skærme, oplæste beskeder og notifikationer.',
+    detail: 'Gælder skærme, talebeskeder og notifikationer.',
     unsaved:
       'Ændret på denne telefon. Din konto følger med, når du er online igen.',
     da: 'Dansk',
@@ -30,15 +30,15 @@ export const settings: typeof en.settings = {
     action: 'Log ud',
     title: 'Vil du logge ud af Bavn?',
     message:
-      'Denne telefon kan hverken sende eller modtage alarmer, før du logger på med MitID igen.',
+      'Denne telefon kan hverken sende eller modtage alarmer, før du logger ind med MitID igen.',
   },
   failure: {
-    alarm_active: 'Din alarm er stadig i gang. Afslut den først.',
+    alarm_active: 'Din alarm er stadig aktiv. Afslut den først.',
     walk_active: 'Din tur er stadig i gang. Afslut den først.',
   },
   version: 'Version {{appVersion}}',
   beta: 'Beta',
-  pinTitle: 'Indtast din pinkode',
+  pinTitle: 'Tast din pinkode',
   export: {
     title: 'Eksportér mine data',
     message: 'Få det, Bavn har gemt om dig, samlet i én JSON-fil.',

@@ -21,7 +21,7 @@ export const units: typeof en.units = {
     clockTime: 'HH.mm',
     date: 'd. MMMM',
     dateWithYear: 'd. MMMM yyyy',
-    dateTime: "d. MMMM 'kl.' HH.mm",
+    dateTime: "d. MMMM 'kl.'\u00a0HH.mm",
   },
   directions: {
     north: 'nord',

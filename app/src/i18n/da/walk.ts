@@ -2,7 +2,7 @@ import type { en } from '../en';
 
 export const walk: typeof en.walk = {
   mapPin: 'Punkt på kortet',
-  expectedAt: 'Ventes {{time}}',
+  expectedAt: 'Ventes kl.\u00a0{{time}}',
   followerCount: '{{count}} i din kreds',
   nobodyFollows: {
     title: 'Ingen følger denne tur',
@@ -16,6 +16,7 @@ export const walk: typeof en.walk = {
     ended: 'Ikke meldt i sikkerhed',
   },
   tile: {
+    emptyCircleDetail: 'Ingen følger med',
     startDetail: 'Kredsen følger med',
     nameAndOthers: '{{name}} +{{count}}',
   },
@@ -51,25 +52,25 @@ export const walk: typeof en.walk = {
     notStarted: 'Starten er ikke bekræftet',
   },
   times: {
-    title: 'Tid og margen',
-    arrival: 'Fremme ca. {{time}}',
-    bufferValue: '{{minutes}} min. margen',
-    circleTold: 'kredsen får besked {{time}}',
-    overdueFrom: 'forsinket fra {{time}}',
+    title: 'Tid og buffer',
+    arrival: 'Fremme ca. kl.\u00a0{{time}}',
+    bufferValue: '{{minutes}} min. buffer',
+    circleTold: 'kredsen får besked kl.\u00a0{{time}}',
+    overdueFrom: 'forsinket fra kl.\u00a0{{time}}',
     duration: 'Gåtid',
-    buffer: 'Margen',
-    bufferDetail: 'Du er forsinket efter {{time}}',
+    buffer: 'Buffer',
+    bufferDetail: 'Du er forsinket efter kl.\u00a0{{time}}',
     decrease: '{{label}}: {{minutes}} minutter mindre',
     increase: '{{label}}: {{minutes}} minutter mere',
   },
   active: {
     title: 'Din tur',
-    remaining: '{{duration}} igen',
+    remaining: '{{duration}} tilbage',
     late: '{{duration}} over tid',
     progress: 'Så langt er du nået på ruten',
     sharedWith: 'Deles med {{names}}',
     positionSent: 'Position sendt {{age}}',
-    positionStale: 'De fik sidst din position {{age}}',
+    positionStale: 'Position senest sendt {{age}}',
     noPositionSent: 'Der er ikke sendt en position endnu',
     overdue:
       'Du er forsinket, og Bavn har sendt besked til din kreds. Læg tid til, eller afslut turen, hvis du er okay.',
@@ -111,11 +112,11 @@ export const walk: typeof en.walk = {
     walker: {
       geofence: {
         title: 'Du er fremme',
-        body: 'Din telefon nåede frem kl. {{time}}. Turen deles ikke længere.',
+        body: 'Din telefon nåede frem kl.\u00a0{{time}}. Turen deles ikke længere.',
       },
       pin: {
         title: 'Din tur er afsluttet',
-        body: 'Du afsluttede den med din pinkode kl. {{time}}. Turen deles ikke længere.',
+        body: 'Du afsluttede den med din pinkode kl.\u00a0{{time}}. Turen deles ikke længere.',
       },
       unconfirmed: {
         title: 'Din tur sluttede uden kontakt',
@@ -125,11 +126,11 @@ export const walk: typeof en.walk = {
     follower: {
       geofence: {
         title: '{{name}} er fremme',
-        body: 'Telefonen nåede frem kl. {{time}}.',
+        body: 'Telefonen nåede frem kl.\u00a0{{time}}.',
       },
       pin: {
         title: '{{name}} har meldt sig fremme',
-        body: 'Turen blev afsluttet med pinkode kl. {{time}}.',
+        body: 'Turen blev afsluttet med pinkode kl.\u00a0{{time}}.',
       },
       unconfirmed: {
         title: '{{name}} er ikke meldt i sikkerhed',
@@ -139,12 +140,12 @@ export const walk: typeof en.walk = {
   },
   notification: {
     started: {
-      title: '{{name}} er begyndt at gå',
-      body: 'Turen startede kl. {{time}}. Åbn Bavn for at følge med.',
+      title: '{{name}} har startet en tur',
+      body: 'Turen startede kl.\u00a0{{time}}. Åbn Bavn for at følge med.',
     },
     overdue: {
       title: '{{name}} er forsinket',
-      body: 'Ankomsten var ikke bekræftet kl. {{time}}. Åbn Bavn for at se den seneste position.',
+      body: 'Ankomsten var ikke bekræftet kl.\u00a0{{time}}. Åbn Bavn for at se den seneste position.',
     },
     ownOverdue: {
       title: 'Du er forsinket',
@@ -152,15 +153,15 @@ export const walk: typeof en.walk = {
     },
     extended: {
       title: '{{name}} har lagt tid til',
-      body: 'Pinkoden blev tastet kl. {{time}}, og turen er ikke længere forsinket.',
+      body: 'Pinkoden blev tastet kl.\u00a0{{time}}, og turen er ikke længere forsinket.',
     },
     contactLost: {
-      title: '{{name}} er uden kontakt',
-      body: 'Kl. {{time}} var der ikke kommet en position fra turen i 5 minutter.',
+      title: '{{name}} sender ikke sin position',
+      body: 'Kl.\u00a0{{time}} var der ikke kommet en position fra turen i 5 minutter.',
     },
     contactRestored: {
-      title: '{{name}} har kontakt igen',
-      body: 'Telefonen sendte en position kl. {{time}}.',
+      title: '{{name}} sender sin position igen',
+      body: 'Telefonen sendte en position kl.\u00a0{{time}}.',
     },
   },
 };

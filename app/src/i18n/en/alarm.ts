@@ -58,13 +58,14 @@ export const alarm = {
       'The alarm got through before you stopped. Cancel it with your PIN if you are safe.',
     cancel: 'Cancel with PIN',
     sessionReplaced:
-      'You have signed in on another phone. See your helpers and end the alarm there. This phone keeps sending its position.',
+      'You have logged on with another phone. See your helpers and end the alarm there. This phone keeps sending its position.',
   },
   helper: {
     noPosition: 'On the way · distance unknown',
     arrived: 'Says they are with you',
     code: 'Ask for the code {{code}}',
     confirm: 'Confirm safe with helper',
+    unnamed: 'This helper',
     confirmTitle: 'Are you safe with this helper?',
     confirmMessage:
       '{{name}} must confirm too, and then the alarm ends. Confirm only when you are together.',

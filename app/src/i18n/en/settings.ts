@@ -46,7 +46,7 @@ export const settings = {
       recordings: 'Links to your remaining recordings',
     },
     caution:
-      'The file can show where you have been, so share it with care. The links only work with your own sign-in. To keep a recording, save a copy from History.',
+      'The file can show where you have been, so share it with care. The links only work while you are logged on. To keep a recording, save a copy from History.',
     pinMessage: 'Only you can export your data.',
     submit: 'Export',
     again: 'Export again',

@@ -14,6 +14,7 @@ export const walk = {
     ended: 'Not confirmed safe',
   },
   tile: {
+    emptyCircleDetail: 'Nobody follows yet',
     startDetail: 'Your circle follows',
     nameAndOthers: '{{name}} +{{count}}',
   },
