@@ -2,7 +2,6 @@ import type { Helper } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/useCommand';
 import { formatFailure } from '../../i18n/formatFailure';
-import { formatSubjectName } from '../../i18n/formatName';
 import { confirmContact } from '../../services/alarm/alarmCommands';
 import { Callout } from '../common/Callout';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
@@ -23,7 +22,7 @@ export function ConfirmHelperSheet({ alarmId, helper, onClose }: Props) {
     <ConfirmSheet
       title={t('alarm.helper.confirmTitle')}
       message={t(`alarm.helper.${messageKey}`, {
-        name: formatSubjectName(t, helper.displayName),
+        name: helper.displayName ?? t('alarm.helper.unnamed'),
       })}
       confirmLabel={t('alarm.helper.confirmAnswer')}
       cancelLabel={t('alarm.helper.notYet')}

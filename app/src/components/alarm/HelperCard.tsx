@@ -8,6 +8,7 @@ import {
   WALKING_SPEED_M_PER_S,
 } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -68,9 +69,11 @@ export function HelperCard({ helper, isEmphasized, onConfirm }: Props) {
   const { id, displayName } = helper;
   const name = formatName(t, helper.displayName);
   const hasArrived = helper.state === 'arrived';
+  // The list reorders as helpers move, which must not repeat the announcement.
+  const [wasFirstAtMount] = useState(isEmphasized);
   // Spoken prompts are silent under a screen reader, so the first helper is announced here.
   useAnnouncement(
-    isEmphasized && !hasArrived ? t('prompts.helperComing', { name }) : null,
+    wasFirstAtMount && !hasArrived ? t('prompts.helperComing', { name }) : null,
   );
   useAnnouncement(hasArrived ? `${name}. ${t('alarm.helper.arrived')}` : null);
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReadiness } from '../../hooks/useReadiness';
 import type { ReadinessIssue } from '../../services/readiness/assessReadiness';
 import { Button } from '../common/Button';
@@ -42,6 +43,9 @@ export function ReadinessCard({ isNarrow }: SlotCardLayout) {
   const { issues, textValues } = useReadiness();
   const [issue] = issues;
   const openScreen = () => navigation.navigate('Readiness');
+  useAnnouncement(
+    issues.includes('offline') ? t('readiness.issues.offline.title') : null,
+  );
   return issue ? (
     <IssueCard
       issue={issue}

@@ -10,6 +10,7 @@ import { useFontScale } from '../../theme/textRenderer';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { FontScaleLimit } from '../layout/FontScaleLimit';
 import { Sheet } from '../layout/Sheet';
 import { type AlarmRouteName, HomeAlarmCard } from './HomeAlarmCard';
 import { ReadinessCard } from './ReadinessCard';
@@ -74,14 +75,16 @@ export function TopSlot() {
           title={t('home.more.title')}
           onClose={() => setIsListOpen(false)}
         >
-          {alarmIds.map(alarmId => (
-            <HomeAlarmCard
-              key={alarmId}
-              alarmId={alarmId}
-              isNarrow={isNarrow}
-              onOpen={openAlarm}
-            />
-          ))}
+          <FontScaleLimit region="pinned">
+            {alarmIds.map(alarmId => (
+              <HomeAlarmCard
+                key={alarmId}
+                alarmId={alarmId}
+                isNarrow={isNarrow}
+                onOpen={openAlarm}
+              />
+            ))}
+          </FontScaleLimit>
         </Sheet>
       )}
     </View>

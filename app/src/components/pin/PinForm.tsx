@@ -17,7 +17,7 @@ import { FontScaleLimit } from '../layout/FontScaleLimit';
 import { Keypad, type KeypadAction } from './Keypad';
 import { PinDots } from './PinDots';
 
-/** Window heights, divided by the font scale, from which each part fits. */
+/** Window heights from which each part fits. */
 const MIN_HEIGHT_FOR_LARGE_KEYS = 720;
 const MIN_HEIGHT_FOR_ICON = 800;
 const LARGE_KEY_HEIGHT = 60;
@@ -55,7 +55,7 @@ export function PinForm({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const hasLargeKeys = height / fontScale >= MIN_HEIGHT_FOR_LARGE_KEYS;
+  const hasLargeKeys = height >= MIN_HEIGHT_FOR_LARGE_KEYS;
   const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
 
   function changePin(nextPin: string): void {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAcceptedContacts } from '../../hooks/useAcceptedContacts';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectOwnRunningWalk,
@@ -14,6 +15,8 @@ export function OwnWalkTile() {
   const navigation = useNavigation();
   const walkId = useAppSelector(selectOwnRunningWalkId);
   const walkState = useAppSelector(state => selectOwnRunningWalk(state)?.state);
+  const isCircleEmpty = useAcceptedContacts()?.length === 0;
+  const idleDetailKey = isCircleEmpty ? 'emptyCircleDetail' : 'startDetail';
 
   // A launch, or the end of an alarm, returns to the running walk.
   useEffect(() => {
@@ -28,7 +31,7 @@ export function OwnWalkTile() {
       tone={TONE_BY_WALK_STATUS[walkState ?? 'active']}
       title={t(walkState ? 'walk.active.title' : 'walk.setup.title')}
       detail={t(
-        walkState ? `walk.status.${walkState}` : 'walk.tile.startDetail',
+        walkState ? `walk.status.${walkState}` : `walk.tile.${idleDetailKey}`,
       )}
       isHighlighted={walkState !== undefined}
       onPress={() => navigation.navigate('OwnWalk')}

@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { LiveMap } from '../../components/map/LiveMap';
 import { ReportButton } from '../../components/safety/ReportButton';
-import { formatName } from '../../i18n/formatName';
+import { formatShortName } from '../../i18n/formatName';
 import type { EndedAlarm } from '../../store/slices/alarmsSlice';
 
 interface Props {
@@ -32,7 +32,7 @@ export function ExpiredAlarmView({ alarm, message }: Props) {
   const { displayName } = alarm.sender;
   const title = t('alarm.end.expiredTitle');
   const layout = {
-    header: <TitleBar title={formatName(t, displayName)} />,
+    header: <TitleBar title={formatShortName(t, displayName)} />,
     footer: <EmergencyCallButton />,
   };
 
