@@ -1,8 +1,11 @@
-import type { Walk, WalkState } from '@bavn/protocol';
+import type { Position, Walk, WalkState } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 
 export type WalkStatus = WalkState | 'contactLost';
+
+/** A walk without the fields that change with each position. */
+export type WalkSummary = Omit<Walk, 'lastLocation' | 'batteryLevel'>;
 
 const STATUSES_BY_URGENCY: WalkStatus[] = [
   'ended',
@@ -11,7 +14,10 @@ const STATUSES_BY_URGENCY: WalkStatus[] = [
   'active',
 ];
 
-export function getWalkStatus({ state, isContactLost }: Walk): WalkStatus {
+export function getWalkStatus({
+  state,
+  isContactLost,
+}: WalkSummary): WalkStatus {
   return state === 'active' && isContactLost ? 'contactLost' : state;
 }
 
@@ -29,6 +35,23 @@ export function selectWalk(
   walkId: string | undefined,
 ): Walk | undefined {
   return walkId === undefined ? undefined : state.walks.byId[walkId];
+}
+
+/** Compare results with `shallowEqual`, so that a position re-renders nothing. */
+export function selectWalkSummary(
+  state: RootState,
+  walkId: string | undefined,
+): WalkSummary | undefined {
+  const walk = selectWalk(state, walkId);
+  const positionFields = { lastLocation: undefined, batteryLevel: undefined };
+  return walk && { ...walk, ...positionFields };
+}
+
+export function selectWalkPosition(
+  state: RootState,
+  walkId: string,
+): Position | null {
+  return selectWalk(state, walkId)?.lastLocation ?? null;
 }
 
 export function selectOwnRunningWalk(state: RootState): Walk | undefined {

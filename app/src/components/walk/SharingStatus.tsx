@@ -1,18 +1,23 @@
-import { isPositionStale, type Walk } from '@bavn/protocol';
+import { isPositionStale } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFollowerNames } from '../../i18n/formatFollowerNames';
 import { formatAge } from '../../i18n/formatTime';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectWalkPosition,
+  type WalkSummary,
+} from '../../store/walkSelectors';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
 /** Who follows, and the age of the newest position that the server has confirmed. */
-export function SharingStatus({
-  walk: { followers, lastLocation },
-}: {
-  walk: Walk;
-}) {
+export function SharingStatus({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
+  const { followers } = walk;
+  const lastLocation = useAppSelector(state =>
+    selectWalkPosition(state, walk.id),
+  );
   const nowMs = useServerTime();
   if (followers.length === 0) {
     return (

@@ -1,26 +1,33 @@
-import { MINUTE_MS, type Walk } from '@bavn/protocol';
+import { MINUTE_MS } from '@bavn/protocol';
 import { useGetWalkTrailQuery } from '../../api/walksApi';
 import { useIsPositionStale } from '../../hooks/useIsPositionStale';
 import { splitPath } from '../../services/walk/routeProgress';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectWalkPosition,
+  type WalkSummary,
+} from '../../store/walkSelectors';
 import { LiveMap } from '../map/LiveMap';
 import { getDestinationMarkers } from './walkMarkers';
 
 /** Where the walker has really been, and the rest of the planned route. */
-export function TrailMap({ walk }: { walk: Walk }) {
-  const { lastLocation, state } = walk;
+export function TrailMap({ walk }: { walk: WalkSummary }) {
+  const lastLocation = useAppSelector(state =>
+    selectWalkPosition(state, walk.id),
+  );
   const { data: trail = [] } = useGetWalkTrailQuery(walk.id, {
     pollingInterval: walk.endedAt ? 0 : MINUTE_MS / 2,
     refetchOnMountOrArgChange: true,
   });
   const isStale = useIsPositionStale(lastLocation, 'walk');
   const markers = getDestinationMarkers(walk.destination);
-  if (lastLocation && state !== 'arrived') {
+  if (lastLocation && walk.state !== 'arrived') {
     markers.push({
       id: 'walker',
-      kind: state === 'active' ? 'walker' : 'overdueWalker',
+      kind: walk.state === 'active' ? 'walker' : 'overdueWalker',
       position: lastLocation,
       displayName: walk.walker.displayName,
-      isStale: isStale && state === 'active',
+      isStale: isStale && walk.state === 'active',
     });
   }
   return (

@@ -1,14 +1,14 @@
-import type { Walk } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFacts } from '../../i18n/formatList';
 import { formatClockTime, formatEstimate } from '../../i18n/formatTime';
+import type { WalkSummary } from '../../store/walkSelectors';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 
 /** The time left, the arrival time and the deadline. */
-export function WalkCountdown({ walk }: { walk: Walk }) {
+export function WalkCountdown({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isCompact = useIsCompactScreen();

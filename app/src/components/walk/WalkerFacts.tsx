@@ -1,9 +1,15 @@
-import { getDistanceM, type Walk } from '@bavn/protocol';
+import { getDistanceM } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { useIsPositionStale } from '../../hooks/useIsPositionStale';
 import { useNearestPlace } from '../../hooks/useNearestPlace';
 import { formatCoordinates, formatDistance } from '../../i18n/formatDistance';
 import { formatNearestPlace } from '../../i18n/formatPlace';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectWalk,
+  selectWalkPosition,
+  type WalkSummary,
+} from '../../store/walkSelectors';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -13,9 +19,15 @@ import { PositionAgeText } from '../map/PositionAge';
 const LOW_BATTERY_LEVEL = 0.15;
 
 /** The facts of the map as text that can be read to 112, and the battery level. */
-export function WalkerFacts({ walk }: { walk: Walk }) {
+export function WalkerFacts({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
-  const { lastLocation, destination, batteryLevel } = walk;
+  const { destination } = walk;
+  const lastLocation = useAppSelector(state =>
+    selectWalkPosition(state, walk.id),
+  );
+  const batteryLevel = useAppSelector(
+    state => selectWalk(state, walk.id)?.batteryLevel ?? null,
+  );
   const place = useNearestPlace(lastLocation);
   const isStale = useIsPositionStale(lastLocation, 'walk');
   return (

@@ -1,11 +1,11 @@
-import type { Walk } from '@bavn/protocol';
 import { splitPath } from '../../services/walk/routeProgress';
 import { useAppSelector } from '../../store/hooks';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
+import type { WalkSummary } from '../../store/walkSelectors';
 import { LiveMap } from '../map/LiveMap';
 import { getDestinationMarkers, getOwnMarkers } from './walkMarkers';
 
-export function WalkerMap({ walk }: { walk: Walk }) {
+export function WalkerMap({ walk }: { walk: WalkSummary }) {
   const position = useAppSelector(selectLatestFix);
   const { passedPath, remainingPath } = splitPath(walk.path, position);
   return (

@@ -1,4 +1,4 @@
-import { type Walk, WALK_EXTENSION_MIN } from '@bavn/protocol';
+import { WALK_EXTENSION_MIN } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +15,10 @@ import { WalkCountdown } from '../../components/walk/WalkCountdown';
 import { WalkerMap } from '../../components/walk/WalkerMap';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
+import type { WalkSummary } from '../../store/walkSelectors';
 import { space } from '../../theme/metrics';
 
-export function ActiveWalkView({ walk }: { walk: Walk }) {
+export function ActiveWalkView({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

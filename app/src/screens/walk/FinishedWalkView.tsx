@@ -1,4 +1,3 @@
-import type { Walk } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
@@ -10,13 +9,14 @@ import { TrailMap } from '../../components/walk/TrailMap';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDate } from '../../i18n/formatTime';
 import { formatWalkResult } from '../../i18n/formatWalkResult';
+import type { WalkSummary } from '../../store/walkSelectors';
 
 /** How a walk finished, with its trail for as long as the reader may see it. */
 export function FinishedWalkView({
   walk,
   endedAt,
 }: {
-  walk: Walk;
+  walk: WalkSummary;
   endedAt: string;
 }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import type { Walk } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { MemberHeadline } from '../../components/common/MemberHeadline';
@@ -12,11 +11,11 @@ import { WalkerFacts } from '../../components/walk/WalkerFacts';
 import { TONE_BY_WALK_STATUS } from '../../components/walk/walkStatusTones';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDate } from '../../i18n/formatTime';
-import { getWalkStatus } from '../../store/walkSelectors';
+import { getWalkStatus, type WalkSummary } from '../../store/walkSelectors';
 import { space } from '../../theme/metrics';
 
 /** A running walk, or one that ended without being confirmed safe. */
-export function FollowedWalkView({ walk }: { walk: Walk }) {
+export function FollowedWalkView({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
   const { displayName } = walk.walker;
   const status = getWalkStatus(walk);

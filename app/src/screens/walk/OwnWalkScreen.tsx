@@ -1,6 +1,10 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../store/hooks';
-import { selectOwnRunningWalkId, selectWalk } from '../../store/walkSelectors';
+import {
+  selectOwnRunningWalkId,
+  selectWalkSummary,
+} from '../../store/walkSelectors';
 import { WalkSetupView } from './WalkSetupView';
 import { WalkView } from './WalkView';
 
@@ -11,6 +15,9 @@ export function OwnWalkScreen() {
   if (runningWalkId && runningWalkId !== shownWalkId) {
     setShownWalkId(runningWalkId);
   }
-  const walk = useAppSelector(state => selectWalk(state, shownWalkId));
+  const walk = useAppSelector(
+    state => selectWalkSummary(state, shownWalkId),
+    shallowEqual,
+  );
   return walk ? <WalkView walk={walk} /> : <WalkSetupView />;
 }

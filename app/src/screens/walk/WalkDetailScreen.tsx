@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
@@ -9,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { fetchWalk } from '../../services/walk/walkCommands';
 import { selectReceivedAlarms } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectWalk } from '../../store/walkSelectors';
+import { selectWalkSummary } from '../../store/walkSelectors';
 import { WalkView } from './WalkView';
 
 export function WalkDetailScreen({
@@ -18,7 +19,10 @@ export function WalkDetailScreen({
 }: ScreenProps<'WalkDetail'>) {
   const { walkId } = route.params;
   const { t } = useTranslation();
-  const walk = useAppSelector(state => selectWalk(state, walkId));
+  const walk = useAppSelector(
+    state => selectWalkSummary(state, walkId),
+    shallowEqual,
+  );
   const query = useFetchOnMount(fetchWalk, walkId);
   const [walkerId, setWalkerId] = useState(walk?.walker.id);
   if (walk && walk.walker.id !== walkerId) {
