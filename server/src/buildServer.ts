@@ -45,7 +45,11 @@ export async function buildServer(dependencies: ServerDependencies) {
     log.warn({ err }, 'database connection lost');
   const db = connectDatabase(databaseUrl, logConnectionError, poolSize);
   const sosDb = connectReservedDatabase(databaseUrl, logConnectionError);
-  const locationDb = connectReservedDatabase(databaseUrl, logConnectionError);
+  const locationDb = connectReservedDatabase(
+    databaseUrl,
+    logConnectionError,
+    poolSize,
+  );
   const recipientDb = connectReservedDatabase(databaseUrl, logConnectionError);
   const hub = new Hub(databaseUrl, db, log);
   const backgroundTasks = new BackgroundTasks(log);

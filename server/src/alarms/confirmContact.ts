@@ -5,7 +5,8 @@ import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
 import { lockActiveAlarm } from './lockActiveAlarm';
-import { getAlarm, readReceivedAlarms } from './readAlarms';
+import { getAlarm } from './readAlarms';
+import { readReceivedAlarms } from './readReceivedAlarms';
 import { scheduleSenderUpdate } from './scheduleUpdates';
 
 interface Confirmation {
@@ -83,8 +84,9 @@ async function publishPairing(
   helperKey: number,
 ): Promise<void> {
   scheduleSenderUpdate(context, alarmId);
-  const [alarm] = await readReceivedAlarms(context, helperKey, {
-    'alarms.id': alarmId,
+  const [alarm] = await readReceivedAlarms(context, {
+    memberKey: helperKey,
+    alarmId,
   });
   if (alarm) {
     context.hub.publish([helperKey], { type: 'response.updated', alarm });

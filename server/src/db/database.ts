@@ -100,11 +100,12 @@ export function connectDatabase(
 export function connectReservedDatabase(
   databaseUrl: string,
   onConnectionError: ErrorListener,
+  poolSize = RESERVED_POOL_SIZE,
 ): Database {
   return createDatabase({
     ...createTimeoutOptions(RESERVED_QUERY_TIMEOUT_MS),
     connectionString: databaseUrl,
-    max: RESERVED_POOL_SIZE,
+    max: poolSize,
     idleTimeoutMillis: 0,
     shouldPrepareStatements: true,
     // A plan that was made while a table was empty must still use its indexes.

@@ -1,5 +1,9 @@
 import type { ServerContext } from '../context';
-import { type Caller, findCaller } from '../identity/sessions';
+import {
+  type Caller,
+  findCaller,
+  findCallerInBatch,
+} from '../identity/sessions';
 import type { HttpServer } from './createHttpServer';
 import { RequestError } from './RequestError';
 
@@ -29,8 +33,10 @@ export function registerAuthentication(
       return;
     }
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    const lookUpCaller =
+      pool === 'recipientDb' ? findCallerInBatch : findCaller;
     const caller = token
-      ? await findCaller({ ...context, db: context[pool] }, token)
+      ? await lookUpCaller({ db: context[pool] }, token)
       : undefined;
     if (!caller || (caller.isUploadOnly && access !== 'upload')) {
       throw new RequestError(

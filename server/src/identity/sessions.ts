@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { batchCalls } from '../db/batchCalls';
+import type { Database } from '../db/database';
 import { createToken, hashToken } from './tokens';
 
 /** The authenticated member and session behind a request or a socket. */
@@ -22,19 +25,32 @@ export async function createSession(
   return token;
 }
 
-export function findCaller(
-  { db }: ServerContext,
+async function readCallersByToken(db: Database, tokens: readonly string[]) {
+  const { rows } = await sql<Caller & { index: number }>`
+    SELECT ordinality::integer - 1 AS index,
+      members.id AS member_id, member_key, sessions.id AS session_id, is_upload_only
+    FROM unnest(${tokens.map(hashToken)}::bytea[]) WITH ORDINALITY AS tokens (token_hash)
+    JOIN sessions USING (token_hash)
+    JOIN members ON key = member_key
+  `.execute(db);
+  return new Map(rows.map(({ index, ...caller }) => [tokens[index], caller]));
+}
+
+const readCallersInBatch = batchCalls(readCallersByToken);
+
+export async function findCaller(
+  { db }: Pick<ServerContext, 'db'>,
   token: string,
 ): Promise<Caller | undefined> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.key', 'sessions.memberKey')
-    .select([
-      'members.id as memberId',
-      'memberKey',
-      'sessions.id as sessionId',
-      'isUploadOnly',
-    ])
-    .where('tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+  const callersByToken = await readCallersByToken(db, [token]);
+  return callersByToken.get(token);
+}
+
+/** Cheaper than `findCaller` for concurrent requests, but may wait for the previous batch. */
+export async function findCallerInBatch(
+  { db }: Pick<ServerContext, 'db'>,
+  token: string,
+): Promise<Caller | undefined> {
+  const callersByToken = await readCallersInBatch(db, token);
+  return callersByToken.get(token);
 }

@@ -5,6 +5,12 @@ const MAX_BUFFERED_BYTES = 512 * 1024;
 export const MAX_SOCKETS_PER_MEMBER = 8;
 const MAX_IDLE_HEARTBEATS = 2;
 const TEXT_FRAME = { binary: false };
+/** These frames carry their own time, so another frame may overtake them. */
+const LOW_PRIORITY_TYPES: ServerFrame['type'][] = [
+  'location.updated',
+  'alarm.updated',
+];
+const LOW_PRIORITY_SLICE_SIZE = 100;
 
 export interface Connection {
   id: string;
@@ -70,18 +76,17 @@ export class LocalSockets {
     return [...this.idleHeartbeatCounts.keys()];
   }
 
-  send(memberKeys: Iterable<number>, frame: ServerFrame): void {
+  send(memberKeys: readonly number[], frame: ServerFrame): void {
     const payload = encodeFrame(frame);
-    for (const memberKey of memberKeys) {
-      for (const { socket } of this.connectionsByMemberKey.get(memberKey) ??
-        []) {
-        sendPayload(socket, payload);
-      }
+    if (LOW_PRIORITY_TYPES.includes(frame.type)) {
+      this.sendInSlices(memberKeys, payload);
+    } else {
+      this.sendToMembers(memberKeys, payload);
     }
   }
 
   broadcast(frame: ServerFrame): void {
-    this.send(this.connectionsByMemberKey.keys(), frame);
+    this.send([...this.connectionsByMemberKey.keys()], frame);
   }
 
   /** Call once per heartbeat. Pings after one idle interval and terminates after two. */
@@ -93,6 +98,24 @@ export class LocalSockets {
       } else if (idleCount > 0) {
         connection.socket.ping();
       }
+    }
+  }
+
+  private sendToMembers(memberKeys: readonly number[], payload: Buffer): void {
+    for (const memberKey of memberKeys) {
+      for (const { socket } of this.connectionsByMemberKey.get(memberKey) ??
+        []) {
+        sendPayload(socket, payload);
+      }
+    }
+  }
+
+  /** Yields to the event loop between slices, so that a new alarm does not wait for the rest. */
+  private sendInSlices(memberKeys: readonly number[], payload: Buffer): void {
+    this.sendToMembers(memberKeys.slice(0, LOW_PRIORITY_SLICE_SIZE), payload);
+    const remainingKeys = memberKeys.slice(LOW_PRIORITY_SLICE_SIZE);
+    if (remainingKeys.length > 0) {
+      setImmediate(() => this.sendInSlices(remainingKeys, payload));
     }
   }
 }

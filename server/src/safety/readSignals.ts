@@ -4,7 +4,7 @@ import {
   type SignalKind,
   type SignalTotal,
 } from '@bavn/protocol';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 const MAX_LISTED_HELPER_SIGNALS = 20;
 
@@ -19,7 +19,7 @@ export const signalTotals = sql<SignalTotal[] | null>`(
   FROM signal_totals WHERE alarm_id = alarms.id AND alarms.state = 'active' AND count > 0
 )`;
 
-export function selectSentSignalKinds(memberKey: number) {
+export function selectSentSignalKinds(memberKey: RawBuilder<number>) {
   return sql<SignalKind[] | null>`(
     SELECT array_agg(kind ORDER BY kind) FROM signals
     WHERE member_key = ${memberKey} AND alarm_id = alarms.id

@@ -1,7 +1,9 @@
 import { type Coordinates, offsetCoordinates, SECOND_MS } from '@bavn/protocol';
 import { expect, test } from 'vitest';
+import { readReceivedAlarms } from '../../src/alarms/readReceivedAlarms';
 import { writePresencesAndRematch } from '../../src/alarms/rematch';
 import { applyResponse } from '../../src/alarms/responses';
+import { findCallerInBatch } from '../../src/identity/sessions';
 import {
   type PresenceReport,
   upsertPresences,
@@ -118,4 +120,38 @@ test('name-protected helpers in one batch get different codes', async () => {
 
   const { helpers } = await readAlarm(sender);
   expect(helpers[0].helperCode).not.toBe(helpers[1].helperCode);
+});
+
+test('a batch of reads returns each member her own view, or none', async () => {
+  const { alarm, helper, contact } = await createAlarmScenario(server);
+  const stranger = await createMember(server);
+
+  const results = await Promise.all(
+    [helper, stranger, contact].map(({ key }) =>
+      readReceivedAlarms(context, { memberKey: key, alarmId: alarm.id }),
+    ),
+  );
+
+  expect(results).toMatchObject([
+    [{ role: 'nearby' }],
+    [],
+    [{ role: 'circle' }],
+  ]);
+});
+
+test('a batch of token lookups returns each token its own caller, or none', async () => {
+  const first = await createMember(server);
+  const second = await createMember(server);
+
+  const callers = await Promise.all(
+    [second.token, 'unknown', first.token].map(token =>
+      findCallerInBatch(context, token),
+    ),
+  );
+
+  expect(callers.map(caller => caller?.memberId)).toEqual([
+    second.id,
+    undefined,
+    first.id,
+  ]);
 });
