@@ -63,9 +63,9 @@ export function startPracticeService(runtime: Runtime): Unsubscribe {
     }),
     runtime.startListening({
       actionCreator: practiceStepChanged,
-      effect(_action, { getState, getOriginalState }) {
-        const previousStep = selectPracticeStep(getOriginalState());
-        const step = selectPracticeStep(getState());
+      effect(_action, listener) {
+        const previousStep = selectPracticeStep(listener.getOriginalState());
+        const step = selectPracticeStep(listener.getState());
         if (previousStep === 'hold' && step === 'alarm') {
           playCue(runtime, {
             haptic: 'sent',
