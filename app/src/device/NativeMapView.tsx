@@ -116,12 +116,15 @@ export function NativeMapView({
         ))}
         {markers.map((marker, index) => (
           <Marker
-            key={marker.id}
+            // Android draws the view into a bitmap, and redraws it only after
+            // a layout change. A change of color needs a new marker.
+            key={`${marker.id}:${marker.appearanceKey}`}
             coordinate={toLatLng(marker.position)}
             anchor={CENTER_ANCHOR}
             zIndex={index}
           >
-            {marker.view}
+            {/* The marker takes its size from its first native child. */}
+            <View collapsable={false}>{marker.view}</View>
           </Marker>
         ))}
       </MapView>

@@ -6,6 +6,8 @@ export interface MapMarker {
   position: Coordinates;
   /** Rendered centered on `position`. It must not depend on React context. */
   view: ReactElement;
+  /** Changes whenever `view` renders differently. */
+  appearanceKey: string;
 }
 
 export interface MapLine {

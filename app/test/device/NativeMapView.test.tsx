@@ -1,20 +1,37 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { type Ref, useImperativeHandle } from 'react';
+import { type Ref, useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import type MapView from 'react-native-maps';
-import type { MapViewProps as LibraryProps } from 'react-native-maps';
+import type {
+  MapMarkerProps,
+  MapViewProps as LibraryProps,
+} from 'react-native-maps';
 import { NativeMapView } from '../../src/device/NativeMapView';
 import type { MapViewProps } from '../../src/ports/map';
 
-jest.mock('react-native-maps', () => MockMapView);
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: MockMapView,
+  Marker: MockMarker,
+}));
 
 const map: jest.Mocked<Pick<MapView, 'fitToCoordinates'>> = {
   fitToCoordinates: jest.fn(),
 };
 
-function MockMapView({ ref }: LibraryProps & { ref: Ref<typeof map> }) {
+const onMarkerMount = jest.fn();
+
+function MockMapView({
+  ref,
+  children,
+}: LibraryProps & { ref: Ref<typeof map> }) {
   useImperativeHandle(ref, () => map);
-  return <View testID="map" />;
+  return <View testID="map">{children}</View>;
+}
+
+function MockMarker({ children }: MapMarkerProps) {
+  useEffect(() => void onMarkerMount(), []);
+  return children;
 }
 
 const props: MapViewProps = {
@@ -77,3 +94,26 @@ test('does not fit when the insets leave no room', () => {
 
   expect(map.fitToCoordinates).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['appearance', { appearanceKey: 'stale' }, 1],
+  ['position', { position: { lat: 55.69, lng: 12.57 } }, 0],
+])(
+  'a change of %s (%j) remounts a marker %i times',
+  (_name, change, expected) => {
+    const marker = {
+      id: 'helper',
+      position: { lat: 55.68, lng: 12.57 },
+      view: <View />,
+      appearanceKey: 'live',
+    };
+    render(<NativeMapView {...props} markers={[marker]} />);
+    onMarkerMount.mockClear();
+
+    screen.rerender(
+      <NativeMapView {...props} markers={[{ ...marker, ...change }]} />,
+    );
+
+    expect(onMarkerMount).toHaveBeenCalledTimes(expected);
+  },
+);

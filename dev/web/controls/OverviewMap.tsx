@@ -42,6 +42,7 @@ export function OverviewMap({ devices, selectedDevice, onPress }: Props) {
         isSelected={device === selectedDevice}
       />
     ),
+    appearanceKey: String(device === selectedDevice),
   }));
   return (
     <div className="overview-map">

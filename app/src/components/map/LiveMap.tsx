@@ -86,6 +86,7 @@ export function LiveMap({
             id,
             position,
             view: <MarkerView {...appearance} />,
+            appearanceKey: JSON.stringify(appearance),
           }))}
           lines={lines.map(({ id, path, isDotted = false, isMuted }) => ({
             id,
