@@ -54,6 +54,14 @@ describe('Android', () => {
     return permissions;
   }
 
+  test('starts every check without waiting for another', async () => {
+    const statuses = createPermissions().checkAll();
+    const initialCallCount = library.check.mock.calls.length;
+    await statuses;
+
+    expect(library.check).toHaveBeenCalledTimes(initialCallCount);
+  });
+
   test('requests fine and coarse location together', async () => {
     await createPermissions().request('location');
 

@@ -50,21 +50,36 @@ export function createAndroidPermissions(): Permissions {
   }
 
   async function checkAll(): Promise<PermissionStatuses> {
-    const location = await checkStatus(ANDROID.ACCESS_COARSE_LOCATION);
-    const background = await check(ANDROID.ACCESS_BACKGROUND_LOCATION);
-    const notifications = await checkNotifications();
-    const isBatteryRestricted = await notifee.isBatteryOptimizationEnabled();
+    // Concurrent, because the foreground service waits for the result and must
+    // start before the phone is locked.
+    const [
+      location,
+      preciseLocation,
+      background,
+      notifications,
+      microphone,
+      camera,
+      isBatteryRestricted,
+    ] = await Promise.all([
+      checkStatus(ANDROID.ACCESS_COARSE_LOCATION),
+      checkStatus(ANDROID.ACCESS_FINE_LOCATION),
+      check(ANDROID.ACCESS_BACKGROUND_LOCATION),
+      checkNotifications(),
+      checkStatus(ANDROID.RECORD_AUDIO),
+      checkStatus(ANDROID.CAMERA),
+      notifee.isBatteryOptimizationEnabled(),
+    ]);
     return {
       location,
-      preciseLocation: await checkStatus(ANDROID.ACCESS_FINE_LOCATION),
+      preciseLocation,
       // Before Android 10, the location permission includes the background.
       backgroundLocation:
         background === 'unavailable' || location !== 'granted'
           ? location
           : resolveStatus(ANDROID.ACCESS_BACKGROUND_LOCATION, background),
       notifications: resolveStatus('notifications', notifications.status),
-      microphone: await checkStatus(ANDROID.RECORD_AUDIO),
-      camera: await checkStatus(ANDROID.CAMERA),
+      microphone,
+      camera,
       unrestrictedBattery: isBatteryRestricted ? 'blocked' : 'granted',
     };
   }
