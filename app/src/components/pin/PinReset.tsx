@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeCondition } from '../../hooks/useTimeCondition';
 import { useAppSelector } from '../../store/hooks';
@@ -16,11 +18,18 @@ interface Props {
 /** The steps for a forgotten PIN: a broker sign-in, then a new PIN. */
 export function PinReset({ onCancel, onSaved }: Props) {
   const { t } = useTranslation();
+  const navigation = useContext(NavigationContext);
   const grant = useAppSelector(state => state.pin.resetGrant);
   const isGranted = useTimeCondition(
     nowMs => grant !== null && nowMs < Date.parse(grant.expiresAt),
   );
   const header = <PinHeader onBack={onCancel} />;
+
+  // Android's Back and the iOS swipe gesture bypass the header's button.
+  useEffect(
+    () => navigation?.addListener('beforeRemove', onCancel),
+    [navigation, onCancel],
+  );
 
   if (isGranted) {
     return <NewPinForm header={header} kind="replacement" onSaved={onSaved} />;

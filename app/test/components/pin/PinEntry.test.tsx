@@ -2,6 +2,7 @@ import { HOUR_MS, PIN_LOCKOUT_MS, SECOND_MS } from '@bavn/protocol';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PinEntry } from '../../../src/components/pin/PinEntry';
@@ -11,6 +12,7 @@ import { requestPinGrant } from '../../../src/services/pin/savePin';
 import { createDeviceWithBroker } from '../../support/brokerDevice';
 import { createErrorResponse } from '../../support/fakeHttpServer';
 import { choosePin, pressText, typePin } from '../../support/pinPad';
+import { renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/testDevice';
 
 const ALREADY_TRIED = 'You have already tried that.';
@@ -149,6 +151,22 @@ describe('Forgot PIN', () => {
     expect(http.getRequestBodies('PUT /me/pin')).toEqual([{ pin: '2580' }]);
     expect(store.getState().credentials.token).toBe('session-token');
     expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('discards the grant on the hardware Back button', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const runtime = await createDeviceWithBroker().launchSignedIn();
+    await renderApp(runtime);
+    await pressText('Settings');
+    await pressText('Change PIN');
+    await pressText('Forgot PIN?');
+    await pressText('Log on with MitID');
+    expect(runtime.store.getState().pin.resetGrant).not.toBeNull();
+
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+    act(() => void handleBackPress());
+
+    expect(runtime.store.getState().pin.resetGrant).toBeNull();
   });
 
   test('lifts the lock', async () => {
