@@ -62,6 +62,12 @@ export function useIssueAction(issue: ReadinessIssue): IssueAction | undefined {
         label: t('readiness.actions.addContact'),
         onPress: () => navigation.navigate('AddContact'),
       };
+    case 'backgroundLocation':
+      // That screen shows the disclosure, which must precede the system prompt.
+      return {
+        label: t('readiness.actions.allow'),
+        onPress: () => navigation.navigate('Permissions'),
+      };
     default:
       // Android reports `requestable` even when it shows no further prompt.
       return statuses?.[issue] === 'requestable' && !deniedNames.includes(issue)

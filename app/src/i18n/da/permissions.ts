@@ -32,7 +32,7 @@ export const permissions: typeof en.permissions = {
     preciseLocation:
       'Uden din nøjagtige placering kan hjælpere blive sendt flere kilometer forkert.',
     backgroundLocation:
-      'Uden “Altid” får du ikke alarmer i nærheden, og din kreds kan ikke følge din tur, når appen er lukket.',
+      'Med “Altid” indsamler Bavn din placering, også når appen er lukket eller ikke i brug. Så får du alarmer i nærheden og kan findes under en alarm, på en tur og på vej for at hjælpe.',
     notifications:
       'Du opdager først en alarm eller en forsinket tur, når du åbner Bavn.',
     microphone: 'Din alarm virker stadig, men der optages ingen lyd.',

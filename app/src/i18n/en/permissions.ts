@@ -31,7 +31,7 @@ export const permissions = {
     preciseLocation:
       'Without your precise location, helpers may be sent kilometres from where you are.',
     backgroundLocation:
-      'Without “Always”, you miss alarms nearby and your circle loses sight of your walk when the app is closed.',
+      'With “Always”, Bavn collects your location even when the app is closed or not in use: to tell you about alarms nearby, and to show where you are in an alarm, on a walk or on your way to help.',
     notifications:
       'You only find out about an alarm or an overdue walk when you open Bavn.',
     microphone: 'Your alarm still works, but no sound is recorded.',

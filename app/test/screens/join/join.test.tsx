@@ -88,7 +88,7 @@ describe('Permissions', () => {
       backgroundLocation: 'requestable',
     });
     await pressText('Continue');
-    expect(screen.getByText(/Without “Always”/)).toBeOnTheScreen();
+    expect(screen.getByText(/collects your location/)).toBeOnTheScreen();
     await pressText('Continue');
     expect(jest.mocked(permissions.request).mock.calls).toEqual([
       ['location'],
@@ -109,6 +109,18 @@ describe('Permissions', () => {
       expect(permissions.openSettings).toHaveBeenCalledWith('camera');
     },
   );
+
+  test('explains "Always" again when Home offers to allow it', async () => {
+    await renderPermissions(
+      { backgroundLocation: 'requestable' },
+      'requestable',
+    );
+    await pressText('Continue');
+    await pressText('Done');
+    await pressText('Only while Bavn is open');
+    fireEvent.press(screen.getByLabelText('Allow: Only while Bavn is open'));
+    expect(screen.getByText(/collects your location/)).toBeOnTheScreen();
+  });
 
   test('leads to Home after a denial', async () => {
     await renderPermissions({ location: 'requestable' }, 'requestable');
