@@ -17,7 +17,9 @@ export function QueryStatus({ query }: Props) {
   if (!query.error) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessible
+        // The native spinner ignores aria-label.
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={palette.action}
         style={styles.spinner}

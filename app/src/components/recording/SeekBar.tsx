@@ -66,7 +66,8 @@ export function SeekBar({ timeline, positionMs, onSeek, onStep }: Props) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" sets no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t('recording.player.position')}
           aria-valuemin={0}
           aria-valuemax={Math.floor(durationMs / SECOND_MS)}

@@ -35,7 +35,9 @@ function RadiusSlider({ radiusKm, onChange }: SliderProps) {
   return (
     <>
       <Slider
-        aria-label={t('settings.radius.slider')}
+        // The native slider ignores aria-* props.
+        accessibilityLabel={t('settings.radius.slider')}
+        accessibilityValue={{ text: formatDistance(t, radiusM) }}
         aria-valuemin={MIN_RADIUS_M}
         aria-valuemax={MAX_RADIUS_M}
         aria-valuenow={radiusM}
