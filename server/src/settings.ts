@@ -36,7 +36,11 @@ const queryStringSchema = z
   .regex(/^([\w.-]+=[^&]+(&|$))*$/, 'must have the form name=value&name=value')
   .transform(query => Object.fromEntries(new URLSearchParams(query)));
 
-const portSchema = z.coerce.number().int().min(0).max(65_535);
+const portSchema = z.coerce
+  .number('must be a port number')
+  .int()
+  .min(0)
+  .max(65_535);
 
 const proxyListSchema = wordListSchema.pipe(
   z.array(
