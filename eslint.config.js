@@ -14,7 +14,19 @@ export default defineConfig(
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
   },
-  { rules: { eqeqeq: 'error', curly: 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      curly: 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'The index loads every function. Import date-fns/FUNCTION.',
+        },
+      ],
+    },
+  },
   {
     files: ['{app,dev}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

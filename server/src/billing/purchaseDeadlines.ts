@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@bavn/protocol';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { VerifiedPurchase } from '../dependencies';
 
 const OPEN_ENDED = new Date('9999-01-01T00:00:00Z');

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@bavn/protocol';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import { commitPurchaseChange } from './commitPurchaseChange';

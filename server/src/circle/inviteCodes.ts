@@ -6,7 +6,7 @@ import {
   INVITE_CODE_LIFETIME_MS,
   type InviteCode,
 } from '@bavn/protocol';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';

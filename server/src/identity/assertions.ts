@@ -1,5 +1,5 @@
 import type { AssertionRequest, Language } from '@bavn/protocol';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { jwtVerify, SignJWT } from 'jose';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';

@@ -1,5 +1,5 @@
 import { type Language, languageSchema } from '@bavn/protocol';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { EncryptJWT, jwtDecrypt } from 'jose';
 import { z } from 'zod';
 import type { ServerContext } from '../context';

@@ -1,5 +1,5 @@
 import { RECORDING_RETENTION_MS } from '@bavn/protocol';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { expressionBuilder } from 'kysely';
 import type { Tables } from '../db/database';
 

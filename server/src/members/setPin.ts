@@ -4,7 +4,7 @@ import type {
   PinGrant,
   PinGrantRequest,
 } from '@bavn/protocol';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { findActiveAlarm } from '../alarms/findActiveAlarm';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';

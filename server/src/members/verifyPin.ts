@@ -1,5 +1,5 @@
 import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MS } from '@bavn/protocol';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ServerContext } from '../context';
 import { createTryLaterError, RequestError } from '../http/RequestError';
 import { comparePin } from './pinHash';

@@ -1,5 +1,6 @@
 import { RECORDING_RETENTION_MS, SECOND_MS } from '@bavn/protocol';
-import { differenceInSeconds, subMilliseconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import { Gauge } from 'prom-client';
 import type { ServerContext } from '../context';

@@ -1,5 +1,5 @@
 import { RECORDING_RETENTION_MS } from '@bavn/protocol';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { getMediaAgeMs, listAlarmDirectories, removeMedia } from './mediaFiles';

@@ -8,7 +8,9 @@ import {
   type MediaKind,
   RECORDING_RETENTION_MS,
 } from '@bavn/protocol';
-import { addMilliseconds, clamp, subMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { clamp } from 'date-fns/clamp';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import { postponeAlarmExpiry } from '../alarms/postponeAlarmExpiry';
 import type { ServerContext } from '../context';

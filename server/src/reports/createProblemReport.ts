@@ -1,5 +1,5 @@
 import { DAY_MS, type ProblemReportRequest } from '@bavn/protocol';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 

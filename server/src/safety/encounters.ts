@@ -3,7 +3,7 @@ import {
   type BlockCandidate,
   type HelperList,
 } from '@bavn/protocol';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import { wasAlerted } from '../alarms/recipients';
 import type { ServerContext } from '../context';

@@ -1,5 +1,6 @@
 import { type Position, WALK_CONTACT_TIMEOUT_MS } from '@bavn/protocol';
-import { differenceInMilliseconds, max } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { max } from 'date-fns/max';
 import { hasVisibleAlarm } from '../alarms/findActiveAlarm';
 import { listAcceptedContacts } from '../circle/readCircle';
 import type { ServerContext } from '../context';

@@ -1,5 +1,6 @@
 import { type Walk, WALK_EXTENSION_MIN } from '@bavn/protocol';
-import { addMinutes, max } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 import { hasVisibleAlarm } from '../alarms/findActiveAlarm';
 import { listAcceptedContacts } from '../circle/readCircle';
 import type { ServerContext } from '../context';

@@ -1,5 +1,5 @@
 import type { Walk, WalkRequest } from '@bavn/protocol';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';

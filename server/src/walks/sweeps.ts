@@ -1,5 +1,5 @@
 import { WALK_CONTACT_TIMEOUT_MS, WALK_EXPIRY_MS } from '@bavn/protocol';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerContext } from '../context';
 import { commitWalkChange, type WalkChange } from './commitWalkChange';
 import { finishWalk } from './finishWalk';
