@@ -82,10 +82,10 @@ test('position and sound, but no video, are uploaded after a forced sign-out and
   await cancelUnderDuress(sender);
 
   await openTab(sender, 'Settings');
-  await sender.tapButton('Sign out');
+  await sender.tapButton('Log out');
   await sender.app
     .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
+    .getByRole('button', { name: 'Log out' })
     .click();
   await expect(
     sender.app.getByRole('button', { name: /Log on with MitID/ }),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from './Icon';
@@ -13,11 +14,21 @@ interface Props {
   detail?: string;
   /** Replaces the chevron of a pressable row, which must not nest a control. */
   trailing?: string | ReactElement;
+  /** A `Button` or `Pill` at the end of the row. Large text moves it below the texts. */
+  accessory?: ReactElement;
   onPress?: () => void;
 }
 
-export function ListRow({ leading, title, detail, trailing, onPress }: Props) {
+export function ListRow({
+  leading,
+  title,
+  detail,
+  trailing,
+  accessory,
+  onPress,
+}: Props) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
@@ -29,11 +40,15 @@ export function ListRow({ leading, title, detail, trailing, onPress }: Props) {
             title
           )}
           {detail !== undefined && <Text variant="detail">{detail}</Text>}
+          {hasLargeText && accessory && (
+            <View style={styles.stackedAccessory}>{accessory}</View>
+          )}
         </View>
         {typeof trailing === 'string' && (
           <Text variant="detail">{trailing}</Text>
         )}
       </View>
+      {!hasLargeText && accessory}
       {typeof trailing === 'object' && trailing}
       {onPress && trailing === undefined && (
         <Icon name="chevron-right" color={palette.quietText} />
@@ -65,5 +80,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
+  stackedAccessory: { alignItems: 'flex-start', marginTop: space.sm },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,7 +9,6 @@ import {
   requestPermissions,
 } from '../../services/permissions/permissionRequests';
 import { useAppDispatch } from '../../store/hooks';
-import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../common/Button';
@@ -32,10 +31,8 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const palette = usePalette();
-  const hasLargeText = useHasLargeText();
   const title = t(`permissions.titles.${group}`);
   const isRestricted = state === 'limited' || state === 'denied';
-  const isStacked = hasLargeText && state !== 'granted';
 
   const renderButton = (label: string, onPress: () => void) => (
     <Button
@@ -48,16 +45,17 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
   );
   const requestPermission = () => void dispatch(requestPermissions([name]));
 
-  const trailingByState = {
-    granted: (
-      <View
-        accessible
-        role="img"
-        aria-label={`${title}: ${t('permissions.granted')}`}
-      >
-        <Icon name="check-circle" color={palette.safe.foreground} size={24} />
-      </View>
-    ),
+  const grantedIcon = (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${t('permissions.granted')}`}
+    >
+      <Icon name="check-circle" color={palette.safe.foreground} size={24} />
+    </View>
+  );
+  const accessoryByState = {
+    granted: undefined,
     unrequested: renderButton(t('permissions.allow'), requestPermission),
     limited: <Pill tone="caution" label={t('permissions.limited')} />,
     denied: <Pill tone="caution" label={t('permissions.denied')} />,
@@ -74,11 +72,9 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
         }
         title={title}
         detail={t(`permissions.details.${name}`)}
-        trailing={isStacked ? undefined : trailingByState[state]}
+        trailing={state === 'granted' ? grantedIcon : undefined}
+        accessory={accessoryByState[state]}
       />
-      {isStacked && (
-        <View style={styles.stacked}>{trailingByState[state]}</View>
-      )}
       {isRestricted && (
         <View style={styles.explanation}>
           <Text variant="detail">{t(`permissions.limits.${name}`)}</Text>
@@ -95,6 +91,5 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
 }
 
 const styles = StyleSheet.create({
-  stacked: { alignItems: 'flex-start', padding: space.lg, paddingTop: 0 },
   explanation: { gap: space.md, padding: space.lg, paddingTop: 0 },
 });

@@ -82,7 +82,7 @@ export function PinForm({
           >
             {title}
           </Text>
-          <View style={styles.message}>
+          <View style={hasLargeKeys && styles.message}>
             {notice ?? (
               <Text variant="detail" centered>
                 {message}

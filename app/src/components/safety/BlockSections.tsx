@@ -26,7 +26,7 @@ function BlockRow({ block: { id, member, createdAt } }: { block: Block }) {
       detail={t(`safety.blocks.${member ? 'since' : 'deletedDetail'}`, {
         date: formatDate(t, createdAt, 'dateWithYear'),
       })}
-      trailing={
+      accessory={
         <Button
           variant="outlined"
           size="small"

@@ -39,7 +39,7 @@ export function SignalRow({ alarmId, kind, isSent }: Props) {
           leading={<IconTile icon="check" tone="safe" />}
           title={text}
           detail={t('safety.signals.sent')}
-          trailing={
+          accessory={
             <Button
               variant="link"
               size="small"

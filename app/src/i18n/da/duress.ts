@@ -15,7 +15,7 @@ export const duress: typeof en.duress = {
   limits: {
     title: 'Det kan stadig ses',
     indicators:
-      'Telefonens egne symboler for mikrofon og placering, og på Android Bavns baggrundsnotifikation.',
+      'Telefonens egne symboler for mikrofon og placering, og på Android Bavns faste notifikation.',
     otherActions:
       'Til alt andet, fx +10 min. eller eksport, giver nødkoden svaret “Prøv igen senere”.',
     members:

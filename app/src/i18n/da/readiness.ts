@@ -12,7 +12,7 @@ export const readiness: typeof en.readiness = {
     'Bavn kan ikke se, om din telefon er på lydløs, eller om der er medlemmer i nærheden.',
   issues: {
     location: {
-      title: 'Ingen adgang til position',
+      title: 'Placering er ikke tilladt',
       detail: 'Hjælpere kan ikke finde dig, og du får ikke alarmer tæt på',
     },
     offline: {
@@ -36,13 +36,13 @@ export const readiness: typeof en.readiness = {
       detail: 'Derefter kræver SOS og ture et abonnement',
     },
     stalePosition: {
-      title: 'Din position er for gammel',
+      title: 'Din position er forældet',
       detail: 'Du får ikke alarmer tæt på. Er placering slået til?',
     },
     backgroundLocation: {
       title: 'Kun når Bavn er åben',
       detail:
-        'Tillad position “altid”, så du hele tiden får alarmer i nærheden',
+        'Tillad placering “Altid”, så du hele tiden får alarmer i nærheden',
     },
     unrestrictedBattery: {
       title: 'Batteribrug er begrænset',
@@ -81,7 +81,7 @@ export const readiness: typeof en.readiness = {
     subscribe: 'Se priser',
     addContact: 'Tilføj',
     enableRadius: 'Slå til',
-    contactOperator: 'Klag',
+    contactOperator: 'Send klage',
   },
   checks: {
     connection: 'Forbundet til Bavn',

@@ -41,7 +41,7 @@ export const join = {
   },
   sessionEnd: {
     revoked:
-      'You were signed out, perhaps because you logged on with another phone. This phone gets no alarms until you log on again.',
+      'You were logged out, perhaps because you logged on with another phone. This phone gets no alarms until you log on again.',
     deleted: 'Your account has been deleted.',
   },
 };

@@ -11,7 +11,7 @@ export const readiness = {
   issues: {
     location: {
       title: 'Location is not allowed',
-      detail: 'Helpers cannot find you, and alarms nearby miss you',
+      detail: 'Helpers cannot find you, and you miss alarms nearby',
     },
     offline: {
       title: 'No connection to Bavn',
@@ -35,11 +35,11 @@ export const readiness = {
     },
     stalePosition: {
       title: 'Your position is too old',
-      detail: 'Alarms nearby miss you. Check that location is turned on.',
+      detail: 'You miss alarms nearby. Check that location is turned on.',
     },
     backgroundLocation: {
       title: 'Only while Bavn is open',
-      detail: 'Allow location “always” to get alarms nearby at any time',
+      detail: 'Allow location “Always” to get alarms nearby at any time',
     },
     unrestrictedBattery: {
       title: 'Battery use is restricted',

@@ -25,8 +25,8 @@ export const settings = {
   },
   changePin: 'Change PIN',
   signOut: {
-    action: 'Sign out',
-    title: 'Sign out of Bavn?',
+    action: 'Log out',
+    title: 'Log out of Bavn?',
     message:
       'This phone can neither raise nor get alarms until you log on with MitID again.',
   },

@@ -60,8 +60,8 @@ describe('Settings', () => {
     http.setHandler('DELETE /me/session', () =>
       createErrorResponse('walk_active'),
     );
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await pressButton('Log out');
+    await pressButton('Log out');
     expect(screen.getByText(/Your walk is still running/)).toBeVisible();
   });
 });
