@@ -115,8 +115,10 @@ export const safetyExportSchema = suspensionSchema.extend({
     signalSchema.extend({ alarmId: idSchema, isRetracted: z.boolean() }),
   ),
   misuseReports: z.array(
+    // An id is `null` once its alarm or account is deleted.
     misuseReportRequestSchema.extend({
-      alarmId: idSchema,
+      alarmId: idSchema.nullable(),
+      memberId: idSchema.nullable(),
       createdAt: timestampSchema,
     }),
   ),

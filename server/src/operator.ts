@@ -14,7 +14,7 @@ const MAX_COUNT = {
   usage: '[MAX_COUNT]',
   schema: z.coerce.number().int().positive().default(50),
 };
-const MEMBER_ID = { usage: 'MEMBER_ID', schema: idSchema };
+const MEMBER_OR_REPORT_ID = { usage: 'MEMBER_OR_REPORT_ID', schema: idSchema };
 
 const [commandName = '', argument, ...extraArguments] = process.argv.slice(2);
 
@@ -49,17 +49,17 @@ switch (commandName) {
     await runCommand(MAX_COUNT, createMisuseListing);
     break;
   case 'members:suspend':
-    await runCommand(MEMBER_ID, async (db, memberId) =>
-      (await suspendMember(db, memberId, new Date()))
-        ? `Suspended ${memberId}.`
-        : `${memberId} was already suspended.`,
+    await runCommand(MEMBER_OR_REPORT_ID, async (db, id) =>
+      (await suspendMember(db, id, new Date()))
+        ? `Suspended ${id}.`
+        : `${id} was already suspended.`,
     );
     break;
   case 'members:reinstate':
-    await runCommand(MEMBER_ID, async (db, memberId) =>
-      (await reinstateMember(db, memberId))
-        ? `Reinstated ${memberId}.`
-        : `${memberId} was not suspended.`,
+    await runCommand(MEMBER_OR_REPORT_ID, async (db, id) =>
+      (await reinstateMember(db, id))
+        ? `Reinstated ${id}.`
+        : `${id} was not suspended.`,
     );
     break;
   default:

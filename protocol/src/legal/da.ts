@@ -45,7 +45,7 @@ const privacy: typeof en.privacy = {
       paragraphs: [
         'Når du blokerer en person, får I ikke hinandens alarmer eller ture, og personen får ikke besked. Blokeringen tilhører dig. Den indeholder intet navn, kun en hashværdi af personens MitID-pseudonym, dannet med en hemmelig nøgle. Derfor virker den også, hvis personen sletter sin konto og melder sig ind igen. Den gemmes, indtil du ophæver den eller sletter din konto.',
         'Når en forbindelse eller anmodning i en kreds fjernes, kan I hver især finde den andens navn i 30 dage for at kunne blokere.',
-        'En anmeldelse af misbrug angiver alarmen, de to medlemmer og årsagen. Kun Bavn læser den, og den gemmes, indtil en af kontiene slettes. Udelukker Bavn et medlem, gemmes samme slags hashværdi, indtil udelukkelsen ophæves.',
+        'En anmeldelse af misbrug angiver alarmen, de to medlemmer og årsagen. Kun Bavn læser den, og den gemmes, indtil anmelderen sletter sin konto. Sletter den anmeldte sin konto, står kun samme slags hashværdi tilbage om personen. Udelukker Bavn et medlem, gemmes hashværdien, indtil udelukkelsen ophæves.',
       ],
     },
     retention: {
@@ -132,7 +132,7 @@ const accountDeletion: typeof en.accountDeletion = {
       heading: 'Det bliver slettet',
       paragraphs: [
         'Din profil og kreds samt dine alarmer, svar, ture, positioner, optagelser, signaler, blokeringer, køb, anmeldelser og meldte problemer. Dit navn fjernes fra andre medlemmers historik.',
-        'Har nogen blokeret dig, eller har Bavn udelukket dig, bliver en hashværdi uden dit navn stående, så blokeringen eller udelukkelsen stadig gælder, hvis du melder dig ind igen.',
+        'Har nogen blokeret eller anmeldt dig, eller har Bavn udelukket dig, bliver en hashværdi uden dit navn stående, så blokeringen, anmeldelsen eller udelukkelsen stadig gælder, hvis du melder dig ind igen.',
       ],
     },
     billing: {

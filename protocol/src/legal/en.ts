@@ -43,7 +43,7 @@ const privacy = {
       paragraphs: [
         'When you block someone, neither of you gets the other’s alarms or walks, and they are not told. The block is your record. It holds no name, only a keyed hash of their MitID pseudonym, so it still works if they delete their account and join again. It is kept until you undo it or delete your account.',
         'When a circle link or request is removed, each of you can find the other’s name for 30 days in order to block them.',
-        'A misuse report names the alarm, the two members and the reason. Only Bavn reads it, and it is kept until one of the accounts is deleted. If Bavn suspends a member, it keeps the same kind of hash until the suspension is lifted.',
+        'A misuse report names the alarm, the two members and the reason. Only Bavn reads it, and it is kept until its author deletes their account. If the reported member deletes theirs, the report keeps only the same kind of hash of them. If Bavn suspends a member, it keeps that hash until the suspension is lifted.',
       ],
     },
     retention: {
@@ -130,7 +130,7 @@ const accountDeletion = {
       heading: 'What is deleted',
       paragraphs: [
         'Your profile, circle, alarms, answers, walks, positions, recordings, signals, blocks, purchases and reports. Your name is removed from other members’ history.',
-        'If someone has blocked you, or Bavn has suspended you, a keyed hash without your name remains, so that the block or suspension still applies if you join again.',
+        'If someone has blocked or reported you, or Bavn has suspended you, a keyed hash without your name remains, so that the block, report or suspension still applies if you join again.',
       ],
     },
     billing: {

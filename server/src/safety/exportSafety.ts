@@ -23,7 +23,7 @@ async function exportMisuseReports(
 ): Promise<SafetyExport['misuseReports']> {
   const rows = await db
     .selectFrom('misuseReports')
-    .innerJoin('members', 'members.key', 'reportedKey')
+    .leftJoin('members', 'members.key', 'reportedKey')
     .select([
       'alarmId',
       'members.id as memberId',

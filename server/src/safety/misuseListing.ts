@@ -7,27 +7,32 @@ async function listReportLines(
 ): Promise<string[]> {
   const reports = await db
     .selectFrom('misuseReports as report')
-    .innerJoin('alarms', 'alarms.id', 'report.alarmId')
     .innerJoin('members as reporter', 'reporter.key', 'report.reporterKey')
-    .innerJoin('members as reported', 'reported.key', 'report.reportedKey')
+    .leftJoin(
+      'members as reported',
+      'reported.identityHash',
+      'report.reportedIdentityHash',
+    )
     .select([
+      'report.id',
       'report.createdAt',
       'report.alarmId',
       'report.reason',
       'reporter.id as reporterId',
       'reported.id as reportedId',
-      sql<boolean>`alarms.sender_key = reported.key`.as('isSender'),
+      'report.reportedRole',
       sql<number>`(
-        SELECT count(DISTINCT reporter_key)::integer FROM misuse_reports WHERE reported_key = reported.key
+        SELECT count(DISTINCT reporter_key)::integer FROM misuse_reports
+        WHERE reported_identity_hash = report.reported_identity_hash
       )`.as('reporterCount'),
     ])
     .orderBy('report.createdAt', 'desc')
     .limit(maxCount)
     .execute();
   return reports.flatMap(report => [
-    `${report.createdAt.toISOString()}  ${report.reason}  alarm ${report.alarmId}`,
-    `  about ${report.isSender ? 'sender' : 'helper'} ${report.reportedId} (distinct reporters: ${report.reporterCount})`,
-    `  from member ${report.reporterId}`,
+    `${report.createdAt.toISOString()}  ${report.reason}  alarm ${report.alarmId ?? '(deleted)'}`,
+    `  about ${report.reportedRole} ${report.reportedId ?? '(deleted)'} (distinct reporters: ${report.reporterCount})`,
+    `  report ${report.id} from member ${report.reporterId}`,
   ]);
 }
 

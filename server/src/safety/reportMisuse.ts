@@ -15,9 +15,9 @@ export async function reportMisuse(
   alarmId: string,
   { memberId, reason }: MisuseReportRequest,
 ): Promise<void> {
-  const { key: reportedKey } = await db
+  const reported = await db
     .selectFrom(['alarms', 'members'])
-    .select('members.key')
+    .select(['members.key', 'members.identityHash', 'alarms.senderKey'])
     .where('alarms.id', '=', alarmId)
     .where('members.id', '=', memberId)
     .where(
@@ -41,7 +41,9 @@ export async function reportMisuse(
     .values({
       alarmId,
       reporterKey,
-      reportedKey,
+      reportedKey: reported.key,
+      reportedIdentityHash: reported.identityHash,
+      reportedRole: reported.key === reported.senderKey ? 'sender' : 'helper',
       reason,
       createdAt: clock.now(),
     })

@@ -19,10 +19,14 @@ export interface SafetyTables {
     identityHash: Buffer;
     createdAt: Date;
   };
+  /** The reporter's record. Of a deleted reported member, only the hash remains. */
   misuseReports: {
-    alarmId: string;
+    id: Generated<string>;
+    alarmId: string | null;
     reporterKey: number;
-    reportedKey: number;
+    reportedKey: number | null;
+    reportedIdentityHash: Buffer;
+    reportedRole: 'sender' | 'helper';
     reason: MisuseReason;
     createdAt: Date;
   };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
+import { exportSafety } from '../../src/safety/exportSafety';
 import { createMisuseListing } from '../../src/safety/misuseListing';
 import { reinstateMember, suspendMember } from '../../src/safety/suspensions';
 import { createAlarmScenario, PIN } from '../support/alarmScenario';
@@ -94,6 +95,67 @@ describe('a misuse report', () => {
   });
 });
 
+describe.each([
+  { reporterRole: 'sender', reportedRole: 'helper' },
+  { reporterRole: 'helper', reportedRole: 'sender' },
+] as const)(
+  'after a reported $reportedRole deletes the account',
+  ({ reporterRole, reportedRole }) => {
+    async function createDeletionScenario() {
+      const scenario = await createAlarmScenario(server);
+      const reporter = scenario[reporterRole];
+      const reported = scenario[reportedRole];
+      await scenario.putResponse(scenario.helper, 'going');
+      await scenario.sender.post(`${scenario.path}/cancel`, { pin: PIN });
+      await postReport(scenario.path, reporter, reported);
+      await db.deleteFrom('members').where('key', '=', reported.key).execute();
+      const report = await db
+        .selectFrom('misuseReports')
+        .select('id')
+        .where('reporterKey', '=', reporter.key)
+        .executeTakeFirstOrThrow();
+      const createNextAccount = () =>
+        createMemberAt(server, createOrigin(), {
+          pseudonymId: reported.identity.pseudonymId,
+        });
+      return { reporter, reportId: report.id, createNextAccount };
+    }
+
+    test('the report is still listed', async () => {
+      const { reportId } = await createDeletionScenario();
+
+      expect(await createMisuseListing(db, 50)).toContain(
+        `about ${reportedRole} (deleted) (distinct reporters: 1)\n  report ${reportId}`,
+      );
+    });
+
+    test('a suspension by report id applies to the next account', async () => {
+      const { reportId, createNextAccount } = await createDeletionScenario();
+
+      await suspendMember(db, reportId, clock.now());
+
+      const member = await createNextAccount();
+      expect((await member.get('/me/suspension')).body.suspendedAt).toBe(
+        server.getTimestamp(),
+      );
+    });
+
+    test("the reporter's export does not identify the next account", async () => {
+      const { reporter, createNextAccount } = await createDeletionScenario();
+
+      await createNextAccount();
+
+      const { misuseReports } = await exportSafety(
+        server.context,
+        reporter.key,
+      );
+      expect(misuseReports).toMatchObject([
+        { memberId: null, reason: 'harassment' },
+      ]);
+    });
+  },
+);
+
 describe('GET /alarms/:id/helpers', () => {
   test('lists a blocked helper, and no recipient who only declined', async () => {
     const { sender, helper, bystander, path, putResponse } =
@@ -180,7 +242,7 @@ describe('members:suspend', () => {
       runOperatorCommand('members:suspend', randomUUID()),
     ).rejects.toMatchObject({
       code: 1,
-      stderr: expect.stringContaining('No member has id'),
+      stderr: expect.stringContaining('No member or misuse report has id'),
     });
   });
 });

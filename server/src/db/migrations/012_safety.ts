@@ -28,15 +28,19 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     CREATE TABLE misuse_reports (
-      alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      alarm_id uuid REFERENCES alarms ON DELETE SET NULL,
       reporter_key integer NOT NULL REFERENCES members (key) ON DELETE CASCADE,
-      reported_key integer NOT NULL REFERENCES members (key) ON DELETE CASCADE,
+      reported_key integer REFERENCES members (key) ON DELETE SET NULL,
+      reported_identity_hash bytea NOT NULL,
+      reported_role text NOT NULL,
       reason text NOT NULL,
       created_at timestamptz NOT NULL,
-      PRIMARY KEY (alarm_id, reporter_key, reported_key)
+      UNIQUE (alarm_id, reporter_key, reported_key)
     );
     CREATE INDEX ON misuse_reports (reporter_key);
     CREATE INDEX ON misuse_reports (reported_key);
+    CREATE INDEX ON misuse_reports (reported_identity_hash);
 
     CREATE TABLE signals (
       alarm_id uuid NOT NULL REFERENCES trails ON DELETE CASCADE,
