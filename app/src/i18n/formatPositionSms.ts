@@ -1,21 +1,27 @@
-import type { Position } from '@bavn/protocol';
+import type { Place, Position } from '@bavn/protocol';
 import type { TFunction } from 'i18next';
-import { formatCoordinates, formatDistance } from './formatDistance';
+import { formatDistance } from './formatDistance';
+import { formatNearestPlace } from './formatPlace';
 import { formatClockTime } from './formatTime';
 
-/** The link opens on any phone, and the coordinates can be read to 112 without it. */
+/** The coordinates have decimal points in every language, so that a map app accepts them. */
 export function formatPositionSms(
   t: TFunction,
   position: Position | null,
+  nearestPlace: Place | null,
 ): string {
   if (!position) {
     return t('safety.sms.bodyWithoutPosition');
   }
   const { lat, lng, accuracyM, at } = position;
-  return t('safety.sms.body', {
+  const body = t('safety.sms.body', {
     time: formatClockTime(t, at),
-    coordinates: formatCoordinates(t, position),
+    coordinates: `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
     accuracy: formatDistance(t, accuracyM),
-    url: `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`,
   });
+  const text = nearestPlace
+    ? `${body} ${formatNearestPlace(t, nearestPlace, 'label')}.`
+    : body;
+  // U+00A0 is outside GSM-7, and would cut each SMS segment from 160 characters to 70.
+  return text.replaceAll('\u00a0', ' ');
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { useNearestPlace } from '../../hooks/useNearestPlace';
 import { usePorts } from '../../hooks/usePorts';
 import { formatPositionSms } from '../../i18n/formatPositionSms';
 import { useAppSelector } from '../../store/hooks';
@@ -14,12 +15,13 @@ export function TextPositionButton() {
   const { externalApps } = usePorts();
   const isCompact = useIsCompactScreen();
   const position = useAppSelector(selectSenderPosition);
+  const nearestPlace = useNearestPlace(position);
   const [hasFailed, setHasFailed] = useState(false);
 
   function openComposer() {
     setHasFailed(false);
     externalApps
-      .composeSms(formatPositionSms(t, position))
+      .composeSms(formatPositionSms(t, position, nearestPlace))
       .catch(() => setHasFailed(true));
   }
 
