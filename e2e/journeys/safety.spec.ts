@@ -11,6 +11,7 @@ test('Home names a missing permission, and one tap requests it', async ({
 }) => {
   const phone = await openPhone({
     permissions: { unrestrictedBattery: 'requestable' },
+    viewport: { width: 320, height: 568 },
   });
 
   await phone.tapButton('Allow: Battery use is restricted');
@@ -118,7 +119,7 @@ test('an unsent alarm offers a text message with the position', async ({
     .poll(() => phone.getOutputs('sms'))
     .toEqual([
       expect.stringMatching(
-        /^I need help\..*55\.6761 north, 12\.5683 east.*\?q=55\.676\d+,12\.568\d+$/,
+        /^I need help\..*: 55\.676\d\d, 12\.568\d\d \(within \d+ m\)\.$/,
       ),
     ]);
 });

@@ -15,22 +15,25 @@ interface IssueCardProps extends SlotCardLayout {
   onPress: () => void;
 }
 
-function IssueCard({ issue, ...cardProps }: IssueCardProps) {
+function IssueCard({ issue, detail, ...cardProps }: IssueCardProps) {
   const action = useIssueAction(issue);
+  // Beside its button, a narrow card fits only the title.
+  const isTitleOnly = cardProps.isNarrow && action !== undefined;
   return (
     <SlotCard
       {...cardProps}
       {...APPEARANCE_BY_ISSUE[issue]}
-      wrappingText="detail"
+      detail={isTitleOnly ? undefined : detail}
+      wrappingText={isTitleOnly ? 'title' : 'detail'}
       action={
-        action && !cardProps.isNarrow ? (
+        action && (
           <Button
             {...action}
             variant="tonal"
             size="small"
             accessibilityLabel={`${action.label}: ${cardProps.title}`}
           />
-        ) : undefined
+        )
       }
     />
   );

@@ -23,7 +23,7 @@ interface Props extends SlotCardLayout {
   /** `danger` fills the card. */
   tone: Tone;
   title: string;
-  detail: string;
+  detail?: string;
   /** The text that may take two lines. */
   wrappingText: 'title' | 'detail';
   onPress?: () => void;
@@ -63,13 +63,15 @@ export function SlotCard({
         >
           {title}
         </Text>
-        <Text
-          variant="detail"
-          color={textColor}
-          numberOfLines={wrappingText === 'detail' ? 2 : 1}
-        >
-          {detail}
-        </Text>
+        {detail !== undefined && (
+          <Text
+            variant="detail"
+            color={textColor}
+            numberOfLines={wrappingText === 'detail' ? 2 : 1}
+          >
+            {detail}
+          </Text>
+        )}
       </View>
       {onPress && !onDismiss && hasIcons && (
         <Icon name="chevron-right" color={textColor ?? palette.quietText} />
