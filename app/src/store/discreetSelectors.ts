@@ -1,7 +1,21 @@
+import type { ServerEvent } from '@bavn/protocol';
 import type { RootState } from './rootReducer';
 
-export function selectIsInDiscreetAlarm({ safety, sos }: RootState): boolean {
+function selectIsInDiscreetAlarm({ safety, sos }: RootState): boolean {
   return safety.isDiscreet && sos.attempt !== null;
+}
+
+/** Includes the notices of the member's own walk, which may be overdue because she is hiding. */
+export function selectIsEventSilenced(
+  state: RootState,
+  event: ServerEvent,
+): boolean {
+  const isOwnWalkNotice =
+    'walker' in event && event.walker.id === state.session.member?.id;
+  return (
+    selectIsInDiscreetAlarm(state) ||
+    (state.safety.isDiscreet && isOwnWalkNotice)
+  );
 }
 
 /** A practice alarm dims the screen too, so that she knows what to expect. */

@@ -70,6 +70,7 @@ export function SosButton({
     <GestureDetector gesture={gesture}>
       <Pressable
         role="button"
+        android_disableSound
         aria-label={t(`${textKey}.${isAssistiveHold ? 'stop' : 'label'}`)}
         accessibilityHint={isAssistiveHold ? undefined : t(`${textKey}.hint`)}
         onAccessibilityTap={toggleAssistiveHold}

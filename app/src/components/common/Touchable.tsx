@@ -16,6 +16,8 @@ export function Touchable({ style, ...pressableProps }: Props) {
   return (
     <Pressable
       role="button"
+      // Android's touch sound would be audible in discreet mode.
+      android_disableSound
       {...pressableProps}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

@@ -72,6 +72,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         <View style={[StyleSheet.absoluteFill, styles.scrim]}>
           <Pressable
             aria-hidden
+            android_disableSound
             tabIndex={-1}
             onPress={onClose}
             style={styles.backdrop}

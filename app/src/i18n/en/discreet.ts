@@ -5,7 +5,7 @@ export const discreet = {
   off: 'Off',
   badge: 'Discreet',
   message:
-    'For when you are hiding. During your alarm, Bavn does not speak or play sounds, and the screen is dimmed. The alarm itself is the same.',
+    'For when you are hiding. During your alarm, Bavn does not speak or play sounds, and the screen is dimmed. The alarm itself is the same. Notifications about your own walk are silent too.',
   patterns: {
     title: 'Tap to feel each vibration',
     sent: { title: 'Alarm sent', detail: 'One long' },

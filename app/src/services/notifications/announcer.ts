@@ -4,7 +4,7 @@ import { sendRequest, trySendRequest } from '../../api/sendRequest';
 import type { Unsubscribe } from '../../ports/common';
 import { serverEventReceived } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
-import { selectIsInDiscreetAlarm } from '../../store/discreetSelectors';
+import { selectIsEventSilenced } from '../../store/discreetSelectors';
 import { notificationAnnounced } from '../../store/slices/noticesSlice';
 import { callPort } from '../callPort';
 import { fetchOnResync } from '../realtime/fetchOnResync';
@@ -28,7 +28,7 @@ function announceEvent(event: ServerEvent): AppThunk<Promise<void>> {
       return;
     }
     dispatch(notificationAnnounced(description.id));
-    const channel = selectIsInDiscreetAlarm(state)
+    const channel = selectIsEventSilenced(state, event)
       ? 'silent'
       : description.channel;
     const channelName = t(`notifications.channels.${channel}`);

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { historyApi } from '../../api/historyApi';
 import type { Unsubscribe } from '../../ports/common';
-import type { Runtime } from '../../store/createRuntime';
+import type { AppThunk, Runtime } from '../../store/createRuntime';
 import { selectOwnRecordings } from '../../store/recordingSelectors';
 import { selectSosResult } from '../../store/slices/sosSlice';
 import { chunkRefused, chunkStored } from '../../store/slices/uploadsSlice';
@@ -9,6 +9,16 @@ import { combineUnsubscribes, watchState } from '../subscriptions';
 
 /** A long backlog refreshes the history in steps, and when it is empty. */
 const CHUNKS_PER_REFRESH = 10;
+
+export function refetchHistory(): AppThunk {
+  return dispatch =>
+    void dispatch(
+      historyApi.endpoints.getHistory.initiate(undefined, {
+        subscribe: false,
+        forceRefetch: true,
+      }),
+    );
+}
 
 export function startHistoryRefresh(runtime: Runtime): Unsubscribe {
   const { store } = runtime;
@@ -19,12 +29,7 @@ export function startHistoryRefresh(runtime: Runtime): Unsubscribe {
       state => selectSosResult(state)?.alarmId,
       endedAlarmId => {
         if (endedAlarmId) {
-          void store.dispatch(
-            historyApi.endpoints.getHistory.initiate(undefined, {
-              subscribe: false,
-              forceRefetch: true,
-            }),
-          );
+          store.dispatch(refetchHistory());
         }
       },
     ),

@@ -6,9 +6,11 @@ import { historyApi } from '../../api/historyApi';
 import { formatDate } from '../../i18n/formatTime';
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
+import { discreetModeChanged } from '../../store/slices/safetySlice';
 import { chunkStored } from '../../store/slices/uploadsSlice';
 import { callPort } from '../callPort';
 import { combineUnsubscribes, watchState } from '../subscriptions';
+import { refetchHistory } from './historyRefresh';
 
 const MIN_NOTICE_MS = 6 * HOUR_MS;
 const DAYTIME_START_HOUR = 9;
@@ -64,6 +66,14 @@ export function startDeletionReminders(runtime: Runtime): Unsubscribe {
       state => state.session.member?.id,
       () => scheduledAlarmIds.clear(),
     ),
+    // A scheduled reminder keeps its channel, so each is replaced from the history.
+    startListening({
+      actionCreator: discreetModeChanged,
+      effect(_action, { dispatch }) {
+        scheduledAlarmIds.clear();
+        dispatch(refetchHistory());
+      },
+    }),
     startListening({
       actionCreator: chunkStored,
       effect({ payload: { localId, receipt } }) {

@@ -7,6 +7,7 @@ import {
 } from '../../../src/store/alarmSelectors';
 import { endNoticeRead } from '../../../src/store/slices/alarmsSlice';
 import { selectPendingTarget } from '../../../src/store/slices/noticesSlice';
+import { discreetModeChanged } from '../../../src/store/slices/safetySlice';
 import {
   createEndEvent,
   createId,
@@ -16,6 +17,7 @@ import {
   launchScenario,
   RECEIVED_ALARM_ID,
 } from '../../support/alarmScenario';
+import { member } from '../../support/fixtures';
 import { advanceTime } from '../../support/testDevice';
 
 const NOTICE_ID = createId(300);
@@ -226,3 +228,23 @@ describe('the push channel', () => {
     expect(getNotifications()).toEqual([]);
   });
 });
+
+test.each([
+  { owner: 'her own', walkerId: member.id, channel: 'silent' },
+  { owner: "a contact's", walkerId: createId(301), channel: 'urgent' },
+])(
+  'in discreet mode, $owner overdue walk is $channel',
+  async ({ walkerId, channel }) => {
+    await scenario.dispatch(discreetModeChanged(true));
+
+    await scenario.receiveEvent({
+      type: 'walk.overdue',
+      noticeId: NOTICE_ID,
+      walkId: createId(302),
+      walker: { id: walkerId, displayName: 'Freja Lund' },
+      occurredAt: createTimestamp(),
+    });
+
+    expect(getNotifications()).toMatchObject([{ channel }]);
+  },
+);

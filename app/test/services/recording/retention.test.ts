@@ -7,6 +7,7 @@ import {
 import { getReminderTimeMs } from '../../../src/services/recording/reminders';
 import { sessionEnded } from '../../../src/store/actions';
 import { alarmFetched } from '../../../src/store/alarmActions';
+import { discreetModeChanged } from '../../../src/store/slices/safetySlice';
 import { createEndEvent, createOwnAlarm } from '../../support/alarmScenario';
 import {
   createAlarmHistory,
@@ -88,6 +89,25 @@ describe('the deletion reminder', () => {
     await scenario.dispatch(alarmFetched(alarm));
     await scenario.receiveEvent(createEndEvent({ alarmId: alarm.id }));
     expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('is replaced by a silent one when discreet mode is turned on', async () => {
+    const schedule = jest.spyOn(scenario.ports.notifier, 'schedule');
+    const alarmId = await scenario.raiseActiveAlarm();
+    await advanceTime(25_000);
+    scenario.http.setHandler('GET /history', () => ({
+      entries: [createAlarmHistory(alarmId)],
+      nextCursor: null,
+    }));
+
+    await scenario.dispatch(discreetModeChanged(true));
+
+    expect(
+      schedule.mock.calls.map(([{ id, channel }]) => [id, channel]),
+    ).toEqual([
+      [`recording-${alarmId}`, 'update'],
+      [`recording-${alarmId}`, 'silent'],
+    ]);
   });
 
   test('comes between 09:00 and 21:00, 6 to 19 hours before the deletion', () => {
