@@ -16,6 +16,17 @@ export function wasAlerted(
   ), false)`;
 }
 
+/** SQL array: the ids of all alarms that the member was alerted to. Each branch has its own index. */
+export function selectAlertedAlarmIds(memberKey: number) {
+  return sql<string[]>`ARRAY(
+    SELECT alarm_id FROM alarm_recipients
+    WHERE is_archived AND member_keys @> ARRAY[${memberKey}::integer]
+    UNION ALL
+    SELECT alarm_id FROM alarm_recipients
+    WHERE NOT is_archived AND bucket = ${memberKey} % ${BUCKET_COUNT} AND ${memberKey} = ANY(member_keys)
+  )`;
+}
+
 /** SQL statement that appends the member keys that `keyQuery` returns, which must be new. */
 export function insertRecipients(
   alarmId: string,
@@ -74,7 +85,7 @@ export async function eraseRecipientKey(
     WITH alerted_alarms AS (
       UPDATE alarms SET circle_keys = array_remove(circle_keys, ${memberKey}),
         retained_contact_keys = array_remove(retained_contact_keys, ${memberKey})
-      WHERE ${wasAlerted(memberKey)}
+      WHERE id = ANY(${selectAlertedAlarmIds(memberKey)})
       RETURNING id, state
     )
     UPDATE alarm_recipients SET

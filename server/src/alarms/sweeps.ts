@@ -4,6 +4,8 @@ import { redeliverAlarms } from './deliverAlarm';
 import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
 import { lockActiveAlarm } from './lockActiveAlarm';
 
+const ARCHIVE_BATCH_SIZE = 256;
+
 async function expireAlarms(context: ServerContext): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
@@ -30,6 +32,17 @@ async function expireAlarms(context: ServerContext): Promise<void> {
   }
 }
 
+async function archiveRecipients({ db }: ServerContext): Promise<void> {
+  await sql`
+    UPDATE alarm_recipients SET is_archived = true
+    WHERE (alarm_id, bucket) IN (
+      SELECT alarm_id, bucket FROM alarm_recipients
+      WHERE NOT is_archived AND alarm_id NOT IN (SELECT id FROM alarms WHERE state = 'active')
+      LIMIT ${ARCHIVE_BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
+    )
+  `.execute(db);
+}
+
 /** Keeps one connection open and replaces a dead one, so that an SOS waits for neither. */
 async function probeSosConnection({ sosDb }: ServerContext): Promise<void> {
   await sql`SELECT 1`.execute(sosDb);
@@ -38,5 +51,6 @@ async function probeSosConnection({ sosDb }: ServerContext): Promise<void> {
 export const alarmSweeps = {
   expireAlarms,
   redeliverAlarms,
+  archiveRecipients,
   probeSosConnection,
 };

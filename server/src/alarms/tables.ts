@@ -41,6 +41,8 @@ export interface AlarmTables {
     /** Members whose push was accepted, or who turned out to have no push token. */
     pushedKeys: Generated<number[]>;
     redeliverAt: Date | null;
+    /** Indexed by member. Set after the alarm has ended, so that an SOS never writes that index. */
+    isArchived: Generated<boolean>;
   };
   /** A recipient without a row is in state `notified`. */
   alarmResponses: {

@@ -1,5 +1,5 @@
 import type { AccountExport } from '@bavn/protocol';
-import { wasAlerted } from '../../alarms/recipients';
+import { selectAlertedAlarmIds } from '../../alarms/recipients';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { readTrail } from '../../locations/trails';
@@ -66,7 +66,7 @@ export async function exportResponses(
       'goingAt',
       'arrivedAt',
     ])
-    .where(wasAlerted(memberKey))
+    .where('alarms.id', '=', eb => eb.fn.any(selectAlertedAlarmIds(memberKey)))
     .orderBy('startedAt')
     .execute();
   return rows.map(row => ({

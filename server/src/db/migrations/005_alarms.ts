@@ -27,8 +27,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       member_keys integer[] NOT NULL,
       reached_keys integer[] NOT NULL DEFAULT '{}',
       pushed_keys integer[] NOT NULL DEFAULT '{}',
+      is_archived boolean NOT NULL DEFAULT false,
       PRIMARY KEY (alarm_id, bucket)
     );
+    CREATE INDEX ON alarm_recipients (bucket) WHERE NOT is_archived;
+    CREATE INDEX ON alarm_recipients USING gin (member_keys) WHERE is_archived;
 
     CREATE TABLE alarm_responses (
       alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
