@@ -3,6 +3,9 @@ import { splitWords } from './searchKey';
 
 /** Bounds the number of SQL statements that one search runs. */
 const MAX_QUERY_COUNT = 6;
+const STREET_WORD_COUNTS = [3, 2, 1];
+/** A shorter remainder, such as "Allé", is not a street's name. */
+const MIN_STREET_NAME_LENGTH = 6;
 const POSTCODE_PATTERN = /^\d{4}$/;
 const LETTER_PATTERN = /^[a-zæø]$/;
 /** Floor, door and postcode, as in "3. sal th., 2200". */
@@ -88,6 +91,13 @@ function removeFillerWords(text: string): string {
     .replace(/,\s*(danmark|denmark)\s*$/i, '');
 }
 
+/** Keeps the door in "50 t.v." and the district in "50, V" from being parsed as a house letter. */
+function removeAmbiguousLetters(text: string): string {
+  return text
+    .replace(/(?<=\d)[\s,]*\b(t\.\s?[hv]|m\.\s?f)\b/gi, ' ')
+    .replace(/(?<=\d),\s*[knsvø]\.?\s*$/i, '');
+}
+
 /** Moves a leading town, postcode or house number to the end: "Aarhus, Vestergade 5". */
 function moveFirstPartLast(text: string): string {
   const separator = text.includes(',') ? ',' : /\s+/;
@@ -100,9 +110,21 @@ function moveFirstPartLast(text: string): string {
  * which is right: the 4 in "Christian 4. Vej" belongs to the name.
  */
 export function parseSearchText(text: string): SearchQuery[] {
-  const plainText = removeFillerWords(text);
+  const plainText = removeAmbiguousLetters(removeFillerWords(text));
   return [plainText, moveFirstPartLast(plainText)]
     .flatMap(variant => parseWords(splitWords(variant)))
     .filter(query => query.nameWords.length > 0)
     .slice(0, MAX_QUERY_COUNT);
+}
+
+/** The interpretations of a full postal address whose first words name a person or a business. */
+export function omitAddressee(query: SearchQuery): SearchQuery[] {
+  if (!query.houseNumber || !query.postcode) {
+    return [];
+  }
+  return STREET_WORD_COUNTS.filter(count => count < query.nameWords.length)
+    .map(count => ({ ...query, nameWords: query.nameWords.slice(-count) }))
+    .filter(
+      ({ nameWords }) => nameWords.join('').length >= MIN_STREET_NAME_LENGTH,
+    );
 }

@@ -3,21 +3,32 @@ import type { NamedPlace } from '../namedPlace';
 import type { Destination } from './findCandidates';
 
 const SAME_PLACE_RADIUS_M = 2000;
+const streetNameCollator = new Intl.Collator('da', {
+  sensitivity: 'base',
+  ignorePunctuation: true,
+});
+
+/** OpenStreetMap spells one street in several ways: "H.C. Ørsteds Vej" and "H. C. Ørsteds Vej". */
+function isSameStreetName(a: string, b: string): boolean {
+  return streetNameCollator.compare(a, b) === 0;
+}
 
 /** A street in central Copenhagen has a postcode for every few blocks. */
 function isSamePlace(a: NamedPlace, b: NamedPlace): boolean {
   return (
     a.kind === b.kind &&
-    a.name === b.name &&
-    (a.postcode === b.postcode || a.kind === 'street') &&
-    getDistanceM(a, b) <= SAME_PLACE_RADIUS_M
+    getDistanceM(a, b) <= SAME_PLACE_RADIUS_M &&
+    (a.kind === 'street'
+      ? isSameStreetName(a.name, b.name)
+      : a.name === b.name && a.postcode === b.postcode)
   );
 }
 
 function isAddressOnStreet(place: NamedPlace, street: NamedPlace): boolean {
   return (
-    place.street === street.name &&
-    getDistanceM(place, street) <= SAME_PLACE_RADIUS_M
+    place.street !== undefined &&
+    getDistanceM(place, street) <= SAME_PLACE_RADIUS_M &&
+    isSameStreetName(place.street, street.name)
   );
 }
 

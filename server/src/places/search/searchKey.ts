@@ -3,10 +3,12 @@ const WORD_PATTERN = /\d+[a-z](?![a-zæø])|\d+|[a-zæø]+/g;
 const SYNONYMS = new Map([
   ['blvd', 'boulevard'],
   ['chr', 'christian'],
+  ['frb', 'frederiksberg'],
   ['hovedbanegarden', 'hovedbanegard'],
   ['hovedbanen', 'hovedbanegard'],
   ['kbh', 'københavn'],
   ['kgs', 'kongens'],
+  ['lufthavnen', 'lufthavn'],
   ['ndr', 'nordre'],
   ['sct', 'sankt'],
   ['sdr', 'sønder'],

@@ -11,7 +11,11 @@ import {
   type Destination,
   findCandidates,
 } from './findCandidates';
-import { parseSearchText, type SearchQuery } from './parseSearchText';
+import {
+  omitAddressee,
+  parseSearchText,
+  type SearchQuery,
+} from './parseSearchText';
 import { removeRedundantDestinations } from './removeRedundantDestinations';
 import { getTypoKeys, toSearchKey } from './searchKey';
 
@@ -41,7 +45,7 @@ function isConclusive(candidate: Candidate): boolean {
   );
 }
 
-/** Yields every interpretation as typed, and then every interpretation with one typo. */
+/** Yields every interpretation as typed, then with one typo, and last the first one without its addressee. */
 function* generateAttempts(queries: SearchQuery[]) {
   for (const query of queries) {
     yield { query, keys: [toSearchKey(query.nameWords)] };
@@ -51,6 +55,9 @@ function* generateAttempts(queries: SearchQuery[]) {
     if (length >= MIN_TYPO_NAME_LENGTH && length <= MAX_TYPO_NAME_LENGTH) {
       yield { query, keys: getTypoKeys(query.nameWords) };
     }
+  }
+  for (const query of queries.slice(0, 1).flatMap(omitAddressee)) {
+    yield { query, keys: [toSearchKey(query.nameWords)] };
   }
 }
 

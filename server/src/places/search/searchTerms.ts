@@ -6,6 +6,8 @@ import { splitWords, toSearchKey } from './searchKey';
 const MIN_WORD_TERM_LENGTH = 3;
 /** Last words that too many names share to identify one. */
 const GENERIC_TERMS = new Set(['alle', 'gade', 'plads', 'straede', 'vej']);
+/** "Dr." abbreviates several words, so it is stored as an alias and not expanded in the search text. */
+const DR_TITLE_PATTERN = /^(doktor|dronning(ens)?) /i;
 
 export interface SearchablePlace extends NamedPlace {
   aliases: string[];
@@ -14,11 +16,16 @@ export interface SearchablePlace extends NamedPlace {
 function getNames({ kind, name, aliases }: SearchablePlace): string[] {
   // OpenStreetMap has "Nørreport" and "København H" where people also type the full word.
   const stationNames = [
-    `${name.replace(/ (station|st\.?)$/i, '')} station`,
+    `${name.replace(/ (station|st\.?|\(metro\))$/i, '')} station`,
     name.replace(/ H$/, ' Hovedbanegård'),
     name.replace(/s? Hovedbanegård$/, ' H'),
   ];
-  return [name, ...aliases, ...(kind === 'station' ? stationNames : [])];
+  return [
+    name,
+    name.replace(DR_TITLE_PATTERN, 'Dr. '),
+    ...aliases,
+    ...(kind === 'station' ? stationNames : []),
+  ];
 }
 
 /** The keys that start at a later word, so that "Andersens" finds "H.C. Andersens Boulevard". */

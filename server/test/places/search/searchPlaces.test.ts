@@ -63,6 +63,18 @@ describe('with imported streets', () => {
       createAddress('Elmevej 3, 2500 Valby', -4000, 0),
       createAddress('Elmevej 5, 2500 Valby', -4000, 20),
       createAddress('Almevej 3, 8000 Aarhus C', ...AARHUS_OFFSET_M),
+      createAddress('Frederiksberg Allé 10, 1820 Frederiksberg C', -1500, 0),
+      createAddress('Allégade 10, 2000 Frederiksberg', -1400, 0),
+      createAddress('Dronningens Tværgade 10, 1302 København K', 900, 900),
+      createAddress('Vodroffs Tværgade 10, 1909 Frederiksberg C', -700, 200),
+      createNode(900, 400, {
+        railway: 'station',
+        name: 'Kongens Nytorv (Metro)',
+      }),
+      ...createWay([createNode(-200, 10), createNode(-100, 10)], {
+        highway: 'residential',
+        name: 'H. C. Andersens Boulevard',
+      }),
       createNode(200, 800, { railway: 'station', name: 'Nørreport' }),
       createNode(0, -200, { tourism: 'theme_park', name: 'Tivoli' }),
       ...createWay(
@@ -114,6 +126,13 @@ describe('with imported streets', () => {
     ['Nørrebrogade 12, baghuset', 'Nørrebrogade 12'],
     ['Nørrebrogade 12 i København', 'Nørrebrogade 12'],
     ['Nørrebrogade 12, 2. sal, 2200 Kbh. N, Danmark', 'Nørrebrogade 12'],
+    ['Nørrebrogade 12 t.v.', 'Nørrebrogade 12'],
+    ['Nørrebrogade 12, N', 'Nørrebrogade 12'],
+    ['Freja Lund Nørrebrogade 12, 2. tv 2200 København N', 'Nørrebrogade 12'],
+    ['Café Ravn, Nørrebrogade 12, 2201 København N', 'Nørrebrogade 12'],
+    ['Frederiksbreg Allé 10, 1820 Frederiksberg', 'Frederiksberg Allé 10'],
+    ['Frb. Allé 10', 'Frederiksberg Allé 10'],
+    ['Dr. Tværgade 10', 'Dronningens Tværgade 10'],
     ['Nørrebrogade 14b', 'Nørrebrogade 14B'],
     ['Nørrebrogade 14 B, 1. tv', 'Nørrebrogade 14B'],
     ['hc andersens blvd 2', 'H.C. Andersens Boulevard 2'],
@@ -131,6 +150,7 @@ describe('with imported streets', () => {
 
   test.each([
     ['Nørreport st.', 'station', 'Nørreport'],
+    ['kgs nytorv st', 'station', 'Kongens Nytorv (Metro)'],
     ['hovedbanegården', 'station', 'København H'],
     ['tivoli', 'landmark', 'Tivoli'],
     ['kaerlighedsstien', 'street', 'Kærlighedsstien'],
@@ -165,7 +185,7 @@ describe('with imported streets', () => {
     expect(await searchPlaces('Nørrebrogade 12')).toHaveLength(1);
   });
 
-  test("a number is not called unknown for the street's other postcode", async () => {
+  test("a number is not called unknown for the street's other postcode or spelling", async () => {
     expect(await searchLabels('H.C. Andersens Boulevard 2')).toEqual([
       'H.C. Andersens Boulevard 2, 1553 København V',
     ]);
