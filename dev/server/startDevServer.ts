@@ -23,6 +23,7 @@ interface DevServerOptions {
   mapExtractPath?: string;
   logLevel: Settings['LOG_LEVEL'];
   logStream: Writable;
+  minRoutingThreadCount?: number;
   /** Serves the simulator. Omitted: the API only. */
   webMiddleware?: WebMiddleware;
 }
@@ -44,6 +45,7 @@ export async function startDevServer(options: DevServerOptions) {
     pushSender: pushRelay,
     purchaseVerifier: localStore,
     logStream: options.logStream,
+    minRoutingThreadCount: options.minRoutingThreadCount,
   });
 
   await clock.loadOffset(context.db);

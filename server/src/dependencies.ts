@@ -37,4 +37,6 @@ export interface ServerDependencies {
   pushSender: PushSender | null;
   purchaseVerifier: PurchaseVerifier | null;
   logStream: Writable;
+  /** Routing threads that start with the server and never stop. Default: 1. */
+  minRoutingThreadCount?: number;
 }

@@ -21,6 +21,7 @@ export async function startTemporaryDevServer(
     logStream: new PassThrough().on('data', line =>
       logLines.push(String(line)),
     ),
+    minRoutingThreadCount: 0,
     webMiddleware,
   });
   return {

@@ -22,7 +22,7 @@ export function registerPlaceRoutes(
   const mapDb = connectLimitedDatabase(DATABASE_URL, err =>
     context.log.warn({ err }, 'map database connection lost'),
   );
-  const router = createRouter(DATABASE_URL);
+  const router = createRouter(context);
   server.addHook('onReady', () => insertTowns(context.db, 'maps'));
   server.addHook('onClose', () =>
     Promise.all([router.close(), mapDb.destroy()]),

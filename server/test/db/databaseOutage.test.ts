@@ -12,7 +12,7 @@ const seedServer = await startTestServer();
 const { settings } = seedServer.context;
 const member = await createMember(seedServer);
 const proxy = await startTcpProxy(settings.DATABASE_URL, 5432);
-const { server } = await buildServer({
+const { server, context } = await buildServer({
   ...seedServer.dependencies,
   settings: { ...settings, DATABASE_URL: proxy.url },
 });
@@ -49,7 +49,7 @@ test('a location frame gets the error unavailable', async () => {
 test('the routing thread reports the outage as unavailable', async ({
   onTestFinished,
 }) => {
-  const router = createRouter(proxy.url);
+  const router = createRouter(context);
   onTestFinished(() => router.close());
   await expect(
     router.planRoute({ from: COPENHAGEN, to: { lat: 55.68, lng: 12.57 } }),

@@ -46,6 +46,7 @@ export async function startTestServer(overrides: Overrides = {}) {
       },
     },
     purchaseVerifier: null,
+    minRoutingThreadCount: 0,
     logStream: new PassThrough().on('data', line =>
       logLines.push(String(line)),
     ),
