@@ -4,6 +4,7 @@ import { startServices } from '@bavn/app/src/services/startServices';
 import { createRuntime } from '@bavn/app/src/store/createRuntime';
 import { languageSelected } from '@bavn/app/src/store/slices/preferencesSlice';
 import { createRoot } from 'react-dom/client';
+import { releaseHiddenFocus } from './device/releaseHiddenFocus';
 import type { OperatingSystem } from './device/startOperatingSystem';
 import { createBrowserPorts } from './ports/createBrowserPorts';
 import { SimulatedTextSize } from './text/SimulatedTextSize';
@@ -16,6 +17,7 @@ export function launchApp(system: OperatingSystem, container: Element): void {
     state => getLanguageForLocale(state.locale),
     language => runtime.store.dispatch(languageSelected(language)),
   );
+  releaseHiddenFocus(container);
   createRoot(container).render(
     <SimulatedTextSize device={system.device}>
       <App runtime={runtime} />
