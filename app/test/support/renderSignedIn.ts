@@ -9,11 +9,14 @@ import { advanceTime, createTestDevice } from './testDevice';
 export async function renderSignedIn({
   member = defaultMember,
   ports = {},
+  hasFix = true,
 } = {}) {
   const device = createTestDevice(ports);
   const runtime = await device.launchSignedIn(member);
   device.socket.connections.at(-1).options.onOpen();
-  device.emitFix({ ...ORIGIN, accuracyM: 10, timestampMs: Date.now() });
+  if (hasFix) {
+    device.emitFix({ ...ORIGIN, accuracyM: 10, timestampMs: Date.now() });
+  }
   await renderApp(runtime);
 
   function dispatch(action) {

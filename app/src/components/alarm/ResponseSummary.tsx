@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatFacts } from '../../i18n/formatList';
 import { useAppSelector } from '../../store/hooks';
+import { selectSenderPosition } from '../../store/senderSelectors';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 
@@ -17,6 +18,9 @@ export function ResponseSummary({ isCallAdvised }: { isCallAdvised: boolean }) {
   const alertedCount = useAlarmCount('alertedCount');
   const reachedCount = useAlarmCount('reachedCount');
   const goingCount = useAlarmCount('goingCount');
+  const hasPosition = useAppSelector(
+    state => selectSenderPosition(state) !== null,
+  );
 
   function getTitle() {
     if (goingCount > 0) {
@@ -41,7 +45,7 @@ export function ResponseSummary({ isCallAdvised }: { isCallAdvised: boolean }) {
       </Text>
       <Text variant="detail">
         {alertedCount === 0
-          ? t('alarm.active.stillLooking')
+          ? t(`alarm.active.${hasPosition ? 'stillLooking' : 'needsPosition'}`)
           : formatFacts(
               t('alarm.active.alerted', { count: alertedCount }),
               t('alarm.active.reached', { count: reachedCount }),

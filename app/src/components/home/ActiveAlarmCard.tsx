@@ -20,12 +20,16 @@ export function ActiveAlarmCard({ alarm, isNarrow, onPress }: Props) {
   const ageMs = useServerTime() - Date.parse(alarm.startedAt);
   const { lastLocation, goingCount } = alarm;
   const isDeclined = alarm.response.state === 'declined';
+  const isHelping = ['going', 'arrived'].includes(alarm.response.state);
   const distance =
     fix && lastLocation && formatDistance(t, getDistanceM(fix, lastLocation));
   const facts = formatFacts(
+    isHelping && t('home.alarmCard.helping'),
     distance && t('alarm.distanceAway', { distance }),
-    formatShortAge(t, ageMs),
-    goingCount > 0 && t('alarm.goingCount', { count: goingCount }),
+    !isHelping && formatShortAge(t, ageMs),
+    !isHelping &&
+      goingCount > 0 &&
+      t('alarm.goingCount', { count: goingCount }),
   );
   return (
     <SlotCard

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAcceptedContacts } from '../../hooks/useAcceptedContacts';
 import type { HoldSource } from '../../hooks/useSosHold';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useLimitedFontScale } from '../../theme/fontScaleLimits';
 import { space } from '../../theme/metrics';
 import { SosButton } from '../alarm/SosButton';
@@ -24,6 +24,12 @@ interface Props {
 function RecipientSummary() {
   const { t } = useTranslation();
   const count = useAcceptedContacts()?.length;
+  const locationStatus = useAppSelector(
+    state => state.permissions.statuses?.location,
+  );
+  if (locationStatus && locationStatus !== 'granted') {
+    return t(`home.recipients.${count === 0 ? 'nobody' : 'circleOnly'}`);
+  }
   if (count === undefined) {
     return t('home.recipients.unknownCircle');
   }

@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatAge, formatDuration } from '../../i18n/formatTime';
+import { useAppSelector } from '../../store/hooks';
+import { selectConnectionStatus } from '../../store/slices/connectionSlice';
 import { usePalette } from '../../theme/usePalette';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -36,11 +38,12 @@ export function PositionAgeText({ position, mode }: Props) {
   );
 }
 
-/** "Live", or the position's age once stale. */
+/** "Live", or the position's age once stale or offline. */
 export function PositionAgePill({ position, mode }: Props) {
   const { t } = useTranslation();
   const ageMs = useServerTime() - Date.parse(position.at);
-  return isPositionStale(ageMs, mode) ? (
+  const isOffline = useAppSelector(selectConnectionStatus) === 'disconnected';
+  return isOffline || isPositionStale(ageMs, mode) ? (
     <Pill tone="caution" icon="schedule" label={formatDuration(t, ageMs)} />
   ) : (
     <Pill tone="safe" icon="circle" label={t('map.live')} />

@@ -48,6 +48,8 @@ export const alarm: typeof en.alarm = {
     nobodyAlerted: 'Ring 112. Ingen har fået alarmen.',
     nobodyComing: 'Ring 112. Ingen er på vej endnu.',
     stillLooking: 'Bavn leder stadig efter medlemmer i nærheden.',
+    needsPosition:
+      'Bavn skal kende din position for at alarmere folk i nærheden.',
     going_one: '{{count}} person er på vej',
     going_other: '{{count}} personer er på vej',
     alerted: '{{count}} alarmeret',
@@ -107,11 +109,13 @@ export const alarm: typeof en.alarm = {
     codeMessage: 'Du har navnebeskyttelse, så sig koden, når du er fremme.',
     response: {
       going: 'Du er på vej. {{name}} kan se, hvor du er.',
+      goingWithoutPosition:
+        'Du er på vej. {{name}} kan først se, hvor du er, når din telefon har en position.',
       confirmedBySender:
         '{{name}} har meldt sig i sikkerhed hos dig. Hvis I er sammen, så bekræft for at afslutte alarmen.',
       arrived:
         'Du har bekræftet. {{name}} skal også bekræfte, før alarmen slutter.',
-      declined: 'Du har meldt fra. Du kan stadig vælge at tage af sted.',
+      declined: 'Du er ikke på vej. Du kan stadig vælge at tage af sted.',
     },
     unavailableTitle: 'Alarmen kan ikke længere ses',
     unavailableMessage: 'Aktive alarmer i nærheden vises under Hjem.',

@@ -13,10 +13,13 @@ export const home: typeof en.home = {
     unknownCircle: 'Alarmerer folk i nærheden og din kreds',
     withCircle: 'Alarmerer folk nær dig og {{count}} i din kreds',
     emptyCircle: 'Alarmerer folk i nærheden',
+    circleOnly: 'Alarmerer kun din kreds',
+    nobody: 'Alarmerer ingen uden din position',
   },
   alarmCard: {
     title: '{{name}} har brug for hjælp',
-    declined: 'Du har meldt fra',
+    helping: 'Du hjælper',
+    declined: 'Du er ikke på vej',
   },
   more: {
     label: 'mere',

@@ -46,6 +46,7 @@ export const alarm = {
     nobodyAlerted: 'Call 112. Nobody has been alerted.',
     nobodyComing: 'Call 112. Nobody is on the way yet.',
     stillLooking: 'Bavn keeps looking for members nearby.',
+    needsPosition: 'Bavn needs your position to alert members nearby.',
     going_one: '{{count}} person is on the way',
     going_other: '{{count}} people are on their way',
     alerted: '{{count}} alerted',
@@ -105,11 +106,13 @@ export const alarm = {
     codeMessage: 'Your name is protected, so say the code when you arrive.',
     response: {
       going: 'You are on the way. {{name}} can see where you are.',
+      goingWithoutPosition:
+        'You are on the way. {{name}} cannot see where you are until your phone has a position.',
       confirmedBySender:
         '{{name}} has confirmed being safe with you. If you are together, confirm to end the alarm.',
       arrived:
         'You have confirmed. {{name}} must confirm too before the alarm ends.',
-      declined: 'You answered that you can’t help. You can still set off.',
+      declined: 'You are not on the way. You can still set off.',
     },
     unavailableTitle: 'This alarm is no longer available',
     unavailableMessage: 'Active alarms near you are shown on Home.',

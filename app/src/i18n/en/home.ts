@@ -8,10 +8,13 @@ export const home = {
     unknownCircle: 'Alerts members nearby and your circle',
     withCircle: 'Alerts members nearby and {{count}} in your circle',
     emptyCircle: 'Alerts members nearby',
+    circleOnly: 'Alerts only your circle',
+    nobody: 'Alerts nobody without location',
   },
   alarmCard: {
     title: '{{name}} needs help',
-    declined: 'You answered that you can’t help',
+    helping: 'You are helping',
+    declined: 'You are not on the way',
   },
   more: {
     label: 'more',

@@ -17,6 +17,8 @@ import {
 } from '../../components/signals/ReceivedAlarmSignals';
 import { formatFirstName } from '../../i18n/formatName';
 import type { AlarmSummary } from '../../store/helperSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 
@@ -33,18 +35,21 @@ function ResponseStatus({
   alarm: AlarmSummary;
 }) {
   const { t } = useTranslation();
+  const hasFix = useAppSelector(state => selectLatestFix(state) !== null);
   if (response.state === 'notified') {
     return null;
   }
   const status = response.isConfirmedBySender
     ? 'confirmedBySender'
     : response.state;
+  const messageKey =
+    status === 'going' && !hasFix ? 'goingWithoutPosition' : status;
   return (
     <>
       <Callout
         announced
         {...APPEARANCE_BY_STATUS[status]}
-        message={t(`alarm.detail.response.${status}`, {
+        message={t(`alarm.detail.response.${messageKey}`, {
           name: formatFirstName(t, sender.displayName),
         })}
       />

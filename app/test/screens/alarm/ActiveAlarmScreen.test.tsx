@@ -36,6 +36,14 @@ test('with nobody alerted, it offers 112 at once', async () => {
   expect(queryCallButton()).toBeVisible();
 });
 
+test('without a position, it does not claim to look for members nearby', async () => {
+  const app = await renderSignedIn({ hasFix: false });
+  await app.dispatch(
+    alarmFetched(createOwnAlarm({ alertedCount: 0, lastLocation: null })),
+  );
+  expect(screen.getByText(/needs your position/)).toBeVisible();
+});
+
 test('with nobody coming, it offers 112 after 30 s', async () => {
   await renderActiveAlarm();
   await advanceRenderedTime(29 * SECOND_MS);

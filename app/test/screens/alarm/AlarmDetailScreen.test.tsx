@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@bavn/protocol';
 import { act, screen } from '@testing-library/react-native';
+import { socketClosed } from '../../../src/store/slices/connectionSlice';
 import {
   createEndEvent,
   createId,
@@ -62,6 +63,20 @@ test('the position stops being "Live" after three missed updates', async () => {
   await advanceRenderedTime(15 * SECOND_MS);
   expect(screen.queryByText('Live')).toBeNull();
   expect(screen.getByText(/^Last position 15 seconds ago/)).toBeVisible();
+});
+
+test('the position is not "Live" without a connection', async () => {
+  const app = await renderAlarmDetail();
+  await app.dispatch(socketClosed());
+  expect(screen.queryByText('Live')).toBeNull();
+});
+
+test('a helper without a fix is told that the sender cannot see her', async () => {
+  const app = await renderSignedIn({ hasFix: false });
+  const alarm = createReceivedAlarm({ response: createResponse('going') });
+  await app.receiveEvent({ type: 'alarm.new', alarm });
+  await pressButton(/needs help/);
+  expect(screen.getByText(/cannot see where you are/)).toBeVisible();
 });
 
 test('an answer that fails is shown, and can be given again', async () => {

@@ -79,6 +79,13 @@ describe('the top slot', () => {
     expect(screen.getByText('Karen Lund needs help')).toBeVisible();
   });
 
+  test('marks the alarm that she has set off to', async () => {
+    const app = await renderSignedIn();
+    const response = createResponse('going');
+    await app.receiveEvent(createAlarmEvent('Ida Skov', 300, { response }));
+    expect(screen.getByText('You are helping · 300 m away')).toBeVisible();
+  });
+
   test('updates a distance without re-rendering SOS', async () => {
     const app = await renderSignedIn();
     await app.receiveEvent(createAlarmEvent('Ida Skov', 300));
@@ -110,6 +117,12 @@ describe('the top slot', () => {
     await app.dispatch(action);
     expect(screen.getByText(expectedTitle)).toBeVisible();
   });
+});
+
+test('without location access, SOS does not promise members nearby', async () => {
+  const app = await renderSignedIn();
+  await app.dispatch(permissionsChecked({ location: 'blocked' }));
+  expect(screen.getByText('Alerts only your circle')).toBeVisible();
 });
 
 test.each([
