@@ -25,12 +25,23 @@ describe('parseSettings', () => {
     ['OIDC_SCOPES', 'openid NIN'],
     ['OIDC_NAME_CLAIM', 'dk.cpr'],
     ['OIDC_ASSURANCE_LEVELS', 'urn:grn:authn:dk:mitid:low'],
-    ['OIDC_ASSURANCE_LEVELS', ' '],
     ['OIDC_EXTRA_PARAMETERS', 'idp_values'],
   ])('refuses %s=%s', (name, value) => {
     expect(() => parseSettings({ ...environment, [name]: value })).toThrow(
       name,
     );
+  });
+
+  test('a blank OIDC_ASSURANCE_LEVELS keeps the default levels', () => {
+    const { OIDC_ASSURANCE_LEVELS } = parseSettings({
+      ...environment,
+      OIDC_ASSURANCE_LEVELS: ' ',
+    });
+
+    expect(OIDC_ASSURANCE_LEVELS).toEqual([
+      SUBSTANTIAL,
+      'https://data.gov.dk/concept/core/nsis/High',
+    ]);
   });
 
   test('reads extra parameters as a query string', () => {
