@@ -11,7 +11,7 @@ import { DISTRICT_CENTER, expect, test as base } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { startWalk } from '../support/walks';
 
-/** Everything that the phone shows, says or does. Times and coordinates differ between any two runs. */
+/** Everything that the phone shows, says or does. Times, durations and coordinates differ between any two runs. */
 async function readObservableState(phone: Phone): Promise<string> {
   const device = await phone.getDeviceState();
   return [
@@ -25,7 +25,8 @@ async function readObservableState(phone: Phone): Promise<string> {
     `isKeptAwake: ${device.isKeptAwake}`,
   ]
     .join('\n')
-    .replace(/\d+[:.]\d+/g, '#');
+    .replace(/\d+[:.]\d+/g, '#')
+    .replace(/after \d+ (seconds?|min)/g, 'after #');
 }
 
 /** Two phones, out of each other's radius. Only the second member has a duress PIN, and uses it. */
