@@ -65,10 +65,17 @@ export async function createTemporaryDatabase(
   return databaseUrl;
 }
 
+/** Avoids `WITH (FORCE)`, which fails for a non-superuser while autovacuum is connected. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  const name = getDatabaseName(databaseUrl);
   await queryMaintenanceDatabase(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [name],
+  );
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`,
   );
 }

@@ -19,6 +19,11 @@ function readPort(): number {
   return port;
 }
 
+/** One for each database: a copy holds the same alarms, and its clock may be advanced. */
+export function getMediaDirectory(databaseUrl: string): string {
+  return join(MEDIA_ROOT, new URL(databaseUrl).pathname);
+}
+
 /** Starts the dev server from the environment, until a signal. Returns its URL. */
 export async function runDevServer(
   createWebMiddleware?: (port: number) => Promise<WebMiddleware>,
@@ -29,8 +34,7 @@ export async function runDevServer(
   const { server, url } = await startDevServer({
     port,
     databaseUrl,
-    // A copy of a database holds the same alarms, and its clock may be advanced.
-    mediaDirectory: join(MEDIA_ROOT, new URL(databaseUrl).pathname),
+    mediaDirectory: getMediaDirectory(databaseUrl),
     mapExtractPath: process.env.MAP_EXTRACT,
     logLevel: 'warn',
     logStream: process.stdout,

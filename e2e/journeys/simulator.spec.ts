@@ -1,8 +1,8 @@
+import { createTemporaryDatabase } from '@bavn/dev/server/databaseAdmin';
 import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '@bavn/dev/server/databaseAdmin';
-import { spawnDevProcess } from '@bavn/dev/test/support/devProcess';
+  deleteDevProcessData,
+  spawnDevProcess,
+} from '@bavn/dev/test/support/devProcess';
 import { findFreePort } from '@bavn/dev/test/support/freePort';
 import { test as base, expect } from '../support/fixtures';
 
@@ -20,7 +20,7 @@ const test = base.extend({
       await use(await devProcess.waitForUrl());
     } finally {
       await devProcess.stop();
-      await dropDatabase(databaseUrl);
+      await deleteDevProcessData(databaseUrl);
     }
     expect(devProcess.getOutputLines()).toHaveLength(1);
   },

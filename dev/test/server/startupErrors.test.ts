@@ -3,10 +3,9 @@ import { createServer } from 'node:net';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import {
   createTemporaryDatabase,
-  dropDatabase,
   getDevDatabaseUrl,
 } from '../../server/databaseAdmin';
-import { spawnDevProcess } from '../support/devProcess';
+import { deleteDevProcessData, spawnDevProcess } from '../support/devProcess';
 import { findFreePort } from '../support/freePort';
 
 async function expectOneLineFailure(environment, expectedText) {
@@ -48,7 +47,7 @@ test('names the port that is in use', async () => {
   const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
   onTestFinished(async () => {
     listener.close();
-    await dropDatabase(databaseUrl);
+    await deleteDevProcessData(databaseUrl);
   });
 
   await expectOneLineFailure(

@@ -1,6 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { dropDatabase } from '../../server/databaseAdmin';
+import { getMediaDirectory } from '../../server/runDevServer';
 
 const SERVER_DIRECTORY = join(import.meta.dirname, '../../server');
 
@@ -39,4 +42,10 @@ export function spawnDevProcess(
       await exit;
     },
   };
+}
+
+/** Deletes a temporary database and the media directory that a dev process created for it. */
+export async function deleteDevProcessData(databaseUrl: string) {
+  await dropDatabase(databaseUrl);
+  await rm(getMediaDirectory(databaseUrl), { recursive: true, force: true });
 }
