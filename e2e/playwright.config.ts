@@ -1,6 +1,19 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
+const disabledFeatures = [
+  // Chromium renders these pages for every browser context, also when headless.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own list, of which these apply here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: '.',
   tsconfig: './tsconfig.json',
@@ -8,8 +21,9 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
-  reporter: 'list',
+  // Journeys mostly wait, and each has a server with its own database connections.
+  workers: 3,
+  reporter: 'dot',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
@@ -19,6 +33,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
+        `--disable-features=${disabledFeatures.join(',')}`,
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',

@@ -25,7 +25,7 @@ describe.runIf(extractPath)('the extract in MAP_EXTRACT', () => {
     await runWithDatabase(settings.DATABASE_URL, importDb =>
       importMapData(importDb, source),
     );
-  });
+  }, 180_000);
 
   test('99% of the searches for sampled addresses find the address first', async () => {
     const addresses = sampleAddresses(

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readFile, statfs } from 'node:fs/promises';
+import fs, { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { syncBuiltinESMExports } from 'node:module';
 import { Readable } from 'node:stream';
 import {
   CHUNK_DURATION_HEADER,
@@ -15,8 +16,6 @@ import { raiseAlarm } from '../support/alarms';
 import { createMember } from '../support/members';
 import { createRecordingAlarm } from '../support/recordings';
 import { startTestServer } from '../support/testServer';
-
-vi.mock('node:fs/promises', { spy: true });
 
 const server = await startTestServer();
 
@@ -165,8 +164,14 @@ test('a full disk answers 503 with Retry-After, and stops no alarm', async ({
   onTestFinished,
 }) => {
   const { putChunk } = await createRecordingAlarm(server);
-  vi.mocked(statfs).mockResolvedValue({ bavail: 10, bsize: 4096 });
-  onTestFinished(() => vi.mocked(statfs).mockReset());
+  const statfs = vi
+    .spyOn(fs, 'statfs')
+    .mockResolvedValue({ bavail: 10, bsize: 4096 });
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    statfs.mockRestore();
+    syncBuiltinESMExports();
+  });
 
   const response = await putChunk(1);
 

@@ -5,7 +5,17 @@ import { upsertMember } from '../../src/members/upsertMember';
 import { createHttpClient } from './httpClient';
 import type { TestServer } from './testServer';
 
-/** Creates a signed-in member with an HTTP client. Pass `pin` only where needed: hashing is slow. */
+/** bcrypt is slow by design, and most scenarios share one PIN. */
+const pinHashCache = new Map<string, Promise<string>>();
+
+function getPinHash({ keys, settings }: TestServer['context'], pin: string) {
+  const cacheKey = `${settings.SERVER_SECRET}/${pin}`;
+  const pinHash = pinHashCache.get(cacheKey) ?? hashPin(keys, pin);
+  pinHashCache.set(cacheKey, pinHash);
+  return pinHash;
+}
+
+/** Creates a signed-in member with an HTTP client. */
 export async function createMember(
   { context, url }: TestServer,
   {
@@ -21,7 +31,7 @@ export async function createMember(
   };
   const { id, key } = await upsertMember(context, identity, 'en');
   if (pin) {
-    const pinHash = await hashPin(context.keys, pin);
+    const pinHash = await getPinHash(context, pin);
     await context.db
       .updateTable('members')
       .set({ pinHash })
