@@ -14,7 +14,7 @@ const privacy = {
       heading: 'When nothing is happening',
       paragraphs: [
         'While alarms nearby are on, your phone sends its position about every 5 minutes, each time you open Bavn, and when you have moved 250 m. If you allow it, this also happens when the app is closed or not in use.',
-        'Bavn keeps only the latest of these positions, and uses it to find out whether an alarm is near you. If you raise an alarm or go to help before your phone has a newer one, it is the first position shown. It is erased when you turn alarms nearby off or sign out.',
+        'Bavn keeps only the latest of these positions, and uses it to find out whether an alarm is near you. If you raise an alarm or go to help before your phone has a newer one, it is the first position shown. It is erased when you turn alarms nearby off or log out.',
       ],
     },
     alarm: {
@@ -22,7 +22,7 @@ const privacy = {
       paragraphs: [
         'Your circle and the members nearby see your name and your live position. When the alarm ends, members nearby lose your position, and your circle gets no newer one.',
         'Your phone records sound and video. The recordings are stored encrypted, and no other member can open them.',
-        'If you end an alarm or a walk with your duress PIN, an alarm runs hidden. Your phone goes on sending position and sound, also if you sign out, and everyone who was alerted can see that you used it. A contact whom you remove meanwhile keeps that alarm. The hidden part appears in your history and export once you have brought the alarm back or ended it.',
+        'If you end an alarm or a walk with your duress PIN, an alarm runs hidden. Your phone goes on sending position and sound, also if you log out, and everyone who was alerted can see that you used it. A contact whom you remove meanwhile keeps that alarm. The hidden part appears in your history and export once you have brought the alarm back or ended it.',
       ],
     },
     helping: {

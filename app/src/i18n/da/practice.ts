@@ -30,7 +30,7 @@ export const practice: typeof en.practice = {
     denied: 'Tillad notifikationer for at høre, hvordan en alarm lyder.',
   },
   pin: {
-    message: 'Brug din rigtige pinkode, ligesom ved en alarm.',
+    message: 'Brug din rigtige pinkode.',
     submit: 'Afslut øvelsen',
     offline: 'Ingen forbindelse, så din pinkode kan ikke tjekkes.',
   },

@@ -28,7 +28,7 @@ export const practice = {
     denied: 'Allow notifications to hear the sound of an alarm.',
   },
   pin: {
-    message: 'Use your real PIN, as you would in an alarm.',
+    message: 'Use your real PIN.',
     submit: 'End practice',
     offline: 'No connection, so your PIN cannot be checked.',
   },

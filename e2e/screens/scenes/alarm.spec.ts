@@ -1,0 +1,173 @@
+import { MINUTE_MS, SECOND_MS } from '@bavn/protocol';
+import { test } from '../support/fixtures';
+import {
+  closeSheet,
+  createPosition,
+  disableTimers,
+  goBack,
+  LONG_NAME,
+  openTab,
+  submitPin,
+} from '../support/sceneSteps';
+
+const action = 'Cancel with PIN';
+
+async function createHelper(createMember, name, position) {
+  const helper = await createMember({ name });
+  await helper.reportPosition(position);
+  return { ...helper, position };
+}
+
+/** Resolves with the alarm's id, once every helper has set off. */
+async function raiseAlarmWithHelpers(phone, helpers) {
+  await phone.holdSos();
+  await phone.app.getByText(/\d+ alerted/).waitFor();
+  const { alarms } = await phone.member.request('GET', '/alarms');
+  const alarmId = alarms[0].id;
+  for (const helper of helpers) {
+    await helper.request('PUT', `/alarms/${alarmId}/response`, {
+      state: 'going',
+    });
+    await helper.reportPosition(helper.position);
+  }
+  return alarmId;
+}
+
+test('an alarm that ends by PIN, and its history', async ({
+  openPhone,
+  createMember,
+  checkScene,
+}) => {
+  const phone = await openPhone();
+  await raiseAlarmWithHelpers(phone, [
+    await createHelper(createMember, 'Mads Krogh', createPosition(-150, 0)),
+    await createHelper(createMember, 'Amina Hassan', createPosition(-250, 310)),
+  ]);
+  await checkScene(phone, 'alarm-two-helpers', { text: /400\sm away/, action });
+
+  await phone.tapButton('Signal');
+  await phone.tapButton('Call 112 for me');
+  await checkScene(phone, 'alarm-signals', { text: /^Sent$/ });
+
+  await closeSheet(phone);
+  await phone.setConnectivity('flightMode');
+  await checkScene(phone, 'alarm-offline', { text: 'No connection', action });
+
+  await phone.setConnectivity('online');
+  await phone.tapButton(action);
+  await checkScene(phone, 'alarm-pin', { action: 'End the alarm' });
+
+  await submitPin(phone, '1234', 'End the alarm');
+  await checkScene(phone, 'home-alarm-ended', {
+    text: 'Your alarm has ended',
+    action: /^SOS$/,
+  });
+
+  await openTab(phone, 'History');
+  await checkScene(phone, 'history-list', { text: /^Alarm, / });
+
+  await phone.tapButton(/^Alarm, /);
+  await checkScene(phone, 'history-alarm', {
+    text: 'What happened',
+    action: 'Save a copy',
+  });
+});
+
+test('an alarm with 20 helpers', async ({
+  openPhone,
+  createMember,
+  checkScene,
+}) => {
+  const names = [null, LONG_NAME, ...Array(18).fill('Jonas Bech')];
+  const helpers = await Promise.all(
+    names.map((name, index) => {
+      const distanceM = 30 + 40 * index;
+      const position = createPosition(
+        distanceM * Math.sin(2 * index),
+        distanceM * Math.cos(2 * index),
+      );
+      return createHelper(createMember, name, position);
+    }),
+  );
+  const phone = await openPhone({ permissions: { camera: 'blocked' } });
+  const alarmId = await raiseAlarmWithHelpers(phone, helpers);
+  await helpers[0].request('POST', `/alarms/${alarmId}/contact`, {
+    helperId: helpers[0].id,
+  });
+  await checkScene(phone, 'alarm-20-helpers', {
+    text: 'Says they are with you',
+    action,
+  });
+
+  await phone.tapButton(/^Confirm safe with helper: Verified/);
+  await checkScene(phone, 'alarm-confirm-helper', { action: 'Yes, I am safe' });
+
+  await phone.tapButton('Not yet');
+  await phone.tapButton(action);
+  await phone.tapButton('Forgot PIN?');
+  await checkScene(phone, 'pin-forgotten', { action: 'Log on with MitID' });
+
+  await goBack(phone);
+  await Promise.allSettled(
+    ['0001', '0002', '0003'].map(pin =>
+      phone.member.request('POST', `/alarms/${alarmId}/cancel`, { pin }),
+    ),
+  );
+  await submitPin(phone, '0004', 'End the alarm');
+  await checkScene(phone, 'pin-wrong', {
+    text: 'Wrong PIN',
+    action: 'End the alarm',
+  });
+
+  await submitPin(phone, '0005', 'End the alarm');
+  await checkScene(phone, 'pin-locked', {
+    text: 'Too many wrong PINs',
+    action: 'Forgot PIN?',
+  });
+});
+
+test('an alarm that is not sent', async ({
+  openPhone,
+  advanceClock,
+  checkScene,
+}) => {
+  const phone = await openPhone({ permissions: { camera: 'blocked' } });
+  await phone.setConnectivity('flightMode');
+  await phone.holdSos();
+  await checkScene(phone, 'alarm-not-sent', {
+    text: 'Alarm not sent',
+    action: 'Call 112',
+  });
+
+  await phone.tapButton('Stop trying');
+  await checkScene(phone, 'alarm-stop-trying', { action: 'Keep trying' });
+
+  await phone.closeApp();
+  await advanceClock(20 * MINUTE_MS);
+  await phone.openApp();
+  await checkScene(phone, 'alarm-old-attempt', {
+    action: 'Send the alarm now',
+  });
+
+  await phone.tapButton('No, do not send it');
+  await openTab(phone, 'History');
+  await checkScene(phone, 'history-offline', {
+    text: 'This could not be loaded',
+  });
+});
+
+test('requests without an answer', async ({ openPhone, checkScene }) => {
+  const phone = await openPhone({ permissions: { camera: 'blocked' } });
+  await disableTimers(phone, 4 * SECOND_MS);
+  await phone.setConnectivity('droppingTraffic');
+  await openTab(phone, 'History');
+  await phone.app.getByRole('progressbar').waitFor();
+  await checkScene(phone, 'history-loading', {});
+
+  await openTab(phone, 'Home');
+  await phone.holdSos();
+  await checkScene(phone, 'alarm-sending', {
+    text: 'Contacting Bavn',
+    action: 'Call 112',
+  });
+});

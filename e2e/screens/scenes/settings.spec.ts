@@ -1,0 +1,83 @@
+import { getStoreAccountPath } from '@bavn/dev/billing/storeProtocol';
+import { DEVICE_ID } from '../../support/phoneContext';
+import { test } from '../support/fixtures';
+import { closeSheet, goBack, LONG_NAME, openTab } from '../support/sceneSteps';
+
+const STORE_PATH = getStoreAccountPath(DEVICE_ID);
+
+test('Settings', async ({ openPhone, checkScene }) => {
+  const phone = await openPhone({ name: LONG_NAME });
+  await openTab(phone, 'History');
+  await checkScene(phone, 'history-empty', { text: 'Nothing here yet' });
+
+  await openTab(phone, 'Settings');
+  await checkScene(phone, 'settings', { text: 'Verified with MitID' });
+
+  await phone.tapButton(/^Language/);
+  await checkScene(phone, 'settings-language', { text: 'Dansk' });
+  await closeSheet(phone);
+
+  await phone.tapButton('Log out');
+  await checkScene(phone, 'settings-sign-out', { action: 'Cancel' });
+  await closeSheet(phone);
+
+  for (const [row, name, content] of [
+    ['Change PIN', 'settings-change-pin', { action: 'Continue' }],
+    ['Permissions', 'settings-permissions', { text: 'Microphone' }],
+    ['Export my data', 'settings-export', { text: 'one JSON file' }],
+    ['Delete account', 'settings-delete', { text: 'This is permanent' }],
+    ['About Bavn', 'settings-about', { text: 'Official sources' }],
+    ['Privacy', 'settings-privacy', { text: 'Ireland' }],
+  ]) {
+    await phone.tapButton(row);
+    await checkScene(phone, name, content);
+    await goBack(phone);
+  }
+
+  await phone.tapButton('Report a problem');
+  await phone.tapButton('Send report');
+  await checkScene(phone, 'settings-report', {
+    text: 'Describe the problem first',
+    action: 'Send report',
+  });
+
+  await phone.app.getByRole('textbox').fill('The map stayed empty.');
+  await phone.tapButton('Send report');
+  await checkScene(phone, 'settings-report-sent', { action: 'Done' });
+});
+
+test('the subscription', async ({ openPhone, browserMonitor, checkScene }) => {
+  const phone = await openPhone();
+  const applyPreset = preset =>
+    phone.member.request('PUT', `${STORE_PATH}/preset`, { preset });
+  await phone.tapButton(/^Free for/);
+  await checkScene(phone, 'subscription-trial', {
+    text: 'Renews every year',
+  });
+
+  await applyPreset('active');
+  await checkScene(phone, 'subscription-active', { text: 'Your plan renews' });
+
+  await goBack(phone);
+  await applyPreset('endingSoon');
+  await checkScene(phone, 'home-trial-ending', { action: /^SOS ends/ });
+
+  await applyPreset('expired');
+  await checkScene(phone, 'home-no-subscription', { action: /^SOS needs/ });
+
+  await phone.tapButton(/^SOS$/);
+  await checkScene(phone, 'paywall', {
+    text: 'Renews every year',
+    action: 'Call 112',
+  });
+
+  browserMonitor.allowMessage(/status of 503/);
+  await phone.member.request('PUT', `${STORE_PATH}/mode`, {
+    mode: 'unreachable',
+  });
+  await phone.tapButton(/^Subscribe$/);
+  await checkScene(phone, 'paywall-store-failed', {
+    text: 'The store refused',
+    action: 'Call 112',
+  });
+});
