@@ -8,9 +8,16 @@ export const INVITE_CODE_LENGTH = 8;
 export const INVITE_CODE_LIFETIME_MS = DAY_MS;
 export const MAX_CIRCLE_SIZE = 50;
 
-/** Removes whitespace, dashes and the invisible characters that pasted text carries. */
+const GROUP_PATTERN = `[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH / 2}}`;
+/** The code in a shared message, which messaging apps copy only as a whole. */
+const SHARED_CODE_PATTERN = new RegExp(
+  `\\b${GROUP_PATTERN}-${GROUP_PATTERN}\\b`,
+);
+
+/** Removes a surrounding message, whitespace, dashes and the invisible characters that pasted text carries. */
 export function normalizeInviteCode(text: string): string {
-  return text.replace(/[\s\u00ad\u200b-\u2015\u2212-]/g, '').toUpperCase();
+  const code = SHARED_CODE_PATTERN.exec(text)?.[0] ?? text;
+  return code.replace(/[\s\u00ad\u200b-\u2015\u2212-]/g, '').toUpperCase();
 }
 
 export const inviteCodeRequestSchema = z.object({

@@ -48,6 +48,12 @@ test.each(['-', ' ', ' – ', '\u00a0'])(
   },
 );
 
+test('the code is found in a pasted share message', async () => {
+  const { owner, code } = await createInvitation();
+  const message = `Føj mig til din kreds i Bavn med koden ${code.slice(0, 4)}-${code.slice(4)}`;
+  expect((await lookUpCode(owner, message)).status).toBe(200);
+});
+
 test('a code works once, also for concurrent requests', async () => {
   const { owner, code } = await createInvitation();
   const owners = [owner, await createMember(server)];
