@@ -38,8 +38,9 @@ export async function insertAlarm(
   const recipientKeys = sql`
     SELECT unnest(circle_keys) FROM alarm
     UNION ALL
-    SELECT presences.member_key FROM alarm, origin, presences
-    WHERE ${isNearOrigin(now)} AND presences.member_key <> ALL(alarm.circle_keys)
+    SELECT presences.member_key FROM origin, presences
+    WHERE EXISTS (SELECT FROM alarm)
+      AND ${isNearOrigin(now)} AND presences.member_key <> ALL(origin.circle_keys)
   `;
   const { rows } = await sql<InsertResult>`
     WITH sender AS (
@@ -50,7 +51,7 @@ export async function insertAlarm(
         ARRAY(${selectContactKeys(memberKey)}) AS circle_keys
       FROM members WHERE key = ${memberKey}
     ), origin AS MATERIALIZED (
-      SELECT key AS sender_key, ${selectBlockedKeys(memberKey)} AS blocked_keys,
+      SELECT key AS sender_key, circle_keys, ${selectBlockedKeys(memberKey)} AS blocked_keys,
         (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
       FROM sender
     ), alarm AS (

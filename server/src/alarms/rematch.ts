@@ -37,13 +37,11 @@ async function insertNewRecipients(
     candidates AS ${candidates},
     alerted (key) AS (SELECT unnest(member_keys) FROM alarm_recipients WHERE alarm_id = ${alarmId}),
     contacts (key) AS (${selectContactKeys(alarm.senderKey)}),
-    new_circle AS (TABLE contacts EXCEPT TABLE alerted),
+    new_circle AS (SELECT key FROM contacts WHERE key NOT IN (TABLE alerted)),
     new_nearby (key) AS (
-      SELECT member_key FROM presences
-      WHERE ${isWithinTravelLimit(now)} AND member_key = ANY(ARRAY(
-        SELECT member_key FROM origin, candidates AS presences WHERE ${isNearOrigin(now)}
-        EXCEPT (TABLE alerted UNION ALL TABLE contacts)
-      ))
+      SELECT member_key FROM origin, candidates AS presences
+      WHERE member_key NOT IN (TABLE alerted UNION ALL TABLE contacts)
+        AND ${isNearOrigin(now)} AND ${isWithinTravelLimit(now)}
     ),
     circle_update AS (
       UPDATE alarms SET circle_keys = ARRAY(SELECT unnest(circle_keys) UNION TABLE contacts)
