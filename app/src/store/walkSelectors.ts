@@ -1,24 +1,52 @@
-import type { Position, Walk, WalkState } from '@bavn/protocol';
+import type { Position, ReceivedAlarm, Walk, WalkState } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 
-export type WalkStatus = WalkState | 'contactLost';
+export type WalkStatus = WalkState | 'contactLost' | 'alarm';
+
+type AlarmsById = Record<string, ReceivedAlarm>;
 
 /** A walk without the fields that change with each position. */
 export type WalkSummary = Omit<Walk, 'lastLocation' | 'batteryLevel'>;
 
 const STATUSES_BY_URGENCY: WalkStatus[] = [
+  'alarm',
   'ended',
   'overdue',
   'contactLost',
   'active',
 ];
 
-export function getWalkStatus({
-  state,
-  isContactLost,
-}: WalkSummary): WalkStatus {
-  return state === 'active' && isContactLost ? 'contactLost' : state;
+function findWalkerAlarmId(
+  { walker }: WalkSummary,
+  alarmsById: AlarmsById,
+): string | undefined {
+  return Object.values(alarmsById).find(({ sender }) => sender.id === walker.id)
+    ?.id;
+}
+
+function getWalkStatus(walk: WalkSummary, alarmsById: AlarmsById): WalkStatus {
+  if (findWalkerAlarmId(walk, alarmsById)) {
+    return 'alarm';
+  }
+  return walk.state === 'active' && walk.isContactLost
+    ? 'contactLost'
+    : walk.state;
+}
+
+export function selectWalkerAlarmId(
+  state: RootState,
+  walk: WalkSummary,
+): string | undefined {
+  return findWalkerAlarmId(walk, state.alarms.activeById);
+}
+
+/** The status that a follower sees. The walker's active alarm overrides the walk's own state. */
+export function selectWalkStatus(
+  state: RootState,
+  walk: WalkSummary,
+): WalkStatus {
+  return getWalkStatus(walk, state.alarms.activeById);
 }
 
 /** Newest first. */
@@ -76,15 +104,20 @@ export function selectLatestWalkOf(
 }
 
 /** Each followed walker's latest walk unless it arrived, the most urgent first. */
-export const selectFollowedWalks = createSelector(selectWalks, walks => {
-  const getUrgencyIndex = (walk: Walk) =>
-    STATUSES_BY_URGENCY.indexOf(getWalkStatus(walk));
-  return walks
-    .filter(
-      walk =>
-        walk.role === 'follower' &&
-        walk.state !== 'arrived' &&
-        walk === findLatestWalkOf(walks, walk.walker.id),
-    )
-    .sort((first, second) => getUrgencyIndex(first) - getUrgencyIndex(second));
-});
+export const selectFollowedWalks = createSelector(
+  [selectWalks, (state: RootState) => state.alarms.activeById],
+  (walks, alarmsById) => {
+    const getUrgencyIndex = (walk: Walk) =>
+      STATUSES_BY_URGENCY.indexOf(getWalkStatus(walk, alarmsById));
+    return walks
+      .filter(
+        walk =>
+          walk.role === 'follower' &&
+          walk.state !== 'arrived' &&
+          walk === findLatestWalkOf(walks, walk.walker.id),
+      )
+      .sort(
+        (first, second) => getUrgencyIndex(first) - getUrgencyIndex(second),
+      );
+  },
+);

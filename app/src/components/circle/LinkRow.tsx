@@ -7,7 +7,10 @@ import { formatCircleFailure } from '../../i18n/formatCircleFailure';
 import { formatName } from '../../i18n/formatName';
 import { formatDate } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
-import { getWalkStatus, selectLatestWalkOf } from '../../store/walkSelectors';
+import {
+  selectLatestWalkOf,
+  selectWalkStatus,
+} from '../../store/walkSelectors';
 import { space } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -32,14 +35,17 @@ export function LinkRow({ link, isReversible, onOpenMenu }: Props) {
     link.role === 'contact' && latestWalk?.state !== 'arrived'
       ? latestWalk
       : undefined;
+  const walkStatus = useAppSelector(
+    state => openWalk && selectWalkStatus(state, openWalk),
+  );
   const name = formatName(t, link.member.displayName);
 
   function formatDetail(): string {
     if (link.status === 'pending') {
       return t('circle.link.pending');
     }
-    return openWalk
-      ? t(`walk.status.${getWalkStatus(openWalk)}`)
+    return walkStatus
+      ? t(`walk.status.${walkStatus}`)
       : t('circle.link.since', {
           date: formatDate(t, link.createdAt, 'dateWithYear'),
         });

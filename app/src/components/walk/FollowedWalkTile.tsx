@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFirstName } from '../../i18n/formatName';
 import { useAppSelector } from '../../store/hooks';
-import { getWalkStatus, selectFollowedWalks } from '../../store/walkSelectors';
+import {
+  selectFollowedWalks,
+  selectWalkStatus,
+} from '../../store/walkSelectors';
 import { ActionTile } from '../home/ActionTile';
 import { TONE_BY_WALK_STATUS } from './walkStatusTones';
 
@@ -20,10 +23,10 @@ export function FollowedWalkTile({ fallback }: { fallback: ReactNode }) {
   const [walk, ...otherWalks] = useAppSelector(selectFollowedWalks).filter(
     ({ endedAt }) => !endedAt || Date.parse(endedAt) > cutoffMs,
   );
-  if (!walk) {
+  const status = useAppSelector(state => walk && selectWalkStatus(state, walk));
+  if (!walk || !status) {
     return fallback;
   }
-  const status = getWalkStatus(walk);
   const name = formatFirstName(t, walk.walker.displayName);
   const hasOthers = otherWalks.length > 0;
   return (

@@ -6,5 +6,6 @@ export const TONE_BY_WALK_STATUS: Record<WalkStatus, Tone> = {
   contactLost: 'caution',
   overdue: 'caution',
   arrived: 'safe',
+  alarm: 'danger',
   ended: 'danger',
 };

@@ -10,6 +10,7 @@ export const walk: typeof en.walk = {
   },
   status: {
     active: 'På vej nu',
+    alarm: 'Brug for hjælp',
     contactLost: 'Ingen kontakt',
     overdue: 'Forsinket',
     arrived: 'Fremme',
@@ -104,6 +105,9 @@ export const walk: typeof en.walk = {
     ended: 'Turen sluttede efter 24 timer uden kontakt.',
     advice:
       'Prøv at ringe. Frygter du for personens sikkerhed, så ring 112, og læs den seneste position op.',
+    adviceWithoutPosition:
+      'Prøv at ringe. Frygter du for personens sikkerhed, så ring 112.',
+    openAlarm: 'Se alarmen',
     unavailableTitle: 'Turen deles ikke med dig',
     unavailableMessage: 'Gå tilbage for at se de ture, du kan følge.',
   },
@@ -145,7 +149,7 @@ export const walk: typeof en.walk = {
     },
     overdue: {
       title: '{{name}} er forsinket',
-      body: 'Ankomsten var ikke bekræftet kl.\u00a0{{time}}. Åbn Bavn for at se den seneste position.',
+      body: 'Ankomsten var ikke bekræftet kl.\u00a0{{time}}. Åbn Bavn for at se turen.',
     },
     ownOverdue: {
       title: 'Du er forsinket',

@@ -8,6 +8,7 @@ export const walk = {
   },
   status: {
     active: 'Walking now',
+    alarm: 'Needs help',
     contactLost: 'Contact lost',
     overdue: 'Overdue',
     arrived: 'Arrived',
@@ -102,6 +103,9 @@ export const walk = {
     ended: 'The walk ended after 24 hours without contact.',
     advice:
       'Try calling. If you fear for their safety, call 112 and read out the last position.',
+    adviceWithoutPosition:
+      'Try calling. If you fear for their safety, call 112.',
+    openAlarm: 'See the alarm',
     unavailableTitle: 'This walk is not shared with you',
     unavailableMessage: 'Go back to see the walks that you can follow.',
   },
@@ -143,7 +147,7 @@ export const walk = {
     },
     overdue: {
       title: '{{name}} is overdue',
-      body: 'No arrival was confirmed by {{time}}. Open Bavn to see the last position.',
+      body: 'No arrival was confirmed by {{time}}. Open Bavn to see the walk.',
     },
     ownOverdue: {
       title: 'Your walk is overdue',

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { MemberHeadline } from '../../components/common/MemberHeadline';
 import { OfflineCallout } from '../../components/common/OfflineCallout';
@@ -6,19 +8,26 @@ import { Pill } from '../../components/common/Pill';
 import { Text } from '../../components/common/Text';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { FollowerAdvice } from '../../components/walk/FollowerAdvice';
 import { TrailMap } from '../../components/walk/TrailMap';
 import { WalkerFacts } from '../../components/walk/WalkerFacts';
 import { TONE_BY_WALK_STATUS } from '../../components/walk/walkStatusTones';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDate } from '../../i18n/formatTime';
-import { getWalkStatus, type WalkSummary } from '../../store/walkSelectors';
-import { space } from '../../theme/metrics';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectWalkerAlarmId,
+  selectWalkStatus,
+  type WalkSummary,
+} from '../../store/walkSelectors';
 
 /** A running walk, or one that ended without being confirmed safe. */
 export function FollowedWalkView({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { displayName } = walk.walker;
-  const status = getWalkStatus(walk);
+  const status = useAppSelector(state => selectWalkStatus(state, walk));
+  const alarmId = useAppSelector(state => selectWalkerAlarmId(state, walk));
   const tone = TONE_BY_WALK_STATUS[status];
   const statusLabel = t(`walk.status.${status}`);
   const needsAttention = status !== 'active' && status !== 'arrived';
@@ -27,7 +36,18 @@ export function FollowedWalkView({ walk }: { walk: WalkSummary }) {
     <MapSheetScreen
       header={<TitleBar title={t('walk.follow.title')} />}
       map={<TrailMap walk={walk} />}
-      footer={needsAttention && <EmergencyCallButton />}
+      footer={
+        alarmId ? (
+          <Button
+            variant="danger"
+            icon="campaign"
+            label={t('walk.follow.openAlarm')}
+            onPress={() => navigation.navigate('AlarmDetail', { alarmId })}
+          />
+        ) : (
+          needsAttention && <EmergencyCallButton />
+        )
+      }
     >
       <MemberHeadline
         displayName={displayName}
@@ -46,8 +66,8 @@ export function FollowedWalkView({ walk }: { walk: WalkSummary }) {
       </MemberHeadline>
       <OfflineCallout message={t('walk.follow.offline')} />
       <WalkerFacts walk={walk} />
-      {needsAttention && (
-        <Text variant="detail">{`${t(`walk.follow.${status}`)} ${t('walk.follow.advice')}`}</Text>
+      {needsAttention && status !== 'alarm' && (
+        <FollowerAdvice walkId={walk.id} status={status} />
       )}
     </MapSheetScreen>
   );
