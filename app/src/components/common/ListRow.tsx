@@ -14,7 +14,7 @@ interface Props {
   detail?: string;
   /** Replaces the chevron of a pressable row, which must not nest a control. */
   trailing?: string | ReactElement;
-  /** A `Button` or `Pill` at the end of the row. Large text moves it below the texts. */
+  /** A control or `Pill` at the end of the row. Large text moves it below the texts. */
   accessory?: ReactElement;
   onPress?: () => void;
 }

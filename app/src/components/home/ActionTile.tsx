@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingLeft: space.lg,
-    paddingRight: space.xs,
+    paddingRight: space.sm,
     borderRadius: radii.card,
     borderWidth: 1,
   },

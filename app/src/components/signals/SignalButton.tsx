@@ -1,6 +1,7 @@
 import { type Alarm, listSendableSignalKinds } from '@bavn/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { formatFirstName } from '../../i18n/formatName';
 import { selectReceivedAlarm } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -27,6 +28,7 @@ interface Props {
 export function SignalButton({ alarmId, size }: Props) {
   const { t } = useTranslation();
   const alarm = useAppSelector(state => selectOpenAlarm(state, alarmId));
+  const isCompact = useIsCompactScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const kinds = alarm ? listSendableSignalKinds(alarm) : [];
   if (!alarm || kinds.length === 0) {
@@ -38,7 +40,7 @@ export function SignalButton({ alarmId, size }: Props) {
       <Button
         variant="outlined"
         size={size}
-        icon="chat"
+        icon={isCompact ? undefined : 'chat'}
         label={t('safety.signals.button')}
         onPress={() => setIsSheetOpen(true)}
       />

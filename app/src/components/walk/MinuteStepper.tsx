@@ -42,7 +42,7 @@ export function MinuteStepper({
     <ListRow
       title={formatValue(minutes)}
       detail={detail}
-      trailing={
+      accessory={
         <View style={styles.buttons}>
           <IconButton
             icon="remove-circle-outline"

@@ -49,7 +49,7 @@ export const alarm: typeof en.alarm = {
     nobodyComing: 'Ring 112. Ingen er på vej endnu.',
     stillLooking: 'Bavn leder stadig efter medlemmer i nærheden.',
     needsPosition:
-      'Bavn skal kende din position for at alarmere folk i nærheden.',
+      'Bavn skal kende din position for at alarmere medlemmer i nærheden.',
     going_one: '{{count}} person er på vej',
     going_other: '{{count}} personer er på vej',
     alerted: '{{count}} alarmeret',

@@ -16,7 +16,7 @@ export const readiness: typeof en.readiness = {
       detail: 'Hjælpere kan ikke finde dig, og du får ikke alarmer tæt på',
     },
     offline: {
-      title: 'Ingen forbindelse til Bavn',
+      title: 'Ingen forbindelse',
       detail: 'Alarmer når måske ikke frem. Ring 112, hvis du er i fare.',
     },
     subscriptionExpired: {

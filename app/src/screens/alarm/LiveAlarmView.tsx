@@ -59,7 +59,7 @@ export function LiveAlarmView({ isSending }: { isSending: boolean }) {
           <SignalActionRow alarmId={alarmId}>
             <Button
               variant={isCallAdvised ? 'outlined' : 'inverse'}
-              icon="dialpad"
+              icon={isCompact ? undefined : 'dialpad'}
               label={t('alarm.active.cancel')}
               onPress={() => navigation.navigate('CancelAlarm')}
             />

@@ -85,7 +85,6 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
         />
       }
     >
-      <SenderRow alarm={alarm} />
       {alarm.duressAt !== undefined && (
         <Callout
           announced
@@ -97,6 +96,7 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
           message={t('duress.warning.message')}
         />
       )}
+      <SenderRow alarm={alarm} />
       <SenderSignals alarmId={alarm.id} />
       <OfflineCallout message={t('alarm.detail.offline')} />
       {isConfirming && <ResponseStatus alarm={alarm} />}

@@ -13,6 +13,7 @@ import { RouteProgress } from '../../components/walk/RouteProgress';
 import { SharingStatus } from '../../components/walk/SharingStatus';
 import { WalkCountdown } from '../../components/walk/WalkCountdown';
 import { WalkerMap } from '../../components/walk/WalkerMap';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
 import type { WalkSummary } from '../../store/walkSelectors';
@@ -22,6 +23,7 @@ export function ActiveWalkView({ walk }: { walk: WalkSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompactScreen();
   const walkId = walk.id;
   return (
     <MapSheetScreen
@@ -46,7 +48,7 @@ export function ActiveWalkView({ walk }: { walk: WalkSummary }) {
               }
             />
             <Button
-              icon="check"
+              icon={isCompact ? undefined : 'check'}
               label={t('walk.active.arrive')}
               onPress={() =>
                 navigation.navigate('WalkPin', { walkId, action: 'arrive' })

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
+import { FontScaleLimit } from '../../components/layout/FontScaleLimit';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
@@ -72,7 +73,9 @@ export function WalkSetupView() {
 
   return (
     <View style={styles.fill}>
-      <TitleBar title={t('walk.setup.title')} />
+      <FontScaleLimit region="pinned">
+        <TitleBar title={t('walk.setup.title')} />
+      </FontScaleLimit>
       <View style={styles.fill}>
         <SearchField
           text={
