@@ -154,6 +154,9 @@ test('an alarm that is not sent', async ({
   await checkScene(phone, 'history-offline', {
     text: 'This could not be loaded',
   });
+
+  await phone.tapButton(/^Alarm, /);
+  await checkScene(phone, 'history-unsent', { text: 'Save the recording' });
 });
 
 test('requests without an answer', async ({ openPhone, checkScene }) => {

@@ -17,7 +17,7 @@ test('helping a member nearby', async ({
   checkScene,
 }) => {
   const phone = await openPhone({ name: 'Mads Krogh', position });
-  await phone.app.getByText('You are ready').waitFor();
+  await phone.member.reportPosition(position);
   const sender = await createMember();
   const alarm = await sender.raiseAlarm();
   await phone.tapButton(/needs help/);
@@ -35,7 +35,11 @@ test('helping a member nearby', async ({
   await closeSheet(phone);
   await sender.reportPosition(DISTRICT_CENTER);
   await phone.tapButton('I’m going');
-  await checkScene(phone, 'help-going', { action: 'Confirm safe contact' });
+  // The street route takes 8 minutes, and the straight line before it 6.
+  await checkScene(phone, 'help-going', {
+    text: 'about 8 min',
+    action: 'Confirm safe contact',
+  });
 
   await phone.tapButton('Confirm safe contact');
   await checkScene(phone, 'help-confirm', { action: 'Yes, we are safe' });

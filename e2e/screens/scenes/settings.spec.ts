@@ -60,10 +60,16 @@ test('the subscription', async ({ openPhone, browserMonitor, checkScene }) => {
 
   await goBack(phone);
   await applyPreset('endingSoon');
-  await checkScene(phone, 'home-trial-ending', { action: /^SOS ends/ });
+  await checkScene(phone, 'home-trial-ending', {
+    text: /^Subscribe by/,
+    action: /^SOS$/,
+  });
 
   await applyPreset('expired');
-  await checkScene(phone, 'home-no-subscription', { action: /^SOS needs/ });
+  await checkScene(phone, 'home-no-subscription', {
+    text: 'Subscribe to use SOS',
+    action: /^SOS$/,
+  });
 
   await phone.tapButton(/^SOS$/);
   await checkScene(phone, 'paywall', {
