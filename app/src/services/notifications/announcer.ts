@@ -5,7 +5,10 @@ import type { Unsubscribe } from '../../ports/common';
 import { serverEventReceived } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
 import { selectIsEventSilenced } from '../../store/discreetSelectors';
-import { notificationAnnounced } from '../../store/slices/noticesSlice';
+import {
+  notificationAnnounced,
+  notificationFailed,
+} from '../../store/slices/noticesSlice';
 import { callPort } from '../callPort';
 import { fetchOnResync } from '../realtime/fetchOnResync';
 import { combineUnsubscribes } from '../subscriptions';
@@ -33,7 +36,12 @@ function announceEvent(event: ServerEvent): AppThunk<Promise<void>> {
       : description.channel;
     const channelName = t(`notifications.channels.${channel}`);
     callPort(ports, () =>
-      ports.notifier.show({ ...description, channel, channelName }),
+      ports.notifier
+        .show({ ...description, channel, channelName })
+        .catch((error: unknown) => {
+          dispatch(notificationFailed(description.id));
+          throw error;
+        }),
     );
   };
 }

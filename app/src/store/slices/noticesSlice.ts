@@ -20,6 +20,12 @@ export const noticesSlice = createSlice({
       state.announcedIds.push(action.payload);
       state.announcedIds = state.announcedIds.slice(-MAX_ANNOUNCED_ID_COUNT);
     },
+    /** Lets the next delivery of the event announce it. */
+    notificationFailed(state, action: PayloadAction<string>) {
+      state.announcedIds = state.announcedIds.filter(
+        id => id !== action.payload,
+      );
+    },
     notificationOpened(state, action: PayloadAction<NotificationTarget>) {
       state.pendingTarget = action.payload;
     },
@@ -32,6 +38,7 @@ export const noticesSlice = createSlice({
 
 export const {
   notificationAnnounced,
+  notificationFailed,
   notificationOpened,
   notificationTargetHandled,
 } = noticesSlice.actions;

@@ -62,6 +62,19 @@ describe('a new alarm', () => {
     ]);
   });
 
+  test('rings at its next delivery when the notification failed', async () => {
+    jest.spyOn(scenario.ports.crashReporter, 'reportError').mockReturnValue();
+    scenario.spies.showNotification.mockRejectedValueOnce(
+      new Error('Notifier unavailable'),
+    );
+
+    await scenario.receiveEvent(createAlarmEvent());
+    await scenario.receiveEvent(createAlarmEvent());
+    await scenario.receiveEvent(createAlarmEvent());
+
+    expect(getNotifications()).toHaveLength(2);
+  });
+
   test('rings once across socket, push, fetch and restart', async () => {
     const event = createAlarmEvent();
     const connection = await scenario.openSocket();
