@@ -1,6 +1,9 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { sessionEnded } from './actions';
-import type { SessionState } from './slices/sessionSlice';
+import {
+  selectRevocationReason,
+  type SessionState,
+} from './slices/sessionSlice';
 import { sessionReplaced } from './slices/sosSlice';
 import type { SosState } from './slices/sosState';
 
@@ -13,7 +16,7 @@ export function handleRevokedToken() {
     const { attempt, concealedAlarm } = getState().sos;
     const isUploading =
       concealedAlarm ?? (attempt?.phase === 'active' && attempt.isRaisedHere);
-    const reason = getState().session.isDeletionPending ? 'deleted' : 'revoked';
+    const reason = selectRevocationReason(getState());
     dispatch(isUploading ? sessionReplaced() : sessionEnded(reason));
   };
 }

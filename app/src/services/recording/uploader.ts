@@ -8,6 +8,7 @@ import {
   selectOwnRecordings,
 } from '../../store/recordingSelectors';
 import type { RootState } from '../../store/rootReducer';
+import { selectRevocationReason } from '../../store/slices/sessionSlice';
 import { selectIsSosUnsent } from '../../store/slices/sosSlice';
 import { selectIsNewestPointPending } from '../../store/slices/trackingSlice';
 import { chunkRefused, chunkStored } from '../../store/slices/uploadsSlice';
@@ -72,7 +73,7 @@ async function processUpload(
     result.type === 'unauthenticated' &&
     token === store.getState().credentials.token
   ) {
-    store.dispatch(sessionEnded('revoked'));
+    store.dispatch(sessionEnded(selectRevocationReason(store.getState())));
   }
   if (result.type === 'unauthenticated' || result.type === 'failed') {
     return false;

@@ -44,6 +44,12 @@ export const sessionSlice = createSlice({
         endReason: action.payload,
       }));
   },
+  selectors: {
+    /** Why the server no longer accepts the token. */
+    selectRevocationReason: (state): SessionEndReason =>
+      state.isDeletionPending ? 'deleted' : 'revoked',
+  },
 });
 
 export const { memberReceived, deletionPendingChanged } = sessionSlice.actions;
+export const { selectRevocationReason } = sessionSlice.selectors;

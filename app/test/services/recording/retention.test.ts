@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@bavn/protocol';
 import fc from 'fast-check';
+import { deleteAccount } from '../../../src/services/account/deleteAccount';
 import {
   raiseAlarm,
   stopTrying,
@@ -11,6 +12,7 @@ import { discreetModeChanged } from '../../../src/store/slices/safetySlice';
 import { createEndEvent, createOwnAlarm } from '../../support/alarmScenario';
 import {
   createAlarmHistory,
+  createUploadError,
   launchRecordingScenario,
 } from '../../support/recordingScenario';
 import { advanceTime } from '../../support/testDevice';
@@ -61,6 +63,18 @@ test.each([
     expect(scenario.contents.size).toBe(expectedCount);
   },
 );
+
+test("a chunk's 401 after an unconfirmed account deletion removes the files", async () => {
+  await recordAlarmWithoutUploads();
+  await scenario.dispatch(deleteAccount('1234')).catch(() => undefined);
+
+  scenario.chunkServer.intercept.mockResolvedValue(
+    createUploadError('unauthenticated'),
+  );
+  await advanceTime(MINUTE_MS);
+
+  expect(scenario.contents.size).toBe(0);
+});
 
 test('a launch removes old archives and directories without a recording', async () => {
   scenario.contents.set('archives/old/copy.zip', 'bytes');
