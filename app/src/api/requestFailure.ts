@@ -18,3 +18,11 @@ export function toRequestFailure(error: unknown): RequestFailure {
     }
   );
 }
+
+/** A failure that the app detects itself, in a form that can be thrown. */
+export function createRequestError(
+  code: RequestFailure['code'],
+  message: string,
+): Error & RequestFailure {
+  return Object.assign(new Error(message), { code });
+}

@@ -1,5 +1,6 @@
 import type { AppThunk } from '../store/createRuntime';
-import type { RequestFailure } from './requestFailure';
+import { selectMemberId } from '../store/slices/sessionSlice';
+import { createRequestError } from './requestFailure';
 
 interface MutationEndpoint<Argument, Result> {
   initiate(
@@ -17,15 +18,15 @@ export function sendRequest<Argument, Result>(
   argument: NoInfer<Argument>,
 ): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
-    const memberId = getState().session.member?.id;
+    const memberId = selectMemberId(getState());
     const result = await dispatch(
       endpoint.initiate(argument, { track: false }),
     ).unwrap();
-    if (getState().session.member?.id !== memberId) {
-      const code: RequestFailure['code'] = 'unauthenticated';
-      throw Object.assign(new Error('Session ended during the request'), {
-        code,
-      });
+    if (selectMemberId(getState()) !== memberId) {
+      throw createRequestError(
+        'unauthenticated',
+        'Session ended during the request',
+      );
     }
     return result;
   };

@@ -8,6 +8,7 @@ import { assessReadiness } from '../services/readiness/assessReadiness';
 import { useAppSelector } from '../store/hooks';
 import { selectConnectionStatus } from '../store/slices/connectionSlice';
 import { selectIsPresenceStale } from '../store/slices/ownPositionSlice';
+import { selectMember } from '../store/slices/sessionSlice';
 import { useAcceptedContacts } from './useAcceptedContacts';
 import { useServerTime } from './useServerTime';
 
@@ -15,7 +16,7 @@ import { useServerTime } from './useServerTime';
 export function useReadiness() {
   const { t } = useTranslation();
   const nowMs = useServerTime(MINUTE_MS);
-  const member = useAppSelector(state => state.session.member);
+  const member = useAppSelector(selectMember);
   const permissions = useAppSelector(state => state.permissions.statuses);
   const connectionStatus = useAppSelector(selectConnectionStatus);
   const isPresenceStale = useAppSelector(selectIsPresenceStale);

@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@bavn/protocol';
 import { useSyncExternalStore } from 'react';
+import { startInterval } from '../services/subscriptions';
 import { useAppSelector } from '../store/hooks';
+import { selectServerOffsetMs } from '../store/slices/serverClockSlice';
 import { usePorts } from './usePorts';
 
 function subscribeToSeconds(onTick: () => void) {
-  const timer = setInterval(onTick, SECOND_MS);
-  return () => clearInterval(timer);
+  return startInterval(SECOND_MS, onTick);
 }
 
 /** Evaluates `predicate` against server time each second, and re-renders only when the result changes. */
@@ -13,7 +14,7 @@ export function useTimeCondition(
   predicate: (serverTimeMs: number) => boolean,
 ): boolean {
   const { clock } = usePorts();
-  const serverOffsetMs = useAppSelector(state => state.serverClock.offsetMs);
+  const serverOffsetMs = useAppSelector(selectServerOffsetMs);
   return useSyncExternalStore(subscribeToSeconds, () =>
     predicate(clock.now() + serverOffsetMs),
   );

@@ -1,4 +1,11 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@bavn/protocol';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MAX_ROUTED_DISTANCE_M,
+  MINUTE_MS,
+  SECOND_MS,
+  WALKING_SPEED_M_PER_S,
+} from '@bavn/protocol';
 import { format } from 'date-fns/format';
 import { da } from 'date-fns/locale/da';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -50,6 +57,19 @@ export function formatDuration(t: TFunction, durationMs: number): string {
 export function formatEstimate(t: TFunction, durationMs: number): string {
   const minuteCount = Math.max(1, Math.ceil(durationMs / MINUTE_MS));
   return formatDuration(t, minuteCount * MINUTE_MS);
+}
+
+/** `null` beyond walking distance. `durationS` defaults to that of a straight line. */
+export function formatTravelTime(
+  t: TFunction,
+  distanceM: number,
+  durationS = distanceM / WALKING_SPEED_M_PER_S,
+): string | null {
+  return distanceM > MAX_ROUTED_DISTANCE_M
+    ? null
+    : t('alarm.travelTime', {
+        duration: formatEstimate(t, durationS * SECOND_MS),
+      });
 }
 
 export function formatAge(t: TFunction, ageMs: number): string {

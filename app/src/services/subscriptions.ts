@@ -15,6 +15,15 @@ export function startTimer(delayMs: number, handler: () => void): Unsubscribe {
   return () => clearTimeout(timer);
 }
 
+/** `setInterval` in the form of a subscription. */
+export function startInterval(
+  intervalMs: number,
+  handler: () => void,
+): Unsubscribe {
+  const timer = setInterval(handler, intervalMs);
+  return () => clearInterval(timer);
+}
+
 /** Calls `handler` each time the app returns to the foreground. */
 export function watchForegroundReturn(
   { startListening }: Runtime,

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 import type { EndedAlarm } from './slices/alarmsSlice';
 import { selectLatestFix } from './slices/ownPositionSlice';
+import { selectMemberId } from './slices/sessionSlice';
 
 /** Active alarms, nearest first. Those at an unknown distance follow, newest first. */
 export const selectReceivedAlarms = createSelector(
@@ -46,7 +47,7 @@ export const selectUnreadEndNotices = createSelector(
   [
     (state: RootState) => state.alarms.ended,
     (state: RootState) => state.alarms.activeById,
-    (state: RootState) => state.session.member?.id,
+    selectMemberId,
   ],
   (endedAlarms, activeById, memberId) =>
     endedAlarms.filter(

@@ -1,5 +1,6 @@
 import type { ServerEvent } from '@bavn/protocol';
 import type { RootState } from './rootReducer';
+import { selectMemberId } from './slices/sessionSlice';
 
 function selectIsInDiscreetAlarm({ safety, sos }: RootState): boolean {
   return safety.isDiscreet && sos.attempt !== null;
@@ -11,7 +12,7 @@ export function selectIsEventSilenced(
   event: ServerEvent,
 ): boolean {
   const isOwnWalkNotice =
-    'walker' in event && event.walker.id === state.session.member?.id;
+    'walker' in event && event.walker.id === selectMemberId(state);
   return (
     selectIsInDiscreetAlarm(state) ||
     (state.safety.isDiscreet && isOwnWalkNotice)

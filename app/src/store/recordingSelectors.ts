@@ -2,16 +2,14 @@ import type { MediaKind, Position } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 import type { CaptureStatus } from './slices/captureSlice';
+import { selectMemberId } from './slices/sessionSlice';
 import type { LocalRecording } from './slices/uploadsSlice';
 
 const PERMISSION_BY_KIND = { audio: 'microphone', video: 'camera' } as const;
 
 /** The signed-in member's recordings, newest first. Another member's stay hidden until she signs in again. */
 export const selectOwnRecordings = createSelector(
-  [
-    (state: RootState) => state.uploads.recordings,
-    (state: RootState) => state.session.member?.id,
-  ],
+  [(state: RootState) => state.uploads.recordings, selectMemberId],
   (recordings, memberId) =>
     Object.values(recordings)
       .filter(recording => recording.memberId === memberId)

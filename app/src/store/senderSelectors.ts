@@ -2,6 +2,7 @@ import { type Position, SECOND_MS } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 import { selectLatestFix } from './slices/ownPositionSlice';
+import { selectServerOffsetMs } from './slices/serverClockSlice';
 
 const RESPONSE_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -9,7 +10,7 @@ const RESPONSE_TIMEOUT_MS = 30 * SECOND_MS;
 export const selectSenderPosition = createSelector(
   [
     selectLatestFix,
-    (state: RootState) => state.serverClock.offsetMs,
+    selectServerOffsetMs,
     (state: RootState) => state.sos.alarm?.lastLocation ?? null,
   ],
   (fix, serverOffsetMs, storedPosition): Position | null => {

@@ -5,7 +5,6 @@ export const space = {
   lg: 16,
   xl: 24,
   xxl: 32,
-  xxxl: 48,
 } as const;
 
 export const radii = { control: 12, card: 16, sheet: 24, round: 999 } as const;

@@ -1,9 +1,4 @@
-import {
-  getDistanceM,
-  MAX_ROUTED_DISTANCE_M,
-  SECOND_MS,
-  WALKING_SPEED_M_PER_S,
-} from '@bavn/protocol';
+import { getDistanceM } from '@bavn/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +10,7 @@ import {
   formatDistanceAndDirection,
 } from '../../i18n/formatDistance';
 import { formatNearestPlace } from '../../i18n/formatPlace';
-import { formatEstimate } from '../../i18n/formatTime';
+import { formatTravelTime } from '../../i18n/formatTime';
 import type { AlarmSummary } from '../../store/helperSelectors';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
@@ -42,16 +37,6 @@ export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
     return null;
   }
 
-  function getTravelTime(distanceM: number) {
-    if (distanceM > MAX_ROUTED_DISTANCE_M) {
-      return null;
-    }
-    const durationS = route?.durationS ?? distanceM / WALKING_SPEED_M_PER_S;
-    return t('alarm.travelTime', {
-      duration: formatEstimate(t, durationS * SECOND_MS),
-    });
-  }
-
   const location = place
     ? formatNearestPlace(t, place)
     : formatCoordinates(t, senderPosition);
@@ -67,7 +52,11 @@ export function DirectionsCard({ alarm }: { alarm: AlarmSummary }) {
                   {formatDistanceAndDirection(t, ownPosition, senderPosition)}
                 </Text>
                 <Text variant="detail">
-                  {getTravelTime(getDistanceM(ownPosition, senderPosition))}
+                  {formatTravelTime(
+                    t,
+                    getDistanceM(ownPosition, senderPosition),
+                    route?.durationS,
+                  )}
                 </Text>
               </View>
             )}

@@ -2,10 +2,7 @@ import {
   getDistanceM,
   type Helper,
   isPositionStale,
-  MAX_ROUTED_DISTANCE_M,
   type Position,
-  SECOND_MS,
-  WALKING_SPEED_M_PER_S,
 } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -16,7 +13,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatFacts } from '../../i18n/formatList';
 import { formatName } from '../../i18n/formatName';
-import { formatAge, formatEstimate } from '../../i18n/formatTime';
+import { formatAge, formatTravelTime } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
 import { selectSenderPosition } from '../../store/senderSelectors';
 import { space } from '../../theme/metrics';
@@ -40,17 +37,13 @@ function HelperDistance({ location }: { location: Position | null }) {
   }
   const distanceM = getDistanceM(senderPosition, location);
   const ageMs = nowMs - Date.parse(location.at);
-  const duration = formatEstimate(
-    t,
-    (distanceM / WALKING_SPEED_M_PER_S) * SECOND_MS,
-  );
-  const travelTime =
-    distanceM < MAX_ROUTED_DISTANCE_M && t('alarm.travelTime', { duration });
   return (
     <Text variant="detail">
       {formatFacts(
         t('alarm.distanceAway', { distance: formatDistance(t, distanceM) }),
-        isPositionStale(ageMs, 'alarm') ? formatAge(t, ageMs) : travelTime,
+        isPositionStale(ageMs, 'alarm')
+          ? formatAge(t, ageMs)
+          : formatTravelTime(t, distanceM),
       )}
     </Text>
   );

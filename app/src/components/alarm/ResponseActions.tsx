@@ -10,6 +10,7 @@ import {
   respondToAlarm,
 } from '../../services/alarm/alarmCommands';
 import { useAppSelector } from '../../store/hooks';
+import { selectMemberId } from '../../store/slices/sessionSlice';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
@@ -23,7 +24,7 @@ interface Props {
 /** It appears where "I'm going" was, so it asks first: a double tap must not report an arrival. */
 function ConfirmContactButton({ alarmId }: Pick<Props, 'alarmId'>) {
   const { t } = useTranslation();
-  const memberId = useAppSelector(state => state.session.member?.id);
+  const memberId = useAppSelector(selectMemberId);
   const { runCommand, isPending, failure } = useCommand();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (

@@ -1,6 +1,7 @@
 import type { AlarmHistory } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { formatDistance } from '../../i18n/formatDistance';
+import { formatFacts } from '../../i18n/formatList';
 import { formatSubjectName } from '../../i18n/formatName';
 import { formatClockTime, formatDuration } from '../../i18n/formatTime';
 import { IconTile } from '../common/IconTile';
@@ -17,7 +18,7 @@ export function AlarmEvents({ alarm }: { alarm: AlarmHistory }) {
     Date.parse(endedAt) - Date.parse(startedAt),
   );
   const formatDetail = (at: string, note: string | null) =>
-    note ? `${formatClockTime(t, at)} · ${note}` : formatClockTime(t, at);
+    formatFacts(formatClockTime(t, at), note);
 
   return (
     <Section title={t('history.whatHappened')}>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { formatEntitlement } from '../../i18n/formatEntitlement';
 import { useAppSelector } from '../../store/hooks';
+import { selectMember } from '../../store/slices/sessionSlice';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
 
@@ -25,7 +26,7 @@ function EntitlementPill({ member }: { member: Member }) {
 
 export function SubscriptionPill() {
   const navigation = useNavigation();
-  const member = useAppSelector(state => state.session.member);
+  const member = useAppSelector(selectMember);
   return (
     member && (
       <Touchable

@@ -8,7 +8,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatAge, formatDuration } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
-import { selectConnectionStatus } from '../../store/slices/connectionSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { usePalette } from '../../theme/usePalette';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -42,7 +42,7 @@ export function PositionAgeText({ position, mode }: Props) {
 export function PositionAgePill({ position, mode }: Props) {
   const { t } = useTranslation();
   const ageMs = useServerTime() - Date.parse(position.at);
-  const isOffline = useAppSelector(selectConnectionStatus) === 'disconnected';
+  const isOffline = useAppSelector(selectIsOffline);
   return isOffline || isPositionStale(ageMs, mode) ? (
     <Pill tone="caution" icon="schedule" label={formatDuration(t, ageMs)} />
   ) : (

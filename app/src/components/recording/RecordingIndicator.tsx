@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatFacts } from '../../i18n/formatList';
 import { formatTimer } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -76,7 +77,7 @@ export function RecordingIndicator() {
         size={14}
       />
       <Text variant="detail" color={brandColors.white} style={styles.text}>
-        {parts.filter(Boolean).join(' · ')}
+        {formatFacts(...parts)}
       </Text>
     </View>
   );

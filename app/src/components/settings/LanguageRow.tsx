@@ -2,7 +2,7 @@ import { type Language, languageSchema } from '@bavn/protocol';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectConnectionStatus } from '../../store/slices/connectionSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { languageSelected } from '../../store/slices/preferencesSlice';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -14,7 +14,7 @@ export function LanguageRow({ savedLanguage }: { savedLanguage: Language }) {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isOffline = useAppSelector(selectConnectionStatus) === 'disconnected';
+  const isOffline = useAppSelector(selectIsOffline);
   const currentLanguage = languageSchema.parse(i18n.language);
   const isUnsaved = isOffline && currentLanguage !== savedLanguage;
 

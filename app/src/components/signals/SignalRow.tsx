@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCommand } from '../../hooks/useCommand';
 import { formatFailure } from '../../i18n/formatFailure';
-import { changeSignal } from '../../services/alarm/changeSignal';
+import { changeSignal } from '../../services/alarm/alarmCommands';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../common/Button';

@@ -10,10 +10,11 @@ import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SupportSection } from '../../components/settings/SupportSection';
 import { VersionLabel } from '../../components/settings/VersionLabel';
 import { useAppSelector } from '../../store/hooks';
+import { selectMember } from '../../store/slices/sessionSlice';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const member = useAppSelector(state => state.session.member);
+  const member = useAppSelector(selectMember);
   if (!member) {
     return null;
   }

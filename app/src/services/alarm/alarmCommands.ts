@@ -1,6 +1,7 @@
 import type { Alarm, ResponseRequest } from '@bavn/protocol';
 import { alarmsApi } from '../../api/alarmsApi';
 import { toRequestFailure } from '../../api/requestFailure';
+import { safetyApi, type SignalChange } from '../../api/safetyApi';
 import { sendRequest } from '../../api/sendRequest';
 import { serverEventReceived } from '../../store/actions';
 import { alarmFetched, alarmRemoved } from '../../store/alarmActions';
@@ -63,6 +64,14 @@ export function confirmContact(
   return updateAlarm(
     alarmId,
     sendRequest(endpoints.confirmAlarmContact, { alarmId, helperId }),
+  );
+}
+
+/** No optimistic update: the store changes only with the server's snapshot. */
+export function changeSignal(change: SignalChange): AppThunk<Promise<void>> {
+  return updateAlarm(
+    change.alarmId,
+    sendRequest(safetyApi.endpoints.changeSignal, change),
   );
 }
 

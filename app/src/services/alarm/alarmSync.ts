@@ -10,7 +10,11 @@ import { selectIsSocketOpen } from '../../store/slices/connectionSlice';
 import { pointsAcknowledged } from '../../store/slices/trackingSlice';
 import { fetchOnResync } from '../realtime/fetchOnResync';
 import { frameSendRequested } from '../realtime/socketActions';
-import { combineUnsubscribes, watchState } from '../subscriptions';
+import {
+  combineUnsubscribes,
+  startInterval,
+  watchState,
+} from '../subscriptions';
 import { fetchAlarm, fetchOpenAlarms } from './alarmCommands';
 
 const MIN_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
@@ -57,8 +61,7 @@ function refreshOpenAlarms({ store }: Runtime): void {
 function startPeriodicRefresh(runtime: Runtime): Unsubscribe {
   // The jitter spreads out the recipients of one alarm.
   const intervalMs = MIN_REFRESH_INTERVAL_MS * (1 + Math.random());
-  const timer = setInterval(() => refreshOpenAlarms(runtime), intervalMs);
-  return () => clearInterval(timer);
+  return startInterval(intervalMs, () => refreshOpenAlarms(runtime));
 }
 
 export function startAlarmSync(runtime: Runtime): Unsubscribe {

@@ -10,6 +10,8 @@ import {
 import type { AppThunk, Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
+import { selectServerOffsetMs } from '../../store/slices/serverClockSlice';
+import { selectMemberId } from '../../store/slices/sessionSlice';
 import { fetchAlarm } from '../alarm/alarmCommands';
 import { callPort } from '../callPort';
 import { waitUntilSettled } from '../waitUntilSettled';
@@ -79,7 +81,7 @@ export const alarmDescribers: EventDescribers = {
     };
   },
   'alarm.ended': (event, { t, state }) => {
-    if (!event.noticeId || event.sender.id === state.session.member?.id) {
+    if (!event.noticeId || event.sender.id === selectMemberId(state)) {
       return null;
     }
     // A late notice would read as the end of the sender's new alarm.
@@ -106,7 +108,7 @@ export function checkShouldRing(
   alarm: ReceivedAlarm,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { ports }) => {
-    const serverTimeMs = ports.clock.now() + getState().serverClock.offsetMs;
+    const serverTimeMs = ports.clock.now() + selectServerOffsetMs(getState());
     if (serverTimeMs - Date.parse(alarm.readAt) > MAX_UNVERIFIED_EVENT_AGE_MS) {
       await waitUntilSettled(
         dispatch(fetchAlarm(alarm.id)),

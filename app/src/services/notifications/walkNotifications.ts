@@ -3,6 +3,7 @@ import type { walk as walkTexts } from '../../i18n/en/walk';
 import { formatSubjectName } from '../../i18n/formatName';
 import { formatClockTime } from '../../i18n/formatTime';
 import { formatWalkResult } from '../../i18n/formatWalkResult';
+import { selectMemberId } from '../../store/slices/sessionSlice';
 import type {
   DescriptionContext,
   EventDescribers,
@@ -16,7 +17,7 @@ const URGENT_TYPES: WalkNotice['type'][] = [
 ];
 
 function isOwnWalk(notice: WalkNotice, { state }: DescriptionContext): boolean {
-  return notice.walker.id === state.session.member?.id;
+  return notice.walker.id === selectMemberId(state);
 }
 
 function describeNotice(

@@ -10,7 +10,7 @@ import type { Ports } from '../../ports';
 import type { Unsubscribe } from '../../ports/common';
 import type { SocketConnection } from '../../ports/network';
 import { callPort } from '../callPort';
-import { startTimer } from '../subscriptions';
+import { startInterval, startTimer } from '../subscriptions';
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 3 * SECOND_MS;
@@ -46,7 +46,7 @@ export function openConnection(
 ): Connection {
   let status: 'connecting' | 'open' | 'closed' = 'connecting';
   let socket: SocketConnection | undefined;
-  let heartbeat: ReturnType<typeof setInterval> | undefined;
+  let stopHeartbeat: Unsubscribe | undefined;
   let cancelTimeout: Unsubscribe | undefined;
 
   function restartTimeout(timeoutMs: number): void {
@@ -70,7 +70,7 @@ export function openConnection(
   function close(): void {
     status = 'closed';
     cancelTimeout?.();
-    clearInterval(heartbeat);
+    stopHeartbeat?.();
     callPort(ports, () => socket?.close());
   }
 
@@ -85,9 +85,8 @@ export function openConnection(
     if (status === 'connecting') {
       status = 'open';
       restartTimeout(2 * HEARTBEAT_INTERVAL_MS);
-      heartbeat = setInterval(
-        () => send({ type: 'ping' }),
-        HEARTBEAT_INTERVAL_MS,
+      stopHeartbeat = startInterval(HEARTBEAT_INTERVAL_MS, () =>
+        send({ type: 'ping' }),
       );
       handlers.onOpen();
     }

@@ -11,7 +11,12 @@ import {
 } from '../../store/slices/connectionSlice';
 import { selectIsSosUnsent } from '../../store/slices/sosSlice';
 import { selectIsNewestPointPending } from '../../store/slices/trackingSlice';
-import { combineUnsubscribes, watchState } from '../subscriptions';
+import {
+  combineUnsubscribes,
+  startInterval,
+  watchState,
+} from '../subscriptions';
+import { waitUntilState } from '../waitUntilState';
 import { watchConnectivity } from './connectivity';
 import { selectReadToken } from './selectReadToken';
 
@@ -32,12 +37,11 @@ export function startResync(runtime: Runtime): Unsubscribe {
         listener.cancelActiveListeners();
         // Yields until the other services have started and reacted to the same change.
         await listener.pause(Promise.resolve());
-        if (!selectArePrioritySendsDone(listener.getState())) {
-          await listener.condition(
-            (_nextAction, state) => selectArePrioritySendsDone(state),
-            PRIORITY_SEND_TIMEOUT_MS,
-          );
-        }
+        await waitUntilState(
+          listener,
+          selectArePrioritySendsDone,
+          PRIORITY_SEND_TIMEOUT_MS,
+        );
         if (selectReadToken(listener.getState())) {
           listener.dispatch(resyncRequested());
           // Every query refetches on both focus and reconnect, so one event covers both.
@@ -69,14 +73,11 @@ function selectPollIntervalMs(state: RootState): number | null {
 
 /** Some networks pass HTTP but block WebSockets. */
 export function startFallbackPolling(runtime: Runtime): Unsubscribe {
-  return watchState(runtime, selectPollIntervalMs, intervalMs => {
-    if (intervalMs === null) {
-      return;
-    }
-    const timer = setInterval(
-      () => runtime.store.dispatch(resyncRequested()),
-      intervalMs,
-    );
-    return () => clearInterval(timer);
-  });
+  return watchState(runtime, selectPollIntervalMs, intervalMs =>
+    intervalMs === null
+      ? undefined
+      : startInterval(intervalMs, () =>
+          runtime.store.dispatch(resyncRequested()),
+        ),
+  );
 }

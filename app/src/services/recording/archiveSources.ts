@@ -1,7 +1,7 @@
 import { getChunkUrlPath, type StoredChunk } from '@bavn/protocol';
 import { historyApi } from '../../api/historyApi';
 import { recordingsApi } from '../../api/recordingsApi';
-import type { RequestFailure } from '../../api/requestFailure';
+import { createRequestError } from '../../api/requestFailure';
 import { sendRequest } from '../../api/sendRequest';
 import type { FileStore, FileTransferRequest } from '../../ports/files';
 import type { AppThunk } from '../../store/createRuntime';
@@ -89,10 +89,9 @@ async function downloadVerified(
       return;
     }
   }
-  const code: RequestFailure['code'] = 'network';
-  throw Object.assign(
-    new Error(`A chunk download failed ${MAX_DOWNLOAD_ATTEMPTS} times`),
-    { code },
+  throw createRequestError(
+    'network',
+    `A chunk download failed ${MAX_DOWNLOAD_ATTEMPTS} times`,
   );
 }
 

@@ -9,6 +9,7 @@ import {
   selectConcealedRecording,
   selectUnsentTrail,
 } from '../../store/recordingSelectors';
+import { selectMemberId } from '../../store/slices/sessionSlice';
 import {
   selectOwnAlarm,
   sosRefused,
@@ -45,7 +46,7 @@ export function startAttemptSync(runtime: Runtime): Unsubscribe {
   function ensureConcealedRecording(): void {
     const state = store.getState();
     const { concealedAlarm } = state.sos;
-    const memberId = state.session.member?.id;
+    const memberId = selectMemberId(state);
     if (concealedAlarm && memberId && !selectConcealedRecording(state)) {
       const localId = generateUuid();
       const startedAtMs = runtime.ports.clock.now();
@@ -65,7 +66,7 @@ export function startAttemptSync(runtime: Runtime): Unsubscribe {
     startListening({
       actionCreator: sosStarted,
       effect({ payload: { localId, startedAtMs } }) {
-        const memberId = store.getState().session.member?.id;
+        const memberId = selectMemberId(store.getState());
         if (memberId) {
           store.dispatch(recordingStarted({ localId, startedAtMs, memberId }));
         }

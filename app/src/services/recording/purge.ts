@@ -3,12 +3,17 @@ import type { Unsubscribe } from '../../ports/common';
 import { sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
 import { selectOwnRecordings } from '../../store/recordingSelectors';
+import { selectServerOffsetMs } from '../../store/slices/serverClockSlice';
 import {
   type LocalRecording,
   recordingPurged,
 } from '../../store/slices/uploadsSlice';
 import { callPort } from '../callPort';
-import { combineUnsubscribes, watchState } from '../subscriptions';
+import {
+  combineUnsubscribes,
+  startInterval,
+  watchState,
+} from '../subscriptions';
 import {
   ARCHIVES_DIRECTORY,
   getRecordingDirectory,
@@ -23,7 +28,7 @@ function isExpired(
 ): boolean {
   const deviceTimeMs = ports.clock.now();
   return target
-    ? deviceTimeMs + store.getState().serverClock.offsetMs >= target.deleteAtMs
+    ? deviceTimeMs + selectServerOffsetMs(store.getState()) >= target.deleteAtMs
     : deviceTimeMs >= startedAtMs + RECORDING_RETENTION_MS;
 }
 
@@ -64,13 +69,10 @@ export function startPurge(runtime: Runtime): Unsubscribe {
     watchState(
       runtime,
       state => Object.keys(state.uploads.recordings).length > 0,
-      hasRecordings => {
-        if (!hasRecordings) {
-          return;
-        }
-        const timer = setInterval(purgeExpiredRecordings, PURGE_INTERVAL_MS);
-        return () => clearInterval(timer);
-      },
+      hasRecordings =>
+        hasRecordings
+          ? startInterval(PURGE_INTERVAL_MS, purgeExpiredRecordings)
+          : undefined,
     ),
     runtime.startListening({
       actionCreator: sessionEnded,

@@ -7,6 +7,8 @@ import { formatDate } from '../../i18n/formatTime';
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
 import { discreetModeChanged } from '../../store/slices/safetySlice';
+import { selectServerOffsetMs } from '../../store/slices/serverClockSlice';
+import { selectMemberId } from '../../store/slices/sessionSlice';
 import { chunkStored } from '../../store/slices/uploadsSlice';
 import { callPort } from '../callPort';
 import { combineUnsubscribes, watchState } from '../subscriptions';
@@ -34,7 +36,7 @@ export function startDeletionReminders(runtime: Runtime): Unsubscribe {
 
   function scheduleReminder(alarmId: string, deleteAt: string): void {
     const deviceTimeMs = getReminderTimeMs(
-      Date.parse(deleteAt) - store.getState().serverClock.offsetMs,
+      Date.parse(deleteAt) - selectServerOffsetMs(store.getState()),
     );
     if (scheduledAlarmIds.has(alarmId) || deviceTimeMs <= ports.clock.now()) {
       return;
@@ -61,11 +63,7 @@ export function startDeletionReminders(runtime: Runtime): Unsubscribe {
 
   return combineUnsubscribes(
     // The end of a session cancels every notification.
-    watchState(
-      runtime,
-      state => state.session.member?.id,
-      () => scheduledAlarmIds.clear(),
-    ),
+    watchState(runtime, selectMemberId, () => scheduledAlarmIds.clear()),
     // A scheduled reminder keeps its channel, so each is replaced from the history.
     startListening({
       actionCreator: discreetModeChanged,

@@ -1,8 +1,8 @@
 import { MEDIA_KINDS, SECOND_MS } from '@bavn/protocol';
-import { createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 import type { Unsubscribe } from '../../ports/common';
 import { retryRequested, sessionEnded } from '../../store/actions';
-import type { AppDispatch, Runtime } from '../../store/createRuntime';
+import type { Runtime } from '../../store/createRuntime';
 import {
   selectHasPendingUploads,
   selectOwnRecordings,
@@ -14,6 +14,7 @@ import { selectIsNewestPointPending } from '../../store/slices/trackingSlice';
 import { chunkRefused, chunkStored } from '../../store/slices/uploadsSlice';
 import { callPort } from '../callPort';
 import { getBackoffDelayMs } from '../retry';
+import { type Listener, waitUntilState } from '../waitUntilState';
 import { type PendingUpload, sendChunk } from './sendChunk';
 
 const UPLOAD_BACKOFF = {
@@ -22,8 +23,6 @@ const UPLOAD_BACKOFF = {
 };
 /** A position that cannot be delivered must not block the queue. */
 const POSITION_PRIORITY_TIMEOUT_MS = 3 * SECOND_MS;
-
-type Listener = ListenerEffectAPI<RootState, AppDispatch>;
 
 const uploaderStarted = createAction('uploads/uploaderStarted');
 
@@ -47,16 +46,6 @@ function listPendingUploads(state: RootState): PendingUpload[] {
   return MEDIA_KINDS.flatMap(kind =>
     uploads.filter(({ chunk }) => chunk.kind === kind),
   );
-}
-
-async function waitUntil(
-  listener: Listener,
-  predicate: (state: RootState) => boolean,
-  timeoutMs?: number,
-): Promise<void> {
-  if (!predicate(listener.getState())) {
-    await listener.condition((_action, state) => predicate(state), timeoutMs);
-  }
 }
 
 /** Resolves whether the chunk has left the queue. */
@@ -97,8 +86,8 @@ async function runUploadLoop(
   let failureCount = 0;
 
   while (!listener.signal.aborted) {
-    await waitUntil(listener, selectCanUpload);
-    await waitUntil(
+    await waitUntilState(listener, selectCanUpload);
+    await waitUntilState(
       listener,
       state => !selectIsNewestPointPending(state),
       POSITION_PRIORITY_TIMEOUT_MS,

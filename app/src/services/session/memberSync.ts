@@ -1,10 +1,10 @@
 import type { Language } from '@bavn/protocol';
 import { memberApi } from '../../api/memberApi';
-import { getLanguageForLocale } from '../../i18n/createI18n';
 import type { Unsubscribe } from '../../ports/common';
 import { resyncRequested } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
+import { selectLanguage } from '../../store/slices/preferencesSlice';
 import { combineUnsubscribes, watchState } from '../subscriptions';
 
 const { getMember, updateMember } = memberApi.endpoints;
@@ -12,15 +12,11 @@ const { getMember, updateMember } = memberApi.endpoints;
 /** Refetches the member, and tells the server the app's language, which push messages use. */
 export function startMemberSync(runtime: Runtime): Unsubscribe {
   const { store, ports } = runtime;
-  const systemLanguage = getLanguageForLocale(ports.deviceInfo.locale);
 
-  function selectUnsavedLanguage({
-    preferences,
-    session,
-    credentials,
-  }: RootState): Language | null {
-    const language = preferences.language ?? systemLanguage;
-    return credentials.token && session.member?.language !== language
+  function selectUnsavedLanguage(state: RootState): Language | null {
+    const language = selectLanguage(state, ports.deviceInfo.locale);
+    return state.credentials.token &&
+      state.session.member?.language !== language
       ? language
       : null;
   }

@@ -21,9 +21,10 @@ export const connectionSlice = createSlice({
   selectors: {
     selectConnectionStatus: state => state.status,
     selectIsSocketOpen: state => state.status === 'connected',
+    selectIsOffline: state => state.status === 'disconnected',
   },
 });
 
 export const { socketOpened, socketClosed } = connectionSlice.actions;
-export const { selectConnectionStatus, selectIsSocketOpen } =
+export const { selectConnectionStatus, selectIsSocketOpen, selectIsOffline } =
   connectionSlice.selectors;

@@ -1,5 +1,6 @@
 import type { Language } from '@bavn/protocol';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getLanguageForLocale } from '../../i18n/createI18n';
 
 interface PreferencesState {
   /** `null` follows the system language. */
@@ -16,6 +17,11 @@ export const preferencesSlice = createSlice({
       state.language = action.payload;
     },
   },
+  selectors: {
+    selectLanguage: (state, systemLocale: string): Language =>
+      state.language ?? getLanguageForLocale(systemLocale),
+  },
 });
 
 export const { languageSelected } = preferencesSlice.actions;
+export const { selectLanguage } = preferencesSlice.selectors;

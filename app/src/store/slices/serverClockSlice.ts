@@ -22,6 +22,8 @@ export const serverClockSlice = createSlice({
       );
     },
   },
+  selectors: { selectServerOffsetMs: state => state.offsetMs },
 });
 
 export const { serverClockSampled } = serverClockSlice.actions;
+export const { selectServerOffsetMs } = serverClockSlice.selectors;

@@ -45,6 +45,8 @@ export const sessionSlice = createSlice({
       }));
   },
   selectors: {
+    selectMember: state => state.member,
+    selectMemberId: state => state.member?.id,
     /** Why the server no longer accepts the token. */
     selectRevocationReason: (state): SessionEndReason =>
       state.isDeletionPending ? 'deleted' : 'revoked',
@@ -52,4 +54,5 @@ export const sessionSlice = createSlice({
 });
 
 export const { memberReceived, deletionPendingChanged } = sessionSlice.actions;
-export const { selectRevocationReason } = sessionSlice.selectors;
+export const { selectMember, selectMemberId, selectRevocationReason } =
+  sessionSlice.selectors;
