@@ -44,7 +44,7 @@ async function applyPositions(
       ...geofence,
       lastContactAt,
       isContactLost: walk.isContactLost && !isContactRestored,
-      batteryLevel: update.batteryLevel ?? null,
+      batteryLevel: update.batteryLevel ?? walk.batteryLevel,
     })
     .where('id', '=', walk.id)
     .execute();

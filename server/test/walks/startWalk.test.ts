@@ -73,6 +73,13 @@ test('a follower receives the position and battery level', async () => {
   ]);
 });
 
+test('a point without a battery level keeps the previous level', async () => {
+  const { follower, reportFix, readWalk } = await startFollowedWalk(server);
+  await reportFix(500, { batteryLevel: 0.04 });
+  await reportFix(490);
+  expect((await readWalk(follower)).batteryLevel).toBe(0.04);
+});
+
 test('a follower does not see the other followers', async () => {
   const { follower } = await startFollowedWalk(server);
   expect((await follower.get('/walks')).body.walks).toMatchObject([

@@ -5,6 +5,7 @@ import type { LocationFix } from '../../ports/location';
 import type { Runtime } from '../../store/createRuntime';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { pointQueued } from '../../store/slices/trackingSlice';
+import { selectOwnRunningWalkId } from '../../store/walkSelectors';
 import { callPort } from '../callPort';
 import {
   combineUnsubscribes,
@@ -35,7 +36,7 @@ function samplePoints(
 
   /** Reads the level for the next point, so that no point waits for it. */
   function refreshBatteryLevel(): void {
-    if (mode === 'walk') {
+    if (selectOwnRunningWalkId(store.getState())) {
       callPort(ports, async () => {
         batteryLevel = (await ports.deviceInfo.getBatteryLevel()) ?? undefined;
       });

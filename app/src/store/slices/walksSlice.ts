@@ -53,7 +53,7 @@ export const walksSlice = createSlice({
           walk.lastLocation,
           event.location,
         );
-        walk.batteryLevel = event.batteryLevel ?? null;
+        walk.batteryLevel = event.batteryLevel ?? walk.batteryLevel;
       }
     });
   },
