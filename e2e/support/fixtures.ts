@@ -5,7 +5,7 @@ import {
 import { SECOND_MS } from '@bavn/protocol';
 import { test as base } from '@playwright/test';
 import sirv from 'sirv';
-import { createApiClient } from './apiClient';
+import { createRequestSender } from './requestSender';
 import { BrowserMonitor } from './BrowserMonitor';
 import { createMember, type MemberOptions, type TestMember } from './members';
 import { Phone } from './Phone';
@@ -104,7 +104,7 @@ export const test = base.extend<Fixtures>({
 
   advanceClock: ({ server, phones }, use) =>
     use(async durationMs => {
-      const { offsetMs } = await createApiClient(server.url)<{
+      const { offsetMs } = await createRequestSender(server.url)<{
         offsetMs: number;
       }>('POST', '/dev/clock', { advanceSeconds: durationMs / SECOND_MS });
       await Promise.all(

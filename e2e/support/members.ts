@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DISTRICT_CENTER } from '@bavn/dev/web/device/deviceState';
 import type { Coordinates, Member, MemberUpdate } from '@bavn/protocol';
-import { createApiClient } from './apiClient';
+import { createRequestSender } from './requestSender';
 import type { TemporaryDevServer } from '@bavn/dev/test/support/temporaryDevServer';
 
 export interface MemberOptions extends MemberUpdate {
@@ -20,11 +20,11 @@ export async function createMember(
     alertRadiusKm,
   }: MemberOptions = {},
 ) {
-  const { id, token } = await createApiClient(server.url)<{
+  const { id, token } = await createRequestSender(server.url)<{
     id: string;
     token: string;
   }>('POST', '/dev/members', { name, pin });
-  const request = createApiClient(server.url, token);
+  const request = createRequestSender(server.url, token);
   const profile = await request<Member>('PATCH', '/me', {
     language,
     alertRadiusKm,

@@ -1,5 +1,5 @@
 /** The returned function resolves with the JSON body, and rejects unless the status is 2xx. */
-export function createApiClient(serverUrl: string, token?: string) {
+export function createRequestSender(serverUrl: string, token?: string) {
   return async function sendRequest<Body = unknown>(
     method: string,
     path: string,
