@@ -14,12 +14,18 @@ import { SharingStatus } from '../../components/walk/SharingStatus';
 import { WalkCountdown } from '../../components/walk/WalkCountdown';
 import { WalkerMap } from '../../components/walk/WalkerMap';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import type { HoldSource } from '../../hooks/useSosHold';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
 import type { WalkSummary } from '../../store/walkSelectors';
 import { space } from '../../theme/metrics';
 
-export function ActiveWalkView({ walk }: { walk: WalkSummary }) {
+interface Props {
+  walk: WalkSummary;
+  onHoldChange: (source: HoldSource | null) => void;
+}
+
+export function ActiveWalkView({ walk, onHoldChange }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -36,7 +42,10 @@ export function ActiveWalkView({ walk }: { walk: WalkSummary }) {
             <View style={styles.fill}>
               <WalkCountdown walk={walk} />
             </View>
-            <SosButton onHoldCompleted={() => dispatch(raiseAlarm())} />
+            <SosButton
+              onHoldChange={onHoldChange}
+              onHoldCompleted={() => dispatch(raiseAlarm())}
+            />
           </View>
           <RouteProgress path={walk.path} />
           <View style={styles.row}>
