@@ -1,4 +1,8 @@
-import { getDistanceM, type ReceivedAlarm } from '@bavn/protocol';
+import {
+  getDistanceM,
+  type ReceivedAlarm,
+  type ResponseState,
+} from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 import type { EndedAlarm } from './slices/alarmsSlice';
@@ -60,10 +64,13 @@ export const selectUnreadEndNotices = createSelector(
     ),
 );
 
+export function isHelpingState(state: ResponseState): boolean {
+  return state === 'going' || state === 'arrived';
+}
+
 export function selectIsHelping(state: RootState): boolean {
-  return Object.values(state.alarms.activeById).some(
-    ({ response }) =>
-      response.state === 'going' || response.state === 'arrived',
+  return Object.values(state.alarms.activeById).some(({ response }) =>
+    isHelpingState(response.state),
   );
 }
 

@@ -9,6 +9,7 @@ import {
   confirmContact,
   respondToAlarm,
 } from '../../services/alarm/alarmCommands';
+import { isHelpingState } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectMemberId } from '../../store/slices/sessionSlice';
 import { Button } from '../common/Button';
@@ -57,7 +58,7 @@ export function ResponseActions({ alarmId, responseState }: Props) {
   const going = useCommand();
   const declining = useCommand();
   const failure = going.failure ?? declining.failure;
-  const isHelping = responseState === 'going' || responseState === 'arrived';
+  const isHelping = isHelpingState(responseState);
   return (
     <>
       {failure && <Callout announced message={formatFailure(t, failure)} />}

@@ -5,6 +5,7 @@ import { formatDistance } from '../../i18n/formatDistance';
 import { formatFacts } from '../../i18n/formatList';
 import { formatShortName } from '../../i18n/formatName';
 import { formatShortAge } from '../../i18n/formatTime';
+import { isHelpingState } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { SlotCard, type SlotCardLayout } from './SlotCard';
@@ -20,7 +21,7 @@ export function ActiveAlarmCard({ alarm, isNarrow, onPress }: Props) {
   const ageMs = useServerTime() - Date.parse(alarm.startedAt);
   const { lastLocation, goingCount } = alarm;
   const isDeclined = alarm.response.state === 'declined';
-  const isHelping = ['going', 'arrived'].includes(alarm.response.state);
+  const isHelping = isHelpingState(alarm.response.state);
   const distance =
     fix && lastLocation && formatDistance(t, getDistanceM(fix, lastLocation));
   const facts = formatFacts(

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { formatList } from '../../i18n/formatList';
 import { formatSubjectName } from '../../i18n/formatName';
-import { selectReceivedAlarms } from '../../store/alarmSelectors';
+import {
+  isHelpingState,
+  selectReceivedAlarms,
+} from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
 import { selectOwnRunningWalkId } from '../../store/walkSelectors';
@@ -10,7 +13,7 @@ import { Callout } from '../common/Callout';
 
 function selectHelpedSenderNames(state: RootState): (string | null)[] {
   return selectReceivedAlarms(state)
-    .filter(({ response }) => ['going', 'arrived'].includes(response.state))
+    .filter(({ response }) => isHelpingState(response.state))
     .map(({ sender }) => sender.displayName);
 }
 
