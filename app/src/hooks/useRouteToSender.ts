@@ -1,8 +1,8 @@
+import { useAppSelector } from '../store/hooks';
 import {
   type AlarmSummary,
   selectAlarmPosition,
-} from '../store/helperSelectors';
-import { useAppSelector } from '../store/hooks';
+} from '../store/selectors/alarmSelectors';
 import { selectLatestFix } from '../store/slices/ownPositionSlice';
 import { useWalkingRoute } from './useWalkingRoute';
 

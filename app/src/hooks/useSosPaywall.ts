@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectOwnRunningWalkId } from '../store/selectors/walkSelectors';
 import {
   paywallOpened,
   selectIsExpiryConfirmed,
   selectIsPaywallRequested,
 } from '../store/slices/sosSlice';
-import { selectOwnRunningWalkId } from '../store/walkSelectors';
 
 /**
  * Opens the paywall when the server refuses an alarm. Returns the handler that replaces the

@@ -1,4 +1,4 @@
-import type { Member, ServerEvent } from '@bavn/protocol';
+import type { Alarm, Member, OwnAlarm, ServerEvent } from '@bavn/protocol';
 import { createAction } from '@reduxjs/toolkit';
 
 export type SessionEndReason = 'signedOut' | 'revoked' | 'deleted';
@@ -26,3 +26,15 @@ export const retryRequested = createAction('network/retryRequested');
 
 /** The member asked for a new fix, so the location watch restarts. */
 export const positionRequested = createAction('tracking/positionRequested');
+
+/** A snapshot from an HTTP response. It may be older than the stored one. */
+export const alarmFetched = createAction<Alarm>('alarm/fetched');
+
+/** The server answered 404 for this alarm id: it was deleted, or access ended. */
+export const alarmRemoved = createAction<string>('alarm/removed');
+
+/** The response to `POST /alarms`. `alarm.id` differs from `localId` if she already had an active alarm. */
+export const sosAcknowledged = createAction<{
+  localId: string;
+  alarm: OwnAlarm;
+}>('sos/acknowledged');

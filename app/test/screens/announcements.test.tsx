@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@bavn/protocol';
-import { alarmFetched } from '../../src/store/alarmActions';
+import { alarmFetched } from '../../src/store/actions';
 import {
   createHelper,
   createId,

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@bavn/protocol';
 import fc from 'fast-check';
 import { serverEventReceived } from '../../src/store/actions';
-import { selectReceivedAlarm } from '../../src/store/alarmSelectors';
 import { rootReducer } from '../../src/store/rootReducer';
+import { selectReceivedAlarm } from '../../src/store/selectors/alarmSelectors';
 import {
   createEndEvent,
   createOwnAlarm,

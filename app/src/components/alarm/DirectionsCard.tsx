@@ -11,7 +11,7 @@ import {
 } from '../../i18n/formatDistance';
 import { formatNearestPlace } from '../../i18n/formatPlace';
 import { formatTravelTime } from '../../i18n/formatTime';
-import type { AlarmSummary } from '../../store/helperSelectors';
+import type { AlarmSummary } from '../../store/selectors/alarmSelectors';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Card } from '../common/Card';

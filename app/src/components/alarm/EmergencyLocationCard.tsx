@@ -5,7 +5,7 @@ import { useNearestPlace } from '../../hooks/useNearestPlace';
 import { formatCoordinates } from '../../i18n/formatDistance';
 import { formatNearestPlace } from '../../i18n/formatPlace';
 import { useAppSelector } from '../../store/hooks';
-import { selectSenderPosition } from '../../store/senderSelectors';
+import { selectSenderPosition } from '../../store/selectors/senderSelectors';
 import { space } from '../../theme/metrics';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';

@@ -15,7 +15,7 @@ import { formatFacts } from '../../i18n/formatList';
 import { formatName } from '../../i18n/formatName';
 import { formatAge, formatTravelTime } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
-import { selectSenderPosition } from '../../store/senderSelectors';
+import { selectSenderPosition } from '../../store/selectors/senderSelectors';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Avatar } from '../common/Avatar';

@@ -2,7 +2,7 @@ import { MAX_ROUTED_DISTANCE_M, getDistanceM } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { useIsPositionStale } from '../../hooks/useIsPositionStale';
 import { useRouteToSender } from '../../hooks/useRouteToSender';
-import type { AlarmSummary } from '../../store/helperSelectors';
+import type { AlarmSummary } from '../../store/selectors/alarmSelectors';
 import { LiveMap, type LiveMarker } from '../map/LiveMap';
 
 export function HelperMap({ alarm }: { alarm: AlarmSummary }) {

@@ -9,8 +9,8 @@ import {
   confirmContact,
   respondToAlarm,
 } from '../../services/alarm/alarmCommands';
-import { isHelpingState } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { isHelpingState } from '../../store/selectors/alarmSelectors';
 import { selectMemberId } from '../../store/slices/sessionSlice';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';

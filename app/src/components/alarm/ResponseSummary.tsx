@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatFacts } from '../../i18n/formatList';
 import { useAppSelector } from '../../store/hooks';
-import { selectSenderPosition } from '../../store/senderSelectors';
+import { selectSenderPosition } from '../../store/selectors/senderSelectors';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 

@@ -1,7 +1,7 @@
 import { getDistanceM, isPositionStale, SECOND_MS } from '@bavn/protocol';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useAppSelector } from '../../store/hooks';
-import { selectSenderPosition } from '../../store/senderSelectors';
+import { selectSenderPosition } from '../../store/selectors/senderSelectors';
 import { LiveMap, type LiveMarker } from '../map/LiveMap';
 
 const STALENESS_CHECK_INTERVAL_MS = 5 * SECOND_MS;

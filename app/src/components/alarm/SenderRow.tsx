@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFacts } from '../../i18n/formatList';
 import { formatAge } from '../../i18n/formatTime';
+import { useAppSelector } from '../../store/hooks';
 import {
   type AlarmSummary,
   selectAlarmPosition,
-} from '../../store/helperSelectors';
-import { useAppSelector } from '../../store/hooks';
+} from '../../store/selectors/alarmSelectors';
 import { MemberHeadline } from '../common/MemberHeadline';
 import { Text } from '../common/Text';
 import { PositionAgePill } from '../map/PositionAge';

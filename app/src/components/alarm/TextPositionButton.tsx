@@ -5,7 +5,7 @@ import { useNearestPlace } from '../../hooks/useNearestPlace';
 import { usePorts } from '../../hooks/usePorts';
 import { formatPositionSms } from '../../i18n/formatPositionSms';
 import { useAppSelector } from '../../store/hooks';
-import { selectSenderPosition } from '../../store/senderSelectors';
+import { selectSenderPosition } from '../../store/selectors/senderSelectors';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 

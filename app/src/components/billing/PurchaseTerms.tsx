@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStorefront } from '../../hooks/useStorefront';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-import { useStorefront } from './useStorefront';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
 

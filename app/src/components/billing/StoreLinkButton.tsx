@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useExternalLink } from '../../hooks/useExternalLink';
+import { useStorefront } from '../../hooks/useStorefront';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { useStorefront } from './useStorefront';
 
 /** Only the store can cancel, change or resume a subscription. */
 export function StoreLinkButton({ action }: { action: 'cancel' | 'resume' }) {

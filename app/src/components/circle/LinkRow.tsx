@@ -10,7 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectLatestWalkOf,
   selectWalkStatus,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { space } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';

@@ -2,12 +2,12 @@ import { type AlarmEntry, MINUTE_MS } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
+import { formatAlarmOutcome } from '../../i18n/formatAlarmOutcome';
 import { formatDate, formatDuration } from '../../i18n/formatTime';
 import { usePalette } from '../../theme/usePalette';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
-import { formatAlarmOutcome } from './alarmOutcome';
 
 function RecordingTimeLeft({ deleteAt }: { deleteAt: string }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import type { AlarmHistory } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
+import { formatAlarmOutcome } from '../../i18n/formatAlarmOutcome';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatFacts } from '../../i18n/formatList';
 import { formatSubjectName } from '../../i18n/formatName';
@@ -8,7 +9,6 @@ import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { formatAlarmOutcome } from './alarmOutcome';
 
 export function AlarmEvents({ alarm }: { alarm: AlarmHistory }) {
   const { t } = useTranslation();

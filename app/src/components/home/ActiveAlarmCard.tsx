@@ -5,8 +5,8 @@ import { formatDistance } from '../../i18n/formatDistance';
 import { formatFacts } from '../../i18n/formatList';
 import { formatShortName } from '../../i18n/formatName';
 import { formatShortAge } from '../../i18n/formatTime';
-import { isHelpingState } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { isHelpingState } from '../../store/selectors/alarmSelectors';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { SlotCard, type SlotCardLayout } from './SlotCard';
 

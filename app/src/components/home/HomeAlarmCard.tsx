@@ -1,8 +1,8 @@
+import { useAppSelector } from '../../store/hooks';
 import {
   selectEndedAlarm,
   selectReceivedAlarm,
-} from '../../store/alarmSelectors';
-import { useAppSelector } from '../../store/hooks';
+} from '../../store/selectors/alarmSelectors';
 import { selectSosResult } from '../../store/slices/sosSlice';
 import { ActiveAlarmCard } from './ActiveAlarmCard';
 import { EndNoticeCard } from './EndNoticeCard';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIssueAction } from '../../hooks/useIssueAction';
 import { useReadiness } from '../../hooks/useReadiness';
 import type { ReadinessIssue } from '../../services/readiness/assessReadiness';
 import { Button } from '../common/Button';
 import { APPEARANCE_BY_ISSUE } from '../readiness/issueAppearance';
-import { useIssueAction } from '../readiness/useIssueAction';
 import { SlotCard, type SlotCardLayout } from './SlotCard';
 
 interface IssueCardProps extends SlotCardLayout {

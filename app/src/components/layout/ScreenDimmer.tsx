@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { selectIsScreenDimmed } from '../../store/discreetSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsScreenDimmed } from '../../store/selectors/discreetSelectors';
 import { brandColors } from '../../theme/palette';
 
 /** Darkens everything below it during a discreet alarm, and takes no touches. */

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useIssueAction } from '../../hooks/useIssueAction';
 import type { ReadinessIssue } from '../../services/readiness/assessReadiness';
 import { sizes, space } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { APPEARANCE_BY_ISSUE } from './issueAppearance';
-import { useIssueAction } from './useIssueAction';
 
 interface Props {
   issue: ReadinessIssue;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatFacts } from '../../i18n/formatList';
 import { formatTimer } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/rootReducer';
 import {
   selectCaptureStatus,
   selectOpenRecording,
-} from '../../store/recordingSelectors';
-import type { RootState } from '../../store/rootReducer';
+} from '../../store/selectors/recordingSelectors';
 import { selectIsRecording } from '../../store/slices/captureSlice';
 import type { LocalRecording } from '../../store/slices/uploadsSlice';
 import { space } from '../../theme/metrics';

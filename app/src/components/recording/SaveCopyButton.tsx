@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSaveCopy } from '../../hooks/useSaveCopy';
 import { formatFailure } from '../../i18n/formatFailure';
 import type { CopySource } from '../../services/recording/saveCopy';
 import { sizes, space } from '../../theme/metrics';
@@ -9,7 +10,6 @@ import { Callout } from '../common/Callout';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
-import { useSaveCopy } from './useSaveCopy';
 
 interface Props {
   source: CopySource;

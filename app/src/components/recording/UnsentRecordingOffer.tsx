@@ -2,7 +2,7 @@ import { RECORDING_RETENTION_MS } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
-import { selectUnsentRecordings } from '../../store/recordingSelectors';
+import { selectUnsentRecordings } from '../../store/selectors/recordingSelectors';
 import type { ButtonVariant } from '../common/Button';
 import { Text } from '../common/Text';
 import { SaveCopyButton } from './SaveCopyButton';

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { formatList } from '../../i18n/formatList';
 import { formatSubjectName } from '../../i18n/formatName';
+import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/rootReducer';
 import {
   isHelpingState,
   selectReceivedAlarms,
-} from '../../store/alarmSelectors';
-import { useAppSelector } from '../../store/hooks';
-import type { RootState } from '../../store/rootReducer';
-import { selectOwnRunningWalkId } from '../../store/walkSelectors';
+} from '../../store/selectors/alarmSelectors';
+import { selectOwnRunningWalkId } from '../../store/selectors/walkSelectors';
 import { Callout } from '../common/Callout';
 
 function selectHelpedSenderNames(state: RootState): (string | null)[] {

@@ -5,8 +5,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatFacts } from '../../i18n/formatList';
 import { formatFirstName } from '../../i18n/formatName';
 import { formatClockTime } from '../../i18n/formatTime';
-import { selectReceivedAlarm } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectReceivedAlarm } from '../../store/selectors/alarmSelectors';
 import { Callout } from '../common/Callout';
 import { EmergencyCallStatus } from './EmergencyCallStatus';
 

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectFollowedWalks,
   selectWalkStatus,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { ActionTile } from '../home/ActionTile';
 import { TONE_BY_WALK_STATUS } from './walkStatusTones';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../store/hooks';
-import { selectWalkPosition } from '../../store/walkSelectors';
+import { selectWalkPosition } from '../../store/selectors/walkSelectors';
 import { Text } from '../common/Text';
 
 interface Props {

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectOwnRunningWalk,
   selectOwnRunningWalkId,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { ActionTile } from '../home/ActionTile';
 import { TONE_BY_WALK_STATUS } from './walkStatusTones';
 

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectWalkPosition,
   type WalkSummary,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 

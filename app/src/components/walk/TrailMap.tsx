@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectWalkPosition,
   type WalkSummary,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { LiveMap } from '../map/LiveMap';
 import { getDestinationMarkers } from './walkMarkers';
 

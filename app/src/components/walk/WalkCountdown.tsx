@@ -3,7 +3,7 @@ import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatFacts } from '../../i18n/formatList';
 import { formatClockTime, formatEstimate } from '../../i18n/formatTime';
-import type { WalkSummary } from '../../store/walkSelectors';
+import type { WalkSummary } from '../../store/selectors/walkSelectors';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../common/Text';
 

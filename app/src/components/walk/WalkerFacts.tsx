@@ -9,7 +9,7 @@ import {
   selectWalk,
   selectWalkPosition,
   type WalkSummary,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import { splitPath } from '../../services/walk/routeProgress';
 import { useAppSelector } from '../../store/hooks';
+import type { WalkSummary } from '../../store/selectors/walkSelectors';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
-import type { WalkSummary } from '../../store/walkSelectors';
 import { LiveMap } from '../map/LiveMap';
 import { getDestinationMarkers, getOwnMarkers } from './walkMarkers';
 

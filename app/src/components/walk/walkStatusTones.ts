@@ -1,4 +1,4 @@
-import type { WalkStatus } from '../../store/walkSelectors';
+import type { WalkStatus } from '../../store/selectors/walkSelectors';
 import type { Tone } from '../../theme/palette';
 
 export const TONE_BY_WALK_STATUS: Record<WalkStatus, Tone> = {

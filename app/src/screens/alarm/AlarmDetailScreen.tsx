@@ -8,12 +8,12 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { useFetchOnMount } from '../../hooks/useFetchOnMount';
 import type { ScreenProps } from '../../navigation/routes';
 import { fetchAlarm } from '../../services/alarm/alarmCommands';
+import { useAppSelector } from '../../store/hooks';
 import {
   selectActiveAlarmIdOfSender,
+  selectAlarmSummary,
   selectEndedAlarm,
-} from '../../store/alarmSelectors';
-import { selectAlarmSummary } from '../../store/helperSelectors';
-import { useAppSelector } from '../../store/hooks';
+} from '../../store/selectors/alarmSelectors';
 import { EndedAlarmView } from './EndedAlarmView';
 import { ReceivedAlarmView } from './ReceivedAlarmView';
 

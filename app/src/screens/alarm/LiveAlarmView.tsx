@@ -15,7 +15,7 @@ import { SignalActionRow } from '../../components/signals/SignalActionRow';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { useTimeCondition } from '../../hooks/useTimeCondition';
 import { useAppSelector } from '../../store/hooks';
-import { selectCallAdviceTimeMs } from '../../store/senderSelectors';
+import { selectCallAdviceTimeMs } from '../../store/selectors/senderSelectors';
 import { selectIsSessionReplaced } from '../../store/slices/sosSlice';
 
 /** One layout for `sending` and `active`, so that the map does not reload when the server answers. */

@@ -16,8 +16,8 @@ import {
   SenderSignals,
 } from '../../components/signals/ReceivedAlarmSignals';
 import { formatFirstName } from '../../i18n/formatName';
-import type { AlarmSummary } from '../../store/helperSelectors';
 import { useAppSelector } from '../../store/hooks';
+import type { AlarmSummary } from '../../store/selectors/alarmSelectors';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';

@@ -21,7 +21,7 @@ import { useTimeCondition } from '../../hooks/useTimeCondition';
 import { formatDate } from '../../i18n/formatTime';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectAlarmRecordings } from '../../store/recordingSelectors';
+import { selectAlarmRecordings } from '../../store/selectors/recordingSelectors';
 
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
 

@@ -12,7 +12,7 @@ import { UnsentRecordingList } from '../../components/history/UnsentRecordingLis
 import { Screen } from '../../components/layout/Screen';
 import { formatFailure } from '../../i18n/formatFailure';
 import { useAppSelector } from '../../store/hooks';
-import { selectUnsentRecordings } from '../../store/recordingSelectors';
+import { selectUnsentRecordings } from '../../store/selectors/recordingSelectors';
 
 export function HistoryScreen() {
   const { t } = useTranslation();

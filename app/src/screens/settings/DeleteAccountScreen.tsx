@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StoreLinkButton } from '../../components/billing/StoreLinkButton';
-import { useStorefront } from '../../components/billing/useStorefront';
 import { Button } from '../../components/common/Button';
 import { Callout } from '../../components/common/Callout';
 import { Text } from '../../components/common/Text';
@@ -10,11 +9,12 @@ import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { PinEntry } from '../../components/pin/PinEntry';
 import { FactList } from '../../components/settings/FactList';
+import { useStorefront } from '../../hooks/useStorefront';
 import { formatAccountFailure } from '../../i18n/formatAccountFailure';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteAccount } from '../../services/account/deleteAccount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectOwnRunningWalkId } from '../../store/walkSelectors';
+import { selectOwnRunningWalkId } from '../../store/selectors/walkSelectors';
 
 export function DeleteAccountScreen({
   navigation,

@@ -17,7 +17,7 @@ import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { HoldSource } from '../../hooks/useSosHold';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
-import type { WalkSummary } from '../../store/walkSelectors';
+import type { WalkSummary } from '../../store/selectors/walkSelectors';
 import { space } from '../../theme/metrics';
 
 interface Props {

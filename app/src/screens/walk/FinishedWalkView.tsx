@@ -9,7 +9,7 @@ import { TrailMap } from '../../components/walk/TrailMap';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDate } from '../../i18n/formatTime';
 import { formatWalkResult } from '../../i18n/formatWalkResult';
-import type { WalkSummary } from '../../store/walkSelectors';
+import type { WalkSummary } from '../../store/selectors/walkSelectors';
 
 /** How a walk finished, with its trail for as long as the reader may see it. */
 export function FinishedWalkView({

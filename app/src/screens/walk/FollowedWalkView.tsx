@@ -19,7 +19,7 @@ import {
   selectWalkerAlarmId,
   selectWalkStatus,
   type WalkSummary,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 
 /** A running walk, or one that ended without being confirmed safe. */
 export function FollowedWalkView({ walk }: { walk: WalkSummary }) {

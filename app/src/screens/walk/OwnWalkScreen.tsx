@@ -4,7 +4,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectOwnRunningWalkId,
   selectWalkSummary,
-} from '../../store/walkSelectors';
+} from '../../store/selectors/walkSelectors';
 import { WalkSetupView } from './WalkSetupView';
 import { WalkView } from './WalkView';
 

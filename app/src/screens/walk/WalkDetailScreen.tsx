@@ -8,9 +8,9 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { useFetchOnMount } from '../../hooks/useFetchOnMount';
 import type { ScreenProps } from '../../navigation/routes';
 import { fetchWalk } from '../../services/walk/walkCommands';
-import { selectReceivedAlarms } from '../../store/alarmSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectWalkSummary } from '../../store/walkSelectors';
+import { selectReceivedAlarms } from '../../store/selectors/alarmSelectors';
+import { selectWalkSummary } from '../../store/selectors/walkSelectors';
 import { WalkView } from './WalkView';
 
 export function WalkDetailScreen({

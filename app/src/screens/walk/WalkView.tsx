@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { HoldSource } from '../../hooks/useSosHold';
-import type { WalkSummary } from '../../store/walkSelectors';
+import type { WalkSummary } from '../../store/selectors/walkSelectors';
 import { ActiveWalkView } from './ActiveWalkView';
 import { FinishedWalkView } from './FinishedWalkView';
 import { FollowedWalkView } from './FollowedWalkView';

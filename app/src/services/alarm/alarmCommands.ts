@@ -3,10 +3,13 @@ import { alarmsApi } from '../../api/alarmsApi';
 import { toRequestFailure } from '../../api/requestFailure';
 import { safetyApi, type SignalChange } from '../../api/safetyApi';
 import { sendRequest } from '../../api/sendRequest';
-import { serverEventReceived } from '../../store/actions';
-import { alarmFetched, alarmRemoved } from '../../store/alarmActions';
-import { selectOpenAlarmIds } from '../../store/alarmSelectors';
+import {
+  alarmFetched,
+  alarmRemoved,
+  serverEventReceived,
+} from '../../store/actions';
 import type { AppThunk } from '../../store/createRuntime';
+import { selectOpenAlarmIds } from '../../store/selectors/alarmSelectors';
 
 const { endpoints } = alarmsApi;
 

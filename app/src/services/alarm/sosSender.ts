@@ -3,7 +3,7 @@ import { alarmsApi } from '../../api/alarmsApi';
 import { toRequestFailure } from '../../api/requestFailure';
 import { sendRequest } from '../../api/sendRequest';
 import type { Unsubscribe } from '../../ports/common';
-import { sosAcknowledged } from '../../store/alarmActions';
+import { sosAcknowledged } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';

@@ -1,11 +1,11 @@
 import type { Unsubscribe } from '../../ports/common';
 import { sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
 import {
   selectCurrentRecording,
   selectHasPendingUploads,
-} from '../../store/recordingSelectors';
-import type { RootState } from '../../store/rootReducer';
+} from '../../store/selectors/recordingSelectors';
 import { selectIsRecording } from '../../store/slices/captureSlice';
 import { selectIsSessionHidden } from '../../store/slices/sosSlice';
 import { watchState } from '../subscriptions';

@@ -2,13 +2,13 @@ import { getDistanceM, type ReceivedAlarm, SECOND_MS } from '@bavn/protocol';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatSubjectName } from '../../i18n/formatName';
 import type { Unsubscribe } from '../../ports/common';
+import type { AppThunk, Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
 import {
   selectActiveAlarmIdOfSender,
   selectEndedAlarm,
   selectReceivedAlarm,
-} from '../../store/alarmSelectors';
-import type { AppThunk, Runtime } from '../../store/createRuntime';
-import type { RootState } from '../../store/rootReducer';
+} from '../../store/selectors/alarmSelectors';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { selectServerOffsetMs } from '../../store/slices/serverClockSlice';
 import { selectMemberId } from '../../store/slices/sessionSlice';

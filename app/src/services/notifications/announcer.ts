@@ -4,7 +4,7 @@ import { sendRequest, trySendRequest } from '../../api/sendRequest';
 import type { Unsubscribe } from '../../ports/common';
 import { serverEventReceived } from '../../store/actions';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
-import { selectIsEventSilenced } from '../../store/discreetSelectors';
+import { selectIsEventSilenced } from '../../store/selectors/discreetSelectors';
 import {
   notificationAnnounced,
   notificationFailed,

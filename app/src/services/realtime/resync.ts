@@ -2,9 +2,9 @@ import { LOCATION_INTERVAL_MS, SECOND_MS } from '@bavn/protocol';
 import { bavnApi } from '../../api/bavnApi';
 import type { Unsubscribe } from '../../ports/common';
 import { resyncRequested, retryRequested } from '../../store/actions';
-import { selectOpenAlarmIds } from '../../store/alarmSelectors';
 import type { Runtime } from '../../store/createRuntime';
 import type { RootState } from '../../store/rootReducer';
+import { selectOpenAlarmIds } from '../../store/selectors/alarmSelectors';
 import {
   selectIsSocketOpen,
   socketOpened,

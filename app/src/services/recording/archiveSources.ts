@@ -8,7 +8,7 @@ import type { AppThunk } from '../../store/createRuntime';
 import {
   selectAlarmRecordings,
   selectUnsentTrail,
-} from '../../store/recordingSelectors';
+} from '../../store/selectors/recordingSelectors';
 import type { LocalRecording } from '../../store/slices/uploadsSlice';
 import {
   type ArchiveContents,

@@ -3,12 +3,12 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { v4 as generateUuid } from 'uuid';
 import { historyApi } from '../../api/historyApi';
 import type { Unsubscribe } from '../../ports/common';
-import { sosAcknowledged } from '../../store/alarmActions';
+import { sosAcknowledged } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
 import {
   selectConcealedRecording,
   selectUnsentTrail,
-} from '../../store/recordingSelectors';
+} from '../../store/selectors/recordingSelectors';
 import { selectMemberId } from '../../store/slices/sessionSlice';
 import {
   selectOwnAlarm,

@@ -6,11 +6,11 @@ import {
 } from '@bavn/protocol';
 import type { Unsubscribe } from '../../ports/common';
 import type { Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
 import {
   selectCaptureStatus,
   selectOpenRecording,
-} from '../../store/recordingSelectors';
-import type { RootState } from '../../store/rootReducer';
+} from '../../store/selectors/recordingSelectors';
 import {
   callPauseTimedOut,
   captureInterrupted,

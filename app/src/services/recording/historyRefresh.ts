@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { historyApi } from '../../api/historyApi';
 import type { Unsubscribe } from '../../ports/common';
 import type { AppThunk, Runtime } from '../../store/createRuntime';
-import { selectOwnRecordings } from '../../store/recordingSelectors';
+import { selectOwnRecordings } from '../../store/selectors/recordingSelectors';
 import { selectSosResult } from '../../store/slices/sosSlice';
 import { chunkRefused, chunkStored } from '../../store/slices/uploadsSlice';
 import { combineUnsubscribes, watchState } from '../subscriptions';

@@ -2,7 +2,7 @@ import { MINUTE_MS, RECORDING_RETENTION_MS } from '@bavn/protocol';
 import type { Unsubscribe } from '../../ports/common';
 import { sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
-import { selectOwnRecordings } from '../../store/recordingSelectors';
+import { selectOwnRecordings } from '../../store/selectors/recordingSelectors';
 import { selectServerOffsetMs } from '../../store/slices/serverClockSlice';
 import {
   type LocalRecording,

@@ -3,11 +3,11 @@ import { createAction } from '@reduxjs/toolkit';
 import type { Unsubscribe } from '../../ports/common';
 import { retryRequested, sessionEnded } from '../../store/actions';
 import type { Runtime } from '../../store/createRuntime';
+import type { RootState } from '../../store/rootReducer';
 import {
   selectHasPendingUploads,
   selectOwnRecordings,
-} from '../../store/recordingSelectors';
-import type { RootState } from '../../store/rootReducer';
+} from '../../store/selectors/recordingSelectors';
 import { selectRevocationReason } from '../../store/slices/sessionSlice';
 import { selectIsSosUnsent } from '../../store/slices/sosSlice';
 import { selectIsNewestPointPending } from '../../store/slices/trackingSlice';

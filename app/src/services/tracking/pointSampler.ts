@@ -3,9 +3,9 @@ import { shallowEqual } from 'react-redux';
 import type { Unsubscribe } from '../../ports/common';
 import type { LocationFix } from '../../ports/location';
 import type { Runtime } from '../../store/createRuntime';
+import { selectOwnRunningWalkId } from '../../store/selectors/walkSelectors';
 import { selectLatestFix } from '../../store/slices/ownPositionSlice';
 import { pointQueued } from '../../store/slices/trackingSlice';
-import { selectOwnRunningWalkId } from '../../store/walkSelectors';
 import { callPort } from '../callPort';
 import {
   combineUnsubscribes,

@@ -1,7 +1,7 @@
 import type { TrackingMode } from '@bavn/protocol';
-import { selectIsHelping } from '../../store/alarmSelectors';
 import type { RootState } from '../../store/rootReducer';
-import { selectOwnRunningWalkId } from '../../store/walkSelectors';
+import { selectIsHelping } from '../../store/selectors/alarmSelectors';
+import { selectOwnRunningWalkId } from '../../store/selectors/walkSelectors';
 
 export interface TrackingPlan {
   /** Selects the text of Android's foreground-service notification. */

@@ -4,8 +4,8 @@ import { sendRequest } from '../../api/sendRequest';
 import { type WalkPinAction, walksApi } from '../../api/walksApi';
 import { resyncRequested } from '../../store/actions';
 import type { AppThunk } from '../../store/createRuntime';
+import { selectWalks } from '../../store/selectors/walkSelectors';
 import { walkFetched, walkRemoved } from '../../store/slices/walksSlice';
-import { selectWalks } from '../../store/walkSelectors';
 
 const { endpoints } = walksApi;
 

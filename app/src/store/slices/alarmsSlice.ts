@@ -7,14 +7,13 @@ import type {
   ServerEventOf,
 } from '@bavn/protocol';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { serverEventReceived } from '../actions';
-import { alarmFetched, alarmRemoved } from '../alarmActions';
+import { alarmFetched, alarmRemoved, serverEventReceived } from '../actions';
 import {
   hasLivePosition,
   isBefore,
   mergeSnapshots,
   pickNewerPosition,
-} from '../alarmSnapshots';
+} from './alarmSnapshots';
 
 const MAX_ENDED_ALARM_COUNT = 100;
 

@@ -1,8 +1,13 @@
 import { MINUTE_MS } from '@bavn/protocol';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { serverEventReceived, sessionStarted } from '../actions';
-import { alarmFetched, alarmRemoved, sosAcknowledged } from '../alarmActions';
-import { pickNewerPosition } from '../alarmSnapshots';
+import {
+  alarmFetched,
+  alarmRemoved,
+  serverEventReceived,
+  sessionStarted,
+  sosAcknowledged,
+} from '../actions';
+import { pickNewerPosition } from './alarmSnapshots';
 import { foregroundChanged } from './deviceSlice';
 import { memberReceived } from './sessionSlice';
 import {

@@ -1,5 +1,5 @@
 import type { AlarmEndState, MemberSummary, OwnAlarm } from '@bavn/protocol';
-import { isBefore, mergeSnapshots } from '../alarmSnapshots';
+import { isBefore, mergeSnapshots } from './alarmSnapshots';
 
 const MAX_ENDED_ID_COUNT = 20;
 

@@ -5,7 +5,7 @@ import {
   isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { sosAcknowledged } from '../alarmActions';
+import { sosAcknowledged } from '../actions';
 import { sosRefused, sosStopped } from './sosSlice';
 
 /** Over 5 hours at the alarm rate; keeps the persisted state far below Android's 2 MB row limit. */

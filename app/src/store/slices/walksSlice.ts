@@ -1,7 +1,7 @@
 import type { Walk } from '@bavn/protocol';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { serverEventReceived } from '../actions';
-import { pickNewerPosition } from '../alarmSnapshots';
+import { pickNewerPosition } from './alarmSnapshots';
 
 interface WalksState {
   /** The member's own walks and those she follows. */

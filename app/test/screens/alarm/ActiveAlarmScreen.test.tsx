@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@bavn/protocol';
 import { screen } from '@testing-library/react-native';
 import { raiseAlarm } from '../../../src/services/alarm/sosCommands';
-import { alarmFetched } from '../../../src/store/alarmActions';
+import { alarmFetched } from '../../../src/store/actions';
 import { sosRestored } from '../../../src/store/slices/sosSlice';
 import {
   createHelper,

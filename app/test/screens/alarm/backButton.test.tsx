@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { alarmFetched } from '../../../src/store/alarmActions';
+import { alarmFetched } from '../../../src/store/actions';
 import { createOwnAlarm } from '../../support/alarmScenario';
 import { pressButton, renderSignedIn } from '../../support/renderSignedIn';
 

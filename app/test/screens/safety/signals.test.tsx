@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { alarmFetched } from '../../../src/store/alarmActions';
+import { alarmFetched } from '../../../src/store/actions';
 import { createOwnAlarm } from '../../support/alarmScenario';
 import { pressButton, renderSignedIn } from '../../support/renderSignedIn';
 

@@ -9,7 +9,7 @@ import { sessionEnded } from '../../../src/store/actions';
 import {
   selectEndedAlarm,
   selectReceivedAlarms,
-} from '../../../src/store/alarmSelectors';
+} from '../../../src/store/selectors/alarmSelectors';
 import {
   createEndEvent,
   createHelper,

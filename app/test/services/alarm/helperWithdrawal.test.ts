@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@bavn/protocol';
 import { raiseAlarm } from '../../../src/services/alarm/sosCommands';
-import { selectReceivedAlarm } from '../../../src/store/alarmSelectors';
+import { selectReceivedAlarm } from '../../../src/store/selectors/alarmSelectors';
 import {
   createReceivedAlarm,
   createResponse,

@@ -4,7 +4,7 @@ import { resyncRequested, sessionEnded } from '../../../src/store/actions';
 import {
   selectReceivedAlarms,
   selectUnreadEndNotices,
-} from '../../../src/store/alarmSelectors';
+} from '../../../src/store/selectors/alarmSelectors';
 import { endNoticeRead } from '../../../src/store/slices/alarmsSlice';
 import { selectPendingTarget } from '../../../src/store/slices/noticesSlice';
 import { discreetModeChanged } from '../../../src/store/slices/safetySlice';

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@bavn/protocol';
 import { sessionEnded } from '../../../src/store/actions';
-import { selectOpenAlarmIds } from '../../../src/store/alarmSelectors';
+import { selectOpenAlarmIds } from '../../../src/store/selectors/alarmSelectors';
 import {
   createEndEvent,
   createId,

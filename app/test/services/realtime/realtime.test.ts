@@ -7,7 +7,7 @@ import {
 import { bavnApi } from '../../../src/api/bavnApi';
 import { raiseAlarm } from '../../../src/services/alarm/sosCommands';
 import { sessionEnded } from '../../../src/store/actions';
-import { selectReceivedAlarms } from '../../../src/store/alarmSelectors';
+import { selectReceivedAlarms } from '../../../src/store/selectors/alarmSelectors';
 import {
   createReceivedAlarm,
   createTimestamp,

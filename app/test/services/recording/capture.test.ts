@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@bavn/protocol';
 import { raiseAlarm } from '../../../src/services/alarm/sosCommands';
 import { dialEmergencyNumber } from '../../../src/services/emergencyCall';
 import { buildTimeline } from '../../../src/services/recording/timeline';
-import { alarmFetched } from '../../../src/store/alarmActions';
+import { alarmFetched } from '../../../src/store/actions';
 import { permissionsChecked } from '../../../src/store/slices/permissionsSlice';
 import { chunkCaptured } from '../../../src/store/slices/uploadsSlice';
 import { createEndEvent, createOwnAlarm } from '../../support/alarmScenario';

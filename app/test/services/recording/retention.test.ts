@@ -6,8 +6,7 @@ import {
   stopTrying,
 } from '../../../src/services/alarm/sosCommands';
 import { getReminderTimeMs } from '../../../src/services/recording/reminders';
-import { sessionEnded } from '../../../src/store/actions';
-import { alarmFetched } from '../../../src/store/alarmActions';
+import { alarmFetched, sessionEnded } from '../../../src/store/actions';
 import { discreetModeChanged } from '../../../src/store/slices/safetySlice';
 import { createEndEvent, createOwnAlarm } from '../../support/alarmScenario';
 import {

@@ -4,8 +4,7 @@ import {
   stopTrying,
 } from '../../../src/services/alarm/sosCommands';
 import { hasMissingChunks } from '../../../src/services/recording/sequence';
-import { sessionStarted } from '../../../src/store/actions';
-import { alarmFetched } from '../../../src/store/alarmActions';
+import { alarmFetched, sessionStarted } from '../../../src/store/actions';
 import { handleRevokedToken } from '../../../src/store/handleRevokedToken';
 import {
   createId,

@@ -3,11 +3,11 @@ import {
   resyncRequested,
   serverEventReceived,
 } from '../../../src/store/actions';
-import { walkFetched } from '../../../src/store/slices/walksSlice';
 import {
   selectOwnRunningWalkId,
   selectWalk,
-} from '../../../src/store/walkSelectors';
+} from '../../../src/store/selectors/walkSelectors';
+import { walkFetched } from '../../../src/store/slices/walksSlice';
 import { createErrorResponse } from '../../support/fakeHttpServer';
 import { runningWalk as walk } from '../../support/fixtures';
 import { advanceTime, createTestDevice } from '../../support/testDevice';

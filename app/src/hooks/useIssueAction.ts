@@ -1,15 +1,15 @@
 import { DEFAULT_ALERT_RADIUS_KM } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { memberApi } from '../../api/memberApi';
-import { useCommand } from '../../hooks/useCommand';
+import { memberApi } from '../api/memberApi';
 import {
   openPermissionSettings,
   requestPermissions,
-} from '../../services/permissions/permissionRequests';
-import type { ReadinessIssue } from '../../services/readiness/assessReadiness';
-import { retryChecks } from '../../services/readiness/retryChecks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+} from '../services/permissions/permissionRequests';
+import type { ReadinessIssue } from '../services/readiness/assessReadiness';
+import { retryChecks } from '../services/readiness/retryChecks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useCommand } from './useCommand';
 
 interface IssueAction {
   label: string;

@@ -1,6 +1,6 @@
 import type { Position, ReceivedAlarm, Walk, WalkState } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from './rootReducer';
+import type { RootState } from '../rootReducer';
 
 export type WalkStatus = WalkState | 'contactLost' | 'alarm';
 

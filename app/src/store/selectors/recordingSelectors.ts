@@ -1,9 +1,9 @@
 import type { MediaKind, Position } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from './rootReducer';
-import type { CaptureStatus } from './slices/captureSlice';
-import { selectMemberId } from './slices/sessionSlice';
-import type { LocalRecording } from './slices/uploadsSlice';
+import type { RootState } from '../rootReducer';
+import type { CaptureStatus } from '../slices/captureSlice';
+import { selectMemberId } from '../slices/sessionSlice';
+import type { LocalRecording } from '../slices/uploadsSlice';
 
 const PERMISSION_BY_KIND = { audio: 'microphone', video: 'camera' } as const;
 

@@ -1,6 +1,6 @@
 import type { ServerEvent } from '@bavn/protocol';
-import type { RootState } from './rootReducer';
-import { selectMemberId } from './slices/sessionSlice';
+import type { RootState } from '../rootReducer';
+import { selectMemberId } from '../slices/sessionSlice';
 
 function selectIsInDiscreetAlarm({ safety, sos }: RootState): boolean {
   return safety.isDiscreet && sos.attempt !== null;

@@ -1,13 +1,15 @@
 import {
   getDistanceM,
+  type Position,
   type ReceivedAlarm,
   type ResponseState,
 } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from './rootReducer';
-import type { EndedAlarm } from './slices/alarmsSlice';
-import { selectLatestFix } from './slices/ownPositionSlice';
-import { selectMemberId } from './slices/sessionSlice';
+import type { RootState } from '../rootReducer';
+import type { EndedAlarm } from '../slices/alarmsSlice';
+import { selectLatestFix } from '../slices/ownPositionSlice';
+import { selectMemberId } from '../slices/sessionSlice';
+import { selectSosResult } from '../slices/sosSlice';
 
 /** Active alarms, nearest first. Those at an unknown distance follow, newest first. */
 export const selectReceivedAlarms = createSelector(
@@ -79,3 +81,47 @@ export function selectOpenAlarmIds({ alarms, sos }: RootState): string[] {
   const ownAlarm = sos.alarm ?? sos.concealedAlarm;
   return ownAlarm ? [ownAlarm.id, ...receivedIds] : receivedIds;
 }
+
+export type AlarmSummary = Pick<
+  ReceivedAlarm,
+  | 'id'
+  | 'role'
+  | 'sender'
+  | 'startedAt'
+  | 'goingCount'
+  | 'duressAt'
+  | 'response'
+>;
+
+/** Leaves out the position, so that with `shallowEqual` a position update causes no render. */
+export function selectAlarmSummary(
+  state: RootState,
+  alarmId: string,
+): AlarmSummary | null {
+  const alarm = selectReceivedAlarm(state, alarmId);
+  if (!alarm) {
+    return null;
+  }
+  const { id, role, sender, startedAt, goingCount, duressAt, response } = alarm;
+  return { id, role, sender, startedAt, goingCount, duressAt, response };
+}
+
+export function selectAlarmPosition(
+  state: RootState,
+  alarmId: string,
+): Position | null {
+  return selectReceivedAlarm(state, alarmId)?.lastLocation ?? null;
+}
+
+/** The alarms that have a card on Home, most urgent first. */
+export const selectHomeAlarmIds = createSelector(
+  [selectReceivedAlarms, selectSosResult, selectUnreadEndNotices],
+  (activeAlarms, ownResult, endNotices) =>
+    [
+      ...activeAlarms.filter(({ response }) => response.state !== 'declined'),
+      ...endNotices.filter(({ state }) => state === 'expired'),
+      ...(ownResult ? [{ id: ownResult.alarmId }] : []),
+      ...endNotices.filter(({ state }) => state !== 'expired'),
+      ...activeAlarms.filter(({ response }) => response.state === 'declined'),
+    ].map(({ id }) => id),
+);

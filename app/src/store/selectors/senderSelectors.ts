@@ -1,8 +1,8 @@
 import { type Position, SECOND_MS } from '@bavn/protocol';
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from './rootReducer';
-import { selectLatestFix } from './slices/ownPositionSlice';
-import { selectServerOffsetMs } from './slices/serverClockSlice';
+import type { RootState } from '../rootReducer';
+import { selectLatestFix } from '../slices/ownPositionSlice';
+import { selectServerOffsetMs } from '../slices/serverClockSlice';
 
 const RESPONSE_TIMEOUT_MS = 30 * SECOND_MS;
 

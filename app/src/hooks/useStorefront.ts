@@ -1,4 +1,4 @@
-import { usePorts } from '../../hooks/usePorts';
+import { usePorts } from './usePorts';
 
 const STOREFRONT_BY_PLATFORM = {
   ios: {

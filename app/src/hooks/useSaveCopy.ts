@@ -1,10 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  type RequestFailure,
-  toRequestFailure,
-} from '../../api/requestFailure';
-import { type CopySource, saveCopy } from '../../services/recording/saveCopy';
-import { useAppDispatch } from '../../store/hooks';
+import { type RequestFailure, toRequestFailure } from '../api/requestFailure';
+import { type CopySource, saveCopy } from '../services/recording/saveCopy';
+import { useAppDispatch } from '../store/hooks';
 
 /** Runs one `saveCopy` at a time. Unmounting cancels it, so no share sheet opens over another screen. */
 export function useSaveCopy(source: CopySource) {
