@@ -1,4 +1,4 @@
-import { Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql } from 'kysely';
 import type { Database } from './database';
 import { DatabaseUnavailableError } from './DatabaseUnavailableError';
 import * as members from './migrations/001_members';
@@ -31,11 +31,27 @@ const migrations = {
   '013_duress': duress,
 };
 
+/**
+ * Includes a no-op for each migration that a newer version has applied. Kysely
+ * rejects an unknown one, which would prevent a rollback or a restart during an update.
+ */
+async function listMigrations(
+  db: Database,
+): Promise<Record<string, Migration>> {
+  const { rows } = await sql<{ name: string }>`
+    SELECT name FROM ${sql.table(DEFAULT_MIGRATION_TABLE)}
+  `.execute(db);
+  const appliedMigrations = Object.fromEntries(
+    rows.map(({ name }) => [name, { up: () => Promise.resolve() }]),
+  );
+  return { ...appliedMigrations, ...migrations };
+}
+
 /** Kysely holds an advisory lock, so servers may start concurrently. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const migrator = new Migrator({
     db: db.withoutPlugins(),
-    provider: { getMigrations: () => Promise.resolve(migrations) },
+    provider: { getMigrations: () => listMigrations(db) },
   });
   const { error } = await migrator.migrateToLatest();
   if (error instanceof DatabaseUnavailableError) {
