@@ -2,8 +2,8 @@ import type { DuressPinRequest } from '@bavn/protocol';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { comparePin, hashPin } from '../members/pinHash';
-import { spendPinGrant } from '../members/setPin';
+import { consumePinGrant } from '../members/pinGrant';
+import { comparePin, hashPin, serializePinChange } from '../members/pinHash';
 
 /** Write-only: no response tells whether the member has a duress PIN. A refusal keeps the grant. */
 export async function setDuressPin(
@@ -11,9 +11,11 @@ export async function setDuressPin(
   caller: Caller,
   { duressPin }: DuressPinRequest,
 ): Promise<void> {
-  const duressPinHash = duressPin && (await hashPin(keys, duressPin));
+  const duressPinHash =
+    duressPin &&
+    (await serializePinChange(caller.memberId, () => hashPin(keys, duressPin)));
   await db.transaction().execute(async transaction => {
-    if (!(await spendPinGrant(transaction, caller, clock.now()))) {
+    if (!(await consumePinGrant(transaction, caller, clock.now()))) {
       throw new RequestError(
         'forbidden',
         'Setting the duress PIN requires POST /me/pin/grant',

@@ -1,12 +1,33 @@
 import { createHmac } from 'node:crypto';
 import bcrypt from 'bcrypt';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Keys } from '../secrets';
 
 const BCRYPT_COST = 10;
 
 /** Half of libuv's four threads. A new database connection needs one, for DNS and SCRAM. */
 const limitConcurrency = pLimit(2);
+
+const queuesByMemberId = new Map<string, LimitFunction>();
+
+/**
+ * Runs one member's operations one at a time. The lockout bounds her concurrent
+ * PIN checks but not her PIN changes, which could otherwise fill the shared queue.
+ */
+export function serializePinChange<Result>(
+  memberId: string,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  const enqueue = queuesByMemberId.get(memberId) ?? pLimit(1);
+  queuesByMemberId.set(memberId, enqueue);
+  return enqueue(() =>
+    operation().finally(() => {
+      if (enqueue.pendingCount === 0) {
+        queuesByMemberId.delete(memberId);
+      }
+    }),
+  );
+}
 
 /** A PIN has too few values to resist offline search, so it is keyed before hashing. */
 function computePinMac(keys: Keys, pin: string): string {

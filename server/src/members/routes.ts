@@ -10,7 +10,8 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
 import { getMember } from './getMember';
-import { createPinGrant, setPin } from './setPin';
+import { createPinGrant } from './pinGrant';
+import { setPin } from './setPin';
 import { setPushToken } from './setPushToken';
 import { updateMember } from './updateMember';
 

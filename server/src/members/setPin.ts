@@ -1,78 +1,13 @@
-import type {
-  AssertionRequest,
-  Member,
-  PinGrant,
-  PinGrantRequest,
-} from '@bavn/protocol';
-import { addMinutes } from 'date-fns/addMinutes';
+import type { Member } from '@bavn/protocol';
 import { findActiveAlarm } from '../alarms/findActiveAlarm';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/database';
 import { RequestError } from '../http/RequestError';
-import { redeemAssertion } from '../identity/assertions';
 import type { Caller } from '../identity/sessions';
 import { findRunningWalk } from '../walks/findRunningWalk';
 import { getMember } from './getMember';
-import { comparePin, hashPin } from './pinHash';
+import { consumePinGrant } from './pinGrant';
+import { comparePin, hashPin, serializePinChange } from './pinHash';
 import { verifyPin } from './verifyPin';
-
-const PIN_GRANT_TTL_MINUTES = 5;
-
-async function verifyIdentity(
-  context: ServerContext,
-  memberKey: number,
-  request: AssertionRequest,
-): Promise<void> {
-  const { identity } = await redeemAssertion(context, request);
-  await context.db
-    .selectFrom('members')
-    .select('key')
-    .where('key', '=', memberKey)
-    .where('issuer', '=', identity.issuer)
-    .where('pseudonymId', '=', identity.pseudonymId)
-    .executeTakeFirstOrThrow(
-      () =>
-        new RequestError(
-          'identity_mismatch',
-          'assertion identifies another person',
-        ),
-    );
-}
-
-export async function createPinGrant(
-  context: ServerContext,
-  caller: Caller,
-  proof: PinGrantRequest,
-): Promise<PinGrant> {
-  if ('pin' in proof) {
-    await verifyPin(context, caller.memberKey, proof.pin);
-  } else {
-    await verifyIdentity(context, caller.memberKey, proof);
-  }
-  const expiresAt = addMinutes(context.clock.now(), PIN_GRANT_TTL_MINUTES);
-  await context.db
-    .updateTable('sessions')
-    .set({ pinGrantExpiresAt: expiresAt })
-    .where('id', '=', caller.sessionId)
-    .execute();
-  return { expiresAt: expiresAt.toISOString() };
-}
-
-/** Resolves `false` if the session has no unexpired grant. */
-export async function spendPinGrant(
-  transaction: Database,
-  caller: Caller,
-  now: Date,
-): Promise<boolean> {
-  const grant = await transaction
-    .updateTable('sessions')
-    .set({ pinGrantExpiresAt: null })
-    .where('id', '=', caller.sessionId)
-    .where('pinGrantExpiresAt', '>', now)
-    .returning('id')
-    .executeTakeFirst();
-  return grant !== undefined;
-}
 
 interface PinHashes {
   pinHash?: string;
@@ -105,14 +40,14 @@ async function computePinHashes(
   return alarmOrWalk ? {} : { pinHash, duressPinHash: null };
 }
 
-/** Spends the session's grant. Resolves `false` when the member has a PIN and there is no grant. */
+/** Consumes the session's grant. Resolves `false` when the member has a PIN and there is no grant. */
 function storePinHashes(
   { db, clock }: ServerContext,
   caller: Caller,
   hashes: PinHashes,
 ): Promise<boolean> {
   return db.transaction().execute(async transaction => {
-    const hasGrant = await spendPinGrant(transaction, caller, clock.now());
+    const hasGrant = await consumePinGrant(transaction, caller, clock.now());
     const { numUpdatedRows } = await transaction
       .updateTable('members')
       .set({ ...hashes, pinAttemptCount: 0, pinLockedUntil: null })
@@ -137,7 +72,9 @@ export async function setPin(
   caller: Caller,
   pin: string,
 ): Promise<Member> {
-  const hashes = await computePinHashes(context, caller.memberKey, pin);
+  const hashes = await serializePinChange(caller.memberId, () =>
+    computePinHashes(context, caller.memberKey, pin),
+  );
   if (!(await storePinHashes(context, caller, hashes))) {
     // A retry after a lost response succeeds. Any other PIN counts towards the lockout.
     await verifyPin(context, caller.memberKey, pin).catch((error: unknown) => {
