@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { assertNoAlarmOrWalk } from '../members/assertNoAlarmOrWalk';
 import { verifyPin } from '../members/verifyPin';
-import { deleteOrphanedMedia } from '../recordings/deleteOrphanedMedia';
+import { removeDeletedAlarmMedia } from '../recordings/mediaCleanup';
 
 /** Locks alarms, then sessions, then the member: the order of raising and ending an alarm. */
 async function deleteMemberRows(transaction: Database, memberKey: number) {
@@ -69,7 +69,7 @@ export async function deleteAccount(
     .execute(transaction => deleteMemberRows(transaction, memberKey));
   hub.closeSessions(sessionIds);
   hub.publish(linkedKeys, { type: 'circle.updated' });
-  await deleteOrphanedMedia(context).catch((err: unknown) =>
+  await removeDeletedAlarmMedia(context).catch((err: unknown) =>
     log.error({ err }, 'media removal is left to the sweep'),
   );
 }

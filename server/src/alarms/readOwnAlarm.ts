@@ -3,15 +3,9 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { helperSignals } from '../safety/readSignals';
 import { selectSnapshots, toSnapshot } from './alarmSnapshot';
+import { countRecipients } from './recipients';
 
 const MAX_LISTED_HELPERS = 20;
-
-export function countRecipients(column: 'memberKeys' | 'reachedKeys') {
-  return sql<number>`(
-    SELECT coalesce(sum(cardinality(${sql.ref(column)})), 0)::integer
-    FROM alarm_recipients WHERE alarm_id = alarms.id
-  )`;
-}
 
 /** Half-confirmed pairings come first, so that the limit never hides one; then the nearest. */
 const listedHelpers = sql<Helper[]>`to_json(ARRAY(

@@ -16,6 +16,14 @@ export function wasAlerted(
   ), false)`;
 }
 
+/** SQL expression on `alarms`: the number of keys in `column`. */
+export function countRecipients(column: 'memberKeys' | 'reachedKeys') {
+  return sql<number>`(
+    SELECT coalesce(sum(cardinality(${sql.ref(column)})), 0)::integer
+    FROM alarm_recipients WHERE alarm_id = alarms.id
+  )`;
+}
+
 /** SQL array: the ids of all alarms that the member was alerted to. Each branch has its own index. */
 export function selectAlertedAlarmIds(memberKey: number) {
   return sql<string[]>`ARRAY(

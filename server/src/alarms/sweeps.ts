@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { redeliverAlarms } from './deliverAlarm';
+import { redeliverAlarms } from './redeliverAlarms';
 import { publishAlarmEnd, storeAlarmEnd } from './endAlarm';
 import { lockActiveAlarm } from './lockActiveAlarm';
 

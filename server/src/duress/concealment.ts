@@ -1,4 +1,4 @@
-import { countRecipients } from '../alarms/readOwnAlarm';
+import { countRecipients } from '../alarms/recipients';
 import type { Database } from '../db/database';
 
 /** Returns `false` if the alarm has ended or is already concealed. */

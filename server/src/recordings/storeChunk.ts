@@ -78,7 +78,7 @@ async function writeChunkFile(
   return { storageKey, sizeBytes, sha256: hash.digest('hex') };
 }
 
-/** Resolves false when the `seq` is taken or the quota is spent. */
+/** Resolves `false` if `row.seq` is already stored, or `row` exceeds the quota. */
 async function insertChunkRow(
   { db }: ServerContext,
   row: RecordingsTable,

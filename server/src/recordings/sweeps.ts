@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context';
-import { deleteOrphanedMedia } from './deleteOrphanedMedia';
+import { removeDeletedAlarmMedia, removeExpiredMedia } from './mediaCleanup';
 
 async function deleteExpiredRecordings({
   db,
@@ -11,4 +11,8 @@ async function deleteExpiredRecordings({
     .execute();
 }
 
-export const recordingSweeps = { deleteExpiredRecordings, deleteOrphanedMedia };
+export const recordingSweeps = {
+  deleteExpiredRecordings,
+  removeExpiredMedia,
+  removeDeletedAlarmMedia,
+};

@@ -4,7 +4,10 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { getMediaAgeMs, listAlarmDirectories, removeMedia } from './mediaFiles';
 
-async function removeDeletedAlarmMedia(context: ServerContext): Promise<void> {
+/** Call it after committing a member's deletion. It is also a sweep, which covers a crash in between. */
+export async function removeDeletedAlarmMedia(
+  context: ServerContext,
+): Promise<void> {
   const { db } = context;
   const deletions = await db.selectFrom('mediaDeletions').selectAll().execute();
   await Promise.all(
@@ -18,7 +21,10 @@ async function removeDeletedAlarmMedia(context: ServerContext): Promise<void> {
   );
 }
 
-async function removeExpiredMedia(context: ServerContext): Promise<void> {
+/** Removes the directory of every alarm past its retention, including files that have no row. */
+export async function removeExpiredMedia(
+  context: ServerContext,
+): Promise<void> {
   const alarmIds = await listAlarmDirectories(context);
   const cutoff = subMilliseconds(context.clock.now(), RECORDING_RETENTION_MS);
   const { rows } = await sql<{ id: string; isExpired: boolean }>`
@@ -39,19 +45,4 @@ async function removeExpiredMedia(context: ServerContext): Promise<void> {
       }
     }),
   );
-}
-
-/**
- * Removes the directory of every alarm that is deleted or past its retention,
- * including files that never got a row. Call it after committing a member's
- * deletion. It is also a sweep, so a crash in between leaves nothing behind.
- */
-export async function deleteOrphanedMedia(
-  context: ServerContext,
-): Promise<void> {
-  // Concurrent, so that one directory that cannot be removed keeps no other.
-  await Promise.all([
-    removeDeletedAlarmMedia(context),
-    removeExpiredMedia(context),
-  ]);
 }
