@@ -6,8 +6,8 @@ import { excludedKeys } from '../safety/exclusions';
 interface Audience {
   circleKeys: number[];
   nearbyKeys: number[];
-  /** In state `going` or `arrived`. */
-  helperKeys: number[];
+  /** The circle, and the nearby members in state `going` or `arrived`. */
+  noticeKeys: number[];
   /** The circle, and the nearby members who have not declined. */
   livePositionKeys: number[];
 }
@@ -48,12 +48,11 @@ export async function readAudience(
     .flat()
     .filter(key => hasAccess(key) && !row.circleKeys.includes(key));
   const hasNotDeclined = (key: number) => statesByKey[key] !== 'declined';
+  const isHelper = (key: number) => key in statesByKey && hasNotDeclined(key);
   return {
     circleKeys,
     nearbyKeys,
-    helperKeys: [...circleKeys, ...nearbyKeys].filter(
-      key => key in statesByKey && hasNotDeclined(key),
-    ),
+    noticeKeys: [...circleKeys, ...nearbyKeys.filter(isHelper)],
     livePositionKeys: [...circleKeys, ...nearbyKeys.filter(hasNotDeclined)],
   };
 }

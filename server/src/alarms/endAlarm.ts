@@ -49,18 +49,14 @@ export async function storeAlarmEnd(
     .where('alarmId', '=', alarmId)
     .where('isSharingLocation', '=', true)
     .execute();
-  // An undelivered duress or signal notice must not ring after the end.
+  // A pending duress or signal notice must not be delivered after the end.
   await transaction
     .deleteFrom('notices')
     .where('subjectKey', '=', sender.key)
     .where(sql`event ->> 'type'`, 'in', ['alarm.duress', 'alarm.signal'])
     .execute();
 
-  const { circleKeys, nearbyKeys, helperKeys } = await readAudience(
-    transaction,
-    alarmId,
-  );
-  const noticeKeys = new Set([...circleKeys, ...helperKeys]);
+  const { nearbyKeys, noticeKeys } = await readAudience(transaction, alarmId);
   const event: ServerEventOf<'alarm.ended'> = {
     type: 'alarm.ended',
     alarmId,
@@ -69,14 +65,15 @@ export async function storeAlarmEnd(
     endedAt: endedAt.toISOString(),
   };
   const notice: Notice = {
-    recipientKeys: [...noticeKeys],
+    recipientKeys: noticeKeys,
     subjectKey: sender.key,
     event: { ...event, noticeId: randomUUID() },
   };
   await storeNotice(transaction, notice, endedAt);
+  const notifiedKeys = new Set(noticeKeys);
   const memberKeys = [
     sender.key,
-    ...nearbyKeys.filter(key => !noticeKeys.has(key)),
+    ...nearbyKeys.filter(key => !notifiedKeys.has(key)),
   ];
   return { notice, silentDelivery: { memberKeys, event } };
 }

@@ -1,16 +1,10 @@
-import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { generateCode } from '../generateCode';
 
 /** No two characters look alike. */
 const CODE_ALPHABET = 'ACEFHJKLMNPRTUWXY234679';
 const CODE_LENGTH = 3;
-
-function generateCode(): string {
-  return Array.from({ length: CODE_LENGTH }, () =>
-    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
-  ).join('');
-}
 
 /** Returns a code, unique in the locked alarm, for each of `helperKeys` that has no name. */
 export async function createHelperCodes(
@@ -36,9 +30,9 @@ export async function createHelperCodes(
     .execute();
   const usedCodes = new Set(responses.map(({ helperCode }) => helperCode));
   for (const { key } of unnamedHelpers) {
-    let code = generateCode();
+    let code = generateCode(CODE_ALPHABET, CODE_LENGTH);
     while (usedCodes.has(code)) {
-      code = generateCode();
+      code = generateCode(CODE_ALPHABET, CODE_LENGTH);
     }
     usedCodes.add(code);
     codesByKey.set(key, code);

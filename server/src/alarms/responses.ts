@@ -1,7 +1,7 @@
 import type { Alarm, ResponseRequest } from '@bavn/protocol';
 import type { ServerContext } from '../context';
 import { batchCalls } from '../db/batchCalls';
-import { RequestError } from '../http/RequestError';
+import { createAlarmEndedError, RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { lockActiveAlarm } from './lockActiveAlarm';
 import { getAlarm } from './readAlarms';
@@ -78,14 +78,9 @@ export async function respondToAlarm(
       'The sender cannot respond to her own alarm',
     );
   }
-  if (
-    !(await applyResponse(context, {
-      alarmId,
-      helperKey: caller.memberKey,
-      state,
-    }))
-  ) {
-    throw new RequestError('alarm_ended', 'The alarm is no longer active');
+  const change = { alarmId, helperKey: caller.memberKey, state };
+  if (!(await applyResponse(context, change))) {
+    throw createAlarmEndedError();
   }
   const alarm = await getAlarm(context, caller, alarmId);
   context.hub.publish([caller.memberKey], { type: 'response.updated', alarm });

@@ -1,15 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@bavn/protocol';
 import type { ServerContext } from '../context';
 import type { VerifiedPurchase } from '../dependencies';
 import { RequestError } from '../http/RequestError';
+import { rejectAfterTimeout } from '../rejectAfterTimeout';
 
 const VERIFY_TIMEOUT_MS = 10 * SECOND_MS;
-
-async function rejectAfterTimeout(): Promise<never> {
-  await sleep(VERIFY_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`verify did not settle within ${VERIFY_TIMEOUT_MS} ms`);
-}
 
 /**
  * Resolves `null` for an invalid `proof`, and for every proof if there is no verifier.
@@ -25,7 +20,7 @@ export async function verifyProof(
   try {
     return await Promise.race([
       purchaseVerifier.verify(proof),
-      rejectAfterTimeout(),
+      rejectAfterTimeout('purchaseVerifier.verify', VERIFY_TIMEOUT_MS),
     ]);
   } catch (err) {
     log.warn({ err }, 'purchase verification failed');

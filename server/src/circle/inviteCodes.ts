@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import {
   HOUR_MS,
   INVITE_CODE_ALPHABET,
@@ -10,18 +9,13 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { generateCode } from '../generateCode';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { hasBlocked } from '../safety/readBlocks';
 
 const MAX_WRONG_GUESSES = 10;
 const GUESS_WINDOW_MS = HOUR_MS;
-
-function generateInviteCode(): string {
-  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
-}
 
 /** Returns the caller's unused code, so that one already shared stays valid. */
 export async function issueInviteCode(
@@ -38,7 +32,7 @@ export async function issueInviteCode(
     .insertInto('inviteCodes')
     .values({
       memberKey,
-      code: generateInviteCode(),
+      code: generateCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH),
       expiresAt: addMilliseconds(now, INVITE_CODE_LIFETIME_MS),
     })
     // DO NOTHING would not return the existing row.
@@ -102,7 +96,7 @@ export async function assertNoBlock(
   }
 }
 
-/** Finds the member behind `code` without using the code up. */
+/** Returns the owner of `code`, without consuming it. */
 export async function resolveInviteCode(
   context: ServerContext,
   { memberKey }: Caller,

@@ -57,7 +57,7 @@ async function insertPendingLink(
   return notice;
 }
 
-/** Uses up `code`, unless the request is refused. */
+/** Consumes `code`, unless the request is refused. */
 export async function requestLinkByCode(
   context: ServerContext,
   caller: Caller,

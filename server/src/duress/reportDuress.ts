@@ -11,7 +11,6 @@ import { isFreshAt } from '../locations/datePoint';
 import { deliverNotice, type Notice, storeNotice } from '../realtime/notices';
 import { storeConcealment } from './concealment';
 
-/** For the circle, and the helpers who are going. */
 async function storeDuressNotice(
   transaction: Database,
   { memberKey }: Caller,
@@ -23,9 +22,9 @@ async function storeDuressNotice(
     .select(['id', 'displayName'])
     .where('key', '=', memberKey)
     .executeTakeFirstOrThrow();
-  const { circleKeys, helperKeys } = await readAudience(transaction, alarmId);
+  const { noticeKeys } = await readAudience(transaction, alarmId);
   const notice: Notice = {
-    recipientKeys: [...new Set([...circleKeys, ...helperKeys])],
+    recipientKeys: noticeKeys,
     subjectKey: memberKey,
     event: { type: 'alarm.duress', noticeId: randomUUID(), alarmId, sender },
   };

@@ -15,3 +15,7 @@ export class RequestError extends Error {
 export function createTryLaterError(): RequestError {
   return new RequestError('unavailable', 'Try again later');
 }
+
+export function createAlarmEndedError(): RequestError {
+  return new RequestError('alarm_ended', 'The alarm is no longer active');
+}

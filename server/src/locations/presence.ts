@@ -1,5 +1,6 @@
 import { MINUTE_MS, type Position } from '@bavn/protocol';
 import { type RawBuilder, sql } from 'kysely';
+import { formatTimestamp } from '../db/formatTimestamp';
 import { getFreshnessCutoff } from './datePoint';
 
 const TRAVEL_WINDOW_MS = 15 * MINUTE_MS;
@@ -42,7 +43,7 @@ export function selectFreshPosition(
   return sql<Position | null>`(
     SELECT jsonb_build_object(
       'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
-      'at', to_char(located_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'at', ${formatTimestamp('located_at')}
     )
     FROM presences WHERE member_key = ${memberKey} AND located_at > ${getFreshnessCutoff(now)}
   )`;

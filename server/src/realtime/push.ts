@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS, type ServerEvent } from '@bavn/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { rejectAfterTimeout } from '../rejectAfterTimeout';
 import type { Delivery } from './hub';
 
 const PUSH_TIMEOUT_MS = 4 * SECOND_MS;
@@ -12,12 +12,7 @@ export function getRedeliveryTime(sentAt: Date): Date {
   return new Date(sentAt.getTime() + REDELIVERY_DELAY_MS);
 }
 
-async function rejectAfterTimeout(): Promise<never> {
-  await sleep(PUSH_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`pushSender.send exceeded ${PUSH_TIMEOUT_MS} ms`);
-}
-
-/** Hands `event` to the push sender. Returns the keys of the members that it was sent to. */
+/** Passes `event` to the push sender. Returns the keys of the members that it was sent to. */
 export async function pushEvent(
   { db, pushSender }: ServerContext,
   { memberKeys, event }: Delivery<ServerEvent>,
@@ -44,7 +39,10 @@ export async function pushEvent(
       language,
       event,
     }));
-    await Promise.race([pushSender.send(messages), rejectAfterTimeout()]);
+    await Promise.race([
+      pushSender.send(messages),
+      rejectAfterTimeout('pushSender.send', PUSH_TIMEOUT_MS),
+    ]);
   }
   return members.map(({ key }) => key);
 }

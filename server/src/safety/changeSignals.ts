@@ -13,14 +13,10 @@ import {
 } from '../alarms/scheduleUpdates';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { RequestError } from '../http/RequestError';
+import { createAlarmEndedError, RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { deliverNotice, type Notice, storeNotice } from '../realtime/notices';
 import { type SignalKey, storeRetraction, storeSignal } from './storeSignals';
-
-function createAlarmEndedError(): RequestError {
-  return new RequestError('alarm_ended', 'The alarm is no longer active');
-}
 
 /** Both updates are coalesced, so the fan-out does not grow with the number of signals. */
 function publishSignals(context: ServerContext, alarmId: string): void {
@@ -28,16 +24,15 @@ function publishSignals(context: ServerContext, alarmId: string): void {
   scheduleProgressUpdate(context, alarmId);
 }
 
-/** For the circle, and the helpers who are going. */
 async function storeSignalNotice(
   transaction: Database,
   { sender }: Alarm,
   { alarmId, memberKey, kind }: SignalKey,
   now: Date,
 ): Promise<Notice> {
-  const { circleKeys, helperKeys } = await readAudience(transaction, alarmId);
+  const { noticeKeys } = await readAudience(transaction, alarmId);
   const notice: Notice = {
-    recipientKeys: [...new Set([...circleKeys, ...helperKeys])],
+    recipientKeys: noticeKeys,
     subjectKey: memberKey,
     event: {
       type: 'alarm.signal',
@@ -77,10 +72,10 @@ export async function sendSignal(
       if (!(await lockActiveAlarm(transaction, alarmId))) {
         throw createAlarmEndedError();
       }
-      const signal = await storeSignal(transaction, signalKey, now);
-      const needsNotice = alarm.role === 'sender' && signal !== undefined;
+      const isStored = await storeSignal(transaction, signalKey, now);
+      const needsNotice = alarm.role === 'sender' && isStored;
       return {
-        isStored: signal !== undefined,
+        isStored,
         notice: needsNotice
           ? await storeSignalNotice(transaction, alarm, signalKey, now)
           : null,

@@ -5,10 +5,11 @@ import {
   type SignalTotal,
 } from '@bavn/protocol';
 import { type RawBuilder, sql } from 'kysely';
+import { formatTimestamp } from '../db/formatTimestamp';
 
 const MAX_LISTED_HELPER_SIGNALS = 20;
 
-const sentAtText = sql`to_char(sent_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const sentAtText = formatTimestamp('sent_at');
 
 // SQL expressions on `alarms`. Each is null without signals, and after the alarm's end.
 

@@ -11,12 +11,12 @@ export interface SignalKey {
   kind: SignalKind;
 }
 
-/** Requires the alarm's lock. Returns `undefined` for a repeat, which changes nothing. */
+/** Requires the alarm's lock. Returns `false` for a repeat, which changes nothing. */
 export async function storeSignal(
   transaction: Database,
   signalKey: SignalKey,
   sentAt: Date,
-): Promise<{ sendCount: number } | undefined> {
+): Promise<boolean> {
   const { alarmId, kind } = signalKey;
   const signal = await transaction
     .insertInto('signals')
@@ -34,7 +34,7 @@ export async function storeSignal(
     .returning('sendCount')
     .executeTakeFirst();
   if (!signal) {
-    return undefined;
+    return false;
   }
   if (signal.sendCount > MAX_SENDS_PER_KIND) {
     throw new RequestError(
@@ -51,7 +51,7 @@ export async function storeSignal(
         .doUpdateSet({ sentAt, count: sql`signal_totals.count + 1` }),
     )
     .execute();
-  return signal;
+  return true;
 }
 
 /** Requires the alarm's lock. Returns `false` if there was no signal to retract. */

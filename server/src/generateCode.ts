@@ -1,0 +1,7 @@
+import { randomInt } from 'node:crypto';
+
+export function generateCode(alphabet: string, length: number): string {
+  return Array.from({ length }, () =>
+    alphabet.charAt(randomInt(alphabet.length)),
+  ).join('');
+}
