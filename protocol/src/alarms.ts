@@ -88,7 +88,7 @@ export const ownAlarmSchema = alarmBaseSchema.extend({
 export type OwnAlarm = z.infer<typeof ownAlarmSchema>;
 
 /** An alarm as one of its recipients reads it. */
-export const receivedAlarmSchema = alarmBaseSchema.extend({
+const receivedAlarmSchema = alarmBaseSchema.extend({
   role: z.enum(['circle', 'nearby']),
   response: z.object({ ...pairingShape, state: responseStateSchema }),
 });

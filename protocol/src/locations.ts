@@ -26,7 +26,7 @@ export const positionSchema = coordinatesSchema.extend({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-export const reportedPointSchema = positionSchema.extend({
+const reportedPointSchema = positionSchema.extend({
   /** The alarm or walk of the point. Defaults to the running one. */
   parentId: idSchema.optional(),
   batteryLevel: z.number().min(0).max(1).optional(),

@@ -14,6 +14,7 @@ export interface PushMessage {
 
 /** Reaches devices that have no socket. */
 export interface PushSender {
+  /** Rejects only when the service is unreachable. Rejecting for an invalid `pushToken` would block later redeliveries. */
   send(messages: PushMessage[]): Promise<void>;
 }
 

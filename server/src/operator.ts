@@ -1,6 +1,7 @@
 import { idSchema } from '@bavn/protocol';
 import { z } from 'zod';
 import { type Database, runWithDatabase } from './db/database';
+import { DatabaseUnavailableError } from './db/DatabaseUnavailableError';
 import { createReportListing } from './reports/reportListing';
 import { createMisuseListing } from './safety/misuseListing';
 import { reinstateMember, suspendMember } from './safety/suspensions';
@@ -36,7 +37,11 @@ async function runCommand<Value>(
       await runWithDatabase(databaseUrl, db => operation(db, parsed.data)),
     );
   } catch (error) {
-    console.error(`${commandName} failed on DATABASE_URL: ${String(error)}`);
+    console.error(
+      error instanceof DatabaseUnavailableError
+        ? `${commandName} failed on DATABASE_URL: ${error.message}`
+        : `${commandName} failed: ${String(error)}`,
+    );
     process.exitCode = 1;
   }
 }

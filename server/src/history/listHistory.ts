@@ -5,16 +5,14 @@ import { listAlarmEntries } from './alarmEntries';
 import { createPage } from './paging';
 import { listWalkEntries } from './walkEntries';
 
-/** One function per kind of entry. */
-const ENTRY_SOURCES = [listAlarmEntries, listWalkEntries];
-
 export async function listHistory(
   context: ServerContext,
   caller: Caller,
   cursor: string | undefined,
 ): Promise<HistoryPage> {
-  const entries = await Promise.all(
-    ENTRY_SOURCES.map(listEntries => listEntries(context, caller, cursor)),
-  );
+  const entries = await Promise.all([
+    listAlarmEntries(context, caller, cursor),
+    listWalkEntries(context, caller, cursor),
+  ]);
   return createPage(entries.flat());
 }

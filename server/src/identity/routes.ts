@@ -38,7 +38,7 @@ export function registerIdentityRoutes(
     SIGN_IN_CALLBACK_PATH,
     {
       config: { access: 'public' },
-      // A HEAD request would spend the authorization code.
+      // A HEAD request would consume the authorization code.
       exposeHeadRoute: false,
       schema: {
         summary: "Take the broker's redirect and link back to the app",

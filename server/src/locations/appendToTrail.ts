@@ -8,8 +8,6 @@ import { applySpeedFilter } from './speedFilter';
 export interface TrailUpdate {
   parentId: string;
   memberKey: number;
-  /** `lastLocation` before the report. */
-  previousLocation: Position | null;
   /** Oldest first; the last is the new `lastLocation`. Omits replays, late points and outliers. */
   acceptedPositions: Position[];
   hasOutlier: boolean;
@@ -71,7 +69,6 @@ export function appendToTrail(
     return {
       parentId,
       memberKey: trail.memberKey,
-      previousLocation: trail.lastLocation,
       acceptedPositions,
       hasOutlier: outlier !== null,
       batteryLevel: points.at(-1)?.batteryLevel,

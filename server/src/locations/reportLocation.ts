@@ -1,14 +1,15 @@
 import type { LocationReceipt, LocationReport } from '@bavn/protocol';
+import { handleSenderReport } from '../alarms/handleSenderReport';
 import { handleHelperReport } from '../alarms/helperLocation';
 import { writePresencesAndRematch } from '../alarms/rematch';
 import type { ServerContext } from '../context';
 import { batchCalls } from '../db/batchCalls';
 import type { Caller } from '../identity/sessions';
+import { handleWalkerReport } from '../walks/handleWalkerReport';
 import { appendToTrail } from './appendToTrail';
 import { datePoint } from './datePoint';
 import { type PresenceReport, upsertPresences } from './presence';
 import { findReportTargets, isPointOfTrail } from './reportTargets';
-import { trailListeners } from './trailListeners';
 
 const reportPresence = batchCalls(
   (context: ServerContext, reports: readonly PresenceReport[]) =>
@@ -45,7 +46,9 @@ export async function reportLocation(
     const update = await appendToTrail(locationDb, trail.parentId, trailPoints);
     if (update) {
       hasOutlier ||= update.hasOutlier;
-      await trailListeners[trail.parentType]?.(context, update);
+      const handleReport =
+        trail.parentType === 'alarm' ? handleSenderReport : handleWalkerReport;
+      await handleReport(context, update);
     }
   }
 

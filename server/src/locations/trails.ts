@@ -1,31 +1,16 @@
 import { DAY_MS, HOUR_MS, type Position } from '@bavn/protocol';
 import type { Database } from '../db/database';
 import { applySpeedFilter } from './speedFilter';
-import type { ParentType } from './tables';
 
 const SAFE_RETENTION_MS = 48 * HOUR_MS;
 const UNCONFIRMED_RETENTION_MS = 30 * DAY_MS;
 
-/** Call it in the transaction that creates the parent. */
-export async function startTrail(
-  transaction: Database,
-  trail: {
-    parentId: string;
-    parentType: ParentType;
-    memberKey: number;
-    startedAt: Date;
-    lastLocation: Position | null;
-  },
-): Promise<void> {
-  await transaction.insertInto('trails').values(trail).execute();
-}
-
-/** Freezes `lastLocation` and starts the retention period. Returns the time of deletion. */
+/** Freezes `lastLocation` and starts the retention period. */
 export async function endTrail(
   transaction: Database,
   parentId: string,
   { endedAt, isConfirmedSafe }: { endedAt: Date; isConfirmedSafe: boolean },
-): Promise<Date> {
+): Promise<void> {
   const retentionMs = isConfirmedSafe
     ? SAFE_RETENTION_MS
     : UNCONFIRMED_RETENTION_MS;
@@ -35,7 +20,6 @@ export async function endTrail(
     .set({ deleteAt, outlier: null })
     .where('parentId', '=', parentId)
     .execute();
-  return deleteAt;
 }
 
 /** The stored points without outliers, oldest first. The caller checks access. */

@@ -3,7 +3,6 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
-import { startTrail } from '../locations/trails';
 import { commitWalkChange } from './commitWalkChange';
 import { findRunningWalk } from './findRunningWalk';
 import { readWalk } from './readWalks';
@@ -26,7 +25,7 @@ async function assertSubscribed(
     );
 }
 
-/** Inserts nothing if `request.id` is taken or the member has a running walk. */
+/** Inserts nothing if `request.id` is in use or the member has a running walk. */
 async function insertWalk(
   context: ServerContext,
   walkerKey: number,
@@ -60,13 +59,15 @@ async function insertWalk(
       .returningAll()
       .executeTakeFirst();
     if (walk) {
-      await startTrail(transaction, {
-        parentId: id,
-        parentType: 'walk',
-        memberKey: walkerKey,
-        startedAt: now,
-        lastLocation: null,
-      });
+      await transaction
+        .insertInto('trails')
+        .values({
+          parentId: id,
+          parentType: 'walk',
+          memberKey: walkerKey,
+          startedAt: now,
+        })
+        .execute();
       await transaction
         .insertInto('walkPlans')
         .values({ walkId: id, plan })

@@ -147,7 +147,7 @@ test('an aborted upload leaves no file', async () => {
   await expect.poll(client.listFilePaths).toEqual([]);
 });
 
-test('a spent quota refuses a new chunk but not a replay', async () => {
+test('an exhausted quota refuses a new chunk but not a replay', async () => {
   const { putChunk, alarm } = await createRecordingAlarm(server);
   await Promise.all([1, 2, 3, 4].map(seq => putChunk(seq, 'bytes')));
   await server.context.db
