@@ -1,10 +1,11 @@
+import type { Writable } from 'node:stream';
 import { type ServerFrame, SESSION_REVOKED_CLOSE_CODE } from '@bavn/protocol';
 import type { WebSocket } from 'ws';
+import { encodeFrame } from './encodeFrame';
 
 const MAX_BUFFERED_BYTES = 512 * 1024;
 export const MAX_SOCKETS_PER_MEMBER = 8;
 const MAX_IDLE_HEARTBEATS = 2;
-const TEXT_FRAME = { binary: false };
 /** These frames carry their own time, so another frame may overtake them. */
 const LOW_PRIORITY_TYPES: ServerFrame['type'][] = [
   'location.updated',
@@ -17,6 +18,8 @@ export interface Connection {
   memberKey: number;
   sessionId: string;
   socket: WebSocket;
+  /** The TCP stream of `socket`. Without compression, `ws` queues nothing that a write could overtake. */
+  stream: Writable;
 }
 
 /** Terminates a socket that does not drain. Its client reconnects and fetches. */
@@ -26,17 +29,15 @@ function terminateIfCongested(socket: WebSocket): void {
   }
 }
 
-function sendPayload(socket: WebSocket, payload: Buffer): void {
+function writeFrame({ socket, stream }: Connection, frameBytes: Buffer): void {
   terminateIfCongested(socket);
-  socket.send(payload, TEXT_FRAME);
+  if (socket.readyState === socket.OPEN) {
+    stream.write(frameBytes);
+  }
 }
 
-function encodeFrame(frame: ServerFrame): Buffer {
-  return Buffer.from(JSON.stringify(frame));
-}
-
-export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
-  sendPayload(socket, encodeFrame(frame));
+export function sendFrame(connection: Connection, frame: ServerFrame): void {
+  writeFrame(connection, encodeFrame(frame));
 }
 
 export function closeRevokedConnection({ socket }: Connection): void {
@@ -77,11 +78,11 @@ export class LocalSockets {
   }
 
   send(memberKeys: readonly number[], frame: ServerFrame): void {
-    const payload = encodeFrame(frame);
+    const frameBytes = encodeFrame(frame);
     if (LOW_PRIORITY_TYPES.includes(frame.type)) {
-      this.sendInSlices(memberKeys, payload);
+      this.sendInSlices(memberKeys, frameBytes);
     } else {
-      this.sendToMembers(memberKeys, payload);
+      this.sendToMembers(memberKeys, frameBytes);
     }
   }
 
@@ -101,21 +102,30 @@ export class LocalSockets {
     }
   }
 
-  private sendToMembers(memberKeys: readonly number[], payload: Buffer): void {
+  private sendToMembers(
+    memberKeys: readonly number[],
+    frameBytes: Buffer,
+  ): void {
     for (const memberKey of memberKeys) {
-      for (const { socket } of this.connectionsByMemberKey.get(memberKey) ??
+      for (const connection of this.connectionsByMemberKey.get(memberKey) ??
         []) {
-        sendPayload(socket, payload);
+        writeFrame(connection, frameBytes);
       }
     }
   }
 
   /** Yields to the event loop between slices, so that a new alarm does not wait for the rest. */
-  private sendInSlices(memberKeys: readonly number[], payload: Buffer): void {
-    this.sendToMembers(memberKeys.slice(0, LOW_PRIORITY_SLICE_SIZE), payload);
+  private sendInSlices(
+    memberKeys: readonly number[],
+    frameBytes: Buffer,
+  ): void {
+    this.sendToMembers(
+      memberKeys.slice(0, LOW_PRIORITY_SLICE_SIZE),
+      frameBytes,
+    );
     const remainingKeys = memberKeys.slice(LOW_PRIORITY_SLICE_SIZE);
     if (remainingKeys.length > 0) {
-      setImmediate(() => this.sendInSlices(remainingKeys, payload));
+      setImmediate(() => this.sendInSlices(remainingKeys, frameBytes));
     }
   }
 }

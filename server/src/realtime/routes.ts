@@ -32,7 +32,12 @@ export function registerRealtimeRoutes(
     SOCKET_PATH,
     { websocket: true, config: { pool: 'recipientDb' } },
     (socket, request) =>
-      serveSocket(context, request.caller, socket, () => admitFrame(request)),
+      serveSocket(
+        context,
+        request.caller,
+        { socket, stream: request.socket },
+        () => admitFrame(request),
+      ),
   );
 
   server.get(

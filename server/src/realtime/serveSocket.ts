@@ -4,7 +4,6 @@ import {
   clientFrameSchema,
   type ServerFrame,
 } from '@bavn/protocol';
-import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { enqueueReceipt } from '../alarms/receipts';
 import type { ServerContext } from '../context';
@@ -13,7 +12,7 @@ import { MAX_FRAMES_PER_MINUTE } from '../http/rateLimits';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { reportLocation } from '../locations/reportLocation';
-import { sendFrame } from './localSockets';
+import { type Connection, sendFrame } from './localSockets';
 
 const MAX_PENDING_FRAMES = 256;
 
@@ -81,13 +80,14 @@ async function handleMessage(
 export function serveSocket(
   context: ServerContext,
   caller: Caller,
-  socket: WebSocket,
+  { socket, stream }: Pick<Connection, 'socket' | 'stream'>,
   admitFrame: FrameLimiter,
 ): void {
   const { memberKey, sessionId } = caller;
+  const connection = { id: randomUUID(), memberKey, sessionId, socket, stream };
   let pendingFrameCount = 0;
   let queue = context.hub
-    .addConnection({ id: randomUUID(), memberKey, sessionId, socket })
+    .addConnection(connection)
     .catch(() => socket.terminate());
 
   socket.on('message', (data: Buffer) => {
@@ -105,7 +105,7 @@ export function serveSocket(
           admitFrame,
         );
         if (reply) {
-          sendFrame(socket, reply);
+          sendFrame(connection, reply);
         }
       }
       pendingFrameCount -= 1;
