@@ -5,7 +5,13 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.cache/', 'app/android/', 'app/ios/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.cache/',
+    'app/android/',
+    'app/ios/',
+    'e2e/scratch/',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
