@@ -13,6 +13,11 @@ function describeStartupError(error: unknown): string | undefined {
     return 'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:5432/DATABASE.';
   }
   const { host, username } = new URL(getDevDatabaseUrl());
+  const credentialsMessage = `PostgreSQL at ${host} refused the user "${username}" or the password. Set DATABASE_URL to valid credentials.`;
+  // pg gives no error code when the URL has no password.
+  if (String(error).includes('client password must be')) {
+    return credentialsMessage;
+  }
   const { code, port } = error as { code?: string; port?: number };
   switch (code) {
     case 'ECONNREFUSED':
@@ -20,7 +25,7 @@ function describeStartupError(error: unknown): string | undefined {
       return `PostgreSQL does not answer at ${host}. Start it, or set DATABASE_URL to a running server.`;
     case '28P01':
     case '28000':
-      return `PostgreSQL at ${host} refused the user "${username}" or the password. Set DATABASE_URL to valid credentials.`;
+      return credentialsMessage;
     case '42501':
       return `The PostgreSQL user "${username}" lacks a privilege. Set DATABASE_URL to a user with CREATEDB.`;
     case 'EADDRINUSE':

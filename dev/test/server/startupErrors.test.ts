@@ -40,6 +40,17 @@ test('names the user whom PostgreSQL refuses', async () => {
   );
 });
 
+test('asks for credentials when DATABASE_URL has no password', async () => {
+  const url = new URL(getDevDatabaseUrl());
+  url.username = 'bavn_unknown_user';
+  url.password = '';
+
+  await expectOneLineFailure(
+    { DATABASE_URL: url.href },
+    'Set DATABASE_URL to valid credentials',
+  );
+});
+
 test('names the port that is in use', async () => {
   const port = await findFreePort();
   const listener = createServer().listen(port, '127.0.0.1');
