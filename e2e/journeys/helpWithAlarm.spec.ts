@@ -60,7 +60,7 @@ test('on a small phone, SOS keeps its position when alarms arrive', async ({
   createMember,
 }) => {
   const { app } = await openPhone({ viewport: { width: 320, height: 568 } });
-  await expect(app.getByText('You are ready')).toBeVisible();
+  await expect(app.getByText('Your circle is empty')).toBeVisible();
   const sosButton = app.getByRole('button', { name: /^SOS/ });
   await sosButton.hover();
   const initialBox = await sosButton.boundingBox();
