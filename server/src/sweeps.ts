@@ -18,7 +18,7 @@ type Sweep = (context: ServerContext) => Promise<unknown>;
 
 const SWEEP_INTERVAL_MS = 3 * SECOND_MS;
 
-const sweeps: Record<string, Sweep> = {
+export const sweeps = {
   ...identitySweeps,
   ...locationSweeps,
   ...alarmSweeps,
@@ -28,7 +28,7 @@ const sweeps: Record<string, Sweep> = {
   ...billingSweeps,
   ...safetySweeps,
   ...realtimeSweeps,
-};
+} satisfies Record<string, Sweep>;
 
 /** Runs every sweep once, in order. Rejects at the first failure. */
 export async function runSweeps(context: ServerContext): Promise<void> {
