@@ -1,4 +1,6 @@
 import { offsetCoordinates } from '@bavn/protocol';
+import { DatabaseUnavailableError } from '@bavn/server/src/db/DatabaseUnavailableError';
+import { toErrorResponse } from '@bavn/server/src/http/errorHandler';
 import { addCircleContact } from '../support/circle';
 import {
   DURESS_PIN,
@@ -67,6 +69,22 @@ const test = base.extend({
     ),
 });
 
+/** Answers as the server does in a database outage, which a refused duress PIN must resemble. */
+async function failNextPinTest({ page }: Phone): Promise<void> {
+  await page.route(
+    '**/me/pin/test',
+    async route =>
+      route.fulfill({
+        response: await route.fetch(),
+        status: 503,
+        json: toErrorResponse(
+          new DatabaseUnavailableError(new Error('timeout')),
+        ),
+      }),
+    { times: 1 },
+  );
+}
+
 async function expectActiveAlarm({ contact }) {
   expect(await contact.request('GET', '/alarms')).toMatchObject({
     alarms: [{ state: 'active', duressAt: expect.any(String) }],
@@ -76,6 +94,7 @@ async function expectActiveAlarm({ contact }) {
 test('after an alarm, the phone shows the same for the PIN and the duress PIN', async ({
   subjects,
   compareAfter,
+  browserMonitor,
 }) => {
   await compareAfter('Your alarm has ended', async (phone, pin) => {
     await phone.holdSos();
@@ -91,13 +110,15 @@ test('after an alarm, the phone shows the same for the PIN and the duress PIN', 
   });
   await compareAfter('Test my PIN', phone => openTab(phone, 'Settings'));
   await compareAfter(/second PIN/, phone => phone.tapButton('Duress PIN'));
-  await compareAfter('That PIN is right', async (phone, pin) => {
+  browserMonitor.allowMessage(/status of 503/);
+  await failNextPinTest(subjects.regular.phone);
+  await compareAfter(/Try again later/, async (phone, pin) => {
     await phone.tapButton('Back');
     await phone.tapButton('Test my PIN');
     await submitPin(phone, pin, 'Test PIN');
   });
   await compareAfter('Add by code', async phone => {
-    await phone.tapButton('Done');
+    await phone.tapButton('Back');
     await openTab(phone, 'Circle');
     await phone.tapButton('Options for Ida Skov');
     await phone.tapButton('Remove from my circle');
@@ -105,6 +126,12 @@ test('after an alarm, the phone shows the same for the PIN and the duress PIN', 
   });
 
   await expectActiveAlarm(subjects.duress);
+
+  await compareAfter('That PIN is right', async phone => {
+    await openTab(phone, 'Settings');
+    await phone.tapButton('Test my PIN');
+    await submitPin(phone, REGULAR_PIN, 'Test PIN');
+  });
 });
 
 test('after a walk, the phone shows the same for the PIN and the duress PIN', async ({

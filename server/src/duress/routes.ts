@@ -2,7 +2,7 @@ import { duressPinRequestSchema, pinRequestSchema } from '@bavn/protocol';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
-import { identifyPin } from '../members/verifyPin';
+import { verifyPin } from '../members/verifyPin';
 import { setDuressPin } from './setDuressPin';
 import { testPin } from './testPin';
 
@@ -29,7 +29,7 @@ export function registerDuressRoutes(
     '/me/pin/test',
     {
       schema: {
-        summary: 'Check either PIN; the regular one ends a concealed alarm',
+        summary: 'Check the PIN, and end a concealed alarm',
         body: pinRequestSchema,
         response: { 204: z.undefined() },
       },
@@ -44,13 +44,13 @@ export function registerDuressRoutes(
     '/me/pin/practice',
     {
       schema: {
-        summary: 'Check either PIN, with no effect on any alarm',
+        summary: 'Check the PIN, with no effect on any alarm',
         body: pinRequestSchema,
         response: { 204: z.undefined() },
       },
     },
     async ({ caller, body }, reply) => {
-      await identifyPin(context, caller.memberKey, body.pin);
+      await verifyPin(context, caller.memberKey, body.pin);
       return reply.status(204).send();
     },
   );

@@ -1,7 +1,7 @@
 import { publishAlarmEnd, storeAlarmEnd } from '../alarms/endAlarm';
 import type { ServerContext } from '../context';
 import type { Caller } from '../identity/sessions';
-import { identifyPin } from '../members/verifyPin';
+import { verifyPin } from '../members/verifyPin';
 import { clearConcealment } from './concealment';
 import { padDuration } from './padDuration';
 
@@ -30,16 +30,12 @@ async function endConcealedAlarms(
   }
 }
 
-/** Accepts both PINs alike. The regular one also ends a concealed alarm. */
+/** Requires the regular PIN, and ends a concealed alarm. The response does not tell whether there was one. */
 export async function testPin(
   context: ServerContext,
   { memberKey }: Caller,
   pin: string,
 ): Promise<void> {
-  const pinKind = await identifyPin(context, memberKey, pin);
-  await padDuration(async () => {
-    if (pinKind === 'regular') {
-      await endConcealedAlarms(context, memberKey);
-    }
-  });
+  await verifyPin(context, memberKey, pin);
+  await padDuration(() => endConcealedAlarms(context, memberKey));
 }

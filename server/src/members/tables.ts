@@ -13,9 +13,11 @@ export interface MemberTables {
     displayName: string | null;
     pinHash: string | null;
     duressPinHash: string | null;
-    /** Attempts since the last correct PIN or the last lockout. */
+    /** Attempts since the last reset or the last lockout. */
     pinAttemptCount: Generated<number>;
     pinLockedUntil: Date | null;
+    /** When the end of an alarm or a walk last reset `pinAttemptCount`. */
+    pinAttemptsResetAt: Date | null;
     alertRadiusKm: number | null;
     language: Language;
     pushToken: string | null;

@@ -1,8 +1,12 @@
 import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MS } from '@bavn/protocol';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { createTryLaterError, RequestError } from '../http/RequestError';
 import { comparePin } from './pinHash';
+
+type PinKind = 'regular' | 'duress';
 
 /** Counts the attempt before hashing, so concurrent requests cannot exceed `MAX_PIN_ATTEMPTS`. */
 function reserveAttempt({ db, clock }: ServerContext, memberKey: number) {
@@ -48,16 +52,25 @@ function reserveAttempt({ db, clock }: ServerContext, memberKey: number) {
   });
 }
 
-/**
- * Both PINs take equal time, and reset the lockout counter alike.
- * Call it outside any transaction: a rollback would undo the counted attempt.
- * @throws RequestError `pin_wrong`, `pin_locked` or `pin_not_set`.
- */
-export async function identifyPin(
+/** Undoes `reserveAttempt`, and keeps the earlier wrong attempts counted. */
+async function releaseAttempt(db: Database, memberKey: number): Promise<void> {
+  await db
+    .updateTable('members')
+    .set(eb => ({
+      pinAttemptCount: eb('pinAttemptCount', '-', 1),
+      pinLockedUntil: null,
+    }))
+    .where('key', '=', memberKey)
+    .where('pinAttemptCount', '>', 0)
+    .execute();
+}
+
+/** Leaves the attempt counted, also for a match. */
+async function matchPin(
   context: ServerContext,
   memberKey: number,
   pin: string,
-): Promise<'regular' | 'duress'> {
+): Promise<PinKind> {
   const attempt = await reserveAttempt(context, memberKey);
   // Always two comparisons, so that the duration does not tell whether a duress PIN exists.
   const [isRegular, isDuress] = await Promise.all([
@@ -70,16 +83,42 @@ export async function identifyPin(
       retryAt: attempt.pinLockedUntil?.toISOString(),
     });
   }
-  await context.db
-    .updateTable('members')
-    .set({ pinAttemptCount: 0, pinLockedUntil: null })
-    .where('key', '=', memberKey)
-    .execute();
   return isRegular ? 'regular' : 'duress';
 }
 
 /**
- * Requires the regular PIN. Call it outside any transaction.
+ * Accepts either PIN, for ending an alarm or a walk. Both reset the lockout counter, so that
+ * it does not tell them apart, but only once per `PIN_LOCKOUT_MS`: repeated endings with the
+ * duress PIN would otherwise allow unlimited guesses.
+ * Call it outside any transaction: a rollback would undo the counted attempt.
+ * @throws RequestError `pin_wrong`, `pin_locked` or `pin_not_set`.
+ */
+export async function identifyPin(
+  context: ServerContext,
+  memberKey: number,
+  pin: string,
+): Promise<PinKind> {
+  const pinKind = await matchPin(context, memberKey, pin);
+  await releaseAttempt(context.db, memberKey);
+  const now = context.clock.now();
+  await context.db
+    .updateTable('members')
+    .set({ pinAttemptCount: 0, pinLockedUntil: null, pinAttemptsResetAt: now })
+    .where('key', '=', memberKey)
+    .where('pinAttemptCount', '>', 0)
+    .where(eb =>
+      eb.or([
+        eb('pinAttemptsResetAt', 'is', null),
+        eb('pinAttemptsResetAt', '<=', subMilliseconds(now, PIN_LOCKOUT_MS)),
+      ]),
+    )
+    .execute();
+  return pinKind;
+}
+
+/**
+ * Requires the regular PIN. The duress PIN leaves the lockout counter unchanged, as a
+ * request that fails in an outage does. Call it outside any transaction.
  * @throws RequestError `unavailable` for the duress PIN, and the errors of `identifyPin`.
  */
 export async function verifyPin(
@@ -87,7 +126,13 @@ export async function verifyPin(
   memberKey: number,
   pin: string,
 ): Promise<void> {
-  if ((await identifyPin(context, memberKey, pin)) === 'duress') {
+  if ((await matchPin(context, memberKey, pin)) === 'duress') {
+    await releaseAttempt(context.db, memberKey);
     throw createTryLaterError();
   }
+  await context.db
+    .updateTable('members')
+    .set({ pinAttemptCount: 0, pinLockedUntil: null })
+    .where('key', '=', memberKey)
+    .execute();
 }

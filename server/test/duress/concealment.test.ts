@@ -17,6 +17,7 @@ import {
   listNoticeTypes,
   resetPin,
   setDuressPin,
+  TRY_LATER_RESPONSE,
 } from '../support/duress';
 import { createChunkClient } from '../support/recordings';
 import { connectSocket } from '../support/socketClient';
@@ -196,14 +197,24 @@ test('a PIN test makes the concealed chunks of an expired alarm readable', async
   expect((await chunks.getChunk(CONCEALED_SEQ_OFFSET)).status).toBe(200);
 });
 
-test.each([
-  ['/me/pin/test', DURESS_PIN],
-  ['/me/pin/practice', DURESS_PIN],
-  ['/me/pin/practice', PIN],
-])('%s accepts %s and leaves the alarm concealed', async (url, pin) => {
+test.each(['/me/pin/test', '/me/pin/practice'])(
+  '%s answers the duress PIN with "try again later", and leaves the alarm concealed',
+  async url => {
+    const { sender, readAlarm } = await createCancelledAlarm(server);
+
+    expect(await sender.post(url, { pin: DURESS_PIN })).toMatchObject(
+      TRY_LATER_RESPONSE,
+    );
+    expect((await readAlarm(sender)).isConcealed).toBe(true);
+  },
+);
+
+test('practice accepts the regular PIN, and leaves the alarm concealed', async () => {
   const { sender, readAlarm } = await createCancelledAlarm(server);
 
-  expect((await sender.post(url, { pin })).status).toBe(204);
+  const { status } = await sender.post('/me/pin/practice', { pin: PIN });
+
+  expect(status).toBe(204);
   expect((await readAlarm(sender)).isConcealed).toBe(true);
 });
 

@@ -17,7 +17,7 @@ export const duress: typeof en.duress = {
     indicators:
       'Telefonens egne symboler for mikrofon og placering, og på Android Bavns faste notifikation.',
     otherActions:
-      'Til alt andet, fx +10 min. eller eksport, giver nødkoden svaret “Prøv igen senere”.',
+      'Alle andre steder, også i øvelsen og under “Test min pinkode”, giver nødkoden svaret “Prøv igen senere” og ændrer intet.',
     members:
       'Alle i din kreds og medlemmer i nærheden kan se alarmen på deres egen telefon.',
   },
@@ -27,7 +27,7 @@ export const duress: typeof en.duress = {
   saved: {
     title: 'Din nødkode er gemt',
     message:
-      'Du kan prøve den under “Test min pinkode”, uden at nogen får besked. Gør du senere cifrene til din sædvanlige pinkode, skal du vælge en ny nødkode.',
+      'Den virker kun, når du afslutter en alarm eller en tur. Du afslutter den skjulte alarm med din sædvanlige pinkode under “Test min pinkode”. Gør du senere nødkoden til din sædvanlige pinkode, skal du vælge en ny nødkode.',
   },
   removed: {
     title: 'Nu har du ingen nødkode',

@@ -14,7 +14,7 @@ export const duress = {
     indicators:
       'The phone’s own marks for microphone and location, and Bavn’s background notification on Android.',
     otherActions:
-      'For anything else, such as +10 min or an export, the duress PIN gets “Try again later”.',
+      'Everywhere else, also in practice and under “Test my PIN”, the duress PIN gets “Try again later” and changes nothing.',
     members:
       'Everyone in your circle, and members nearby, can see the alarm on their own phones.',
   },
@@ -24,7 +24,7 @@ export const duress = {
   saved: {
     title: 'Your duress PIN is saved',
     message:
-      'You can try it under “Test my PIN”, which alerts nobody. If you later make these digits your usual PIN, choose a new duress PIN.',
+      'It works only when you end an alarm or a walk. To end the hidden alarm, enter your usual PIN under “Test my PIN”. If you later make the duress PIN your usual PIN, choose a new duress PIN.',
   },
   removed: {
     title: 'You have no duress PIN now',
