@@ -46,6 +46,25 @@ function handleUploadError(
   );
 }
 
+/** A failed system call may be transient, unlike a segment that fails authentication. */
+function handleDownloadError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  if (!('syscall' in error)) {
+    handleError(error, request, reply);
+    return;
+  }
+  request.log.error({ err: error }, 'chunk download failed');
+  reply.removeHeader('content-type').removeHeader('content-range');
+  handleError(
+    new RequestError('unavailable', 'The chunk could not be read'),
+    request,
+    reply,
+  );
+}
+
 function registerUploadRoute(server: HttpServer, context: ServerContext): void {
   // Leaves the body unread, for the handler to stream.
   server.removeAllContentTypeParsers();
@@ -113,6 +132,7 @@ export function registerRecordingRoutes(
   server.get(
     '/alarms/:id/recordings/:seq',
     {
+      errorHandler: handleDownloadError,
       schema: {
         summary: 'Read the bytes of a chunk, or one range of them',
         params: chunkParamsSchema,

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { createSession } from '../../src/identity/sessions';
 import { createAlarmScenario } from '../support/alarmScenario';
@@ -114,3 +114,24 @@ test("a file copied from another member's alarm is not served", async () => {
   await copyFile(source.listFilePaths()[0], target.listFilePaths()[0]);
   expect((await target.getChunk(1)).status).toBe(500);
 });
+
+test.each([
+  ['a whole chunk', {}],
+  ['a range', { range: 'bytes=0-9' }],
+])(
+  'reading %s from a failed media directory answers 503 with Retry-After',
+  async (_name, headers) => {
+    const client = await createRecordingAlarm(server);
+    await client.putChunk(1);
+    await rm(client.directory, { recursive: true });
+
+    const response = await client.getChunk(1, headers);
+
+    expect(response.status).toBe(503);
+    expect(response.headers.get('retry-after')).toBe('5');
+    expect(response.headers.has('content-range')).toBe(false);
+    expect(JSON.parse(response.bytes.toString()).error.code).toBe(
+      'unavailable',
+    );
+  },
+);
