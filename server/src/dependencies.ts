@@ -14,7 +14,10 @@ export interface PushMessage {
 
 /** Reaches devices that have no socket. */
 export interface PushSender {
-  /** Rejects only when the service is unreachable. Rejecting for an invalid `pushToken` would block later redeliveries. */
+  /**
+   * `messages` are for one device, oldest first. Calls for different devices are
+   * concurrent. A call that rejects or takes over 4 s is repeated later.
+   */
   send(messages: PushMessage[]): Promise<void>;
 }
 

@@ -32,6 +32,8 @@ export const sweeps = {
 
 /** Runs every sweep once, in order. Rejects at the first failure. */
 export async function runSweeps(context: ServerContext): Promise<void> {
+  // A push whose success is not stored yet would be redelivered.
+  await context.backgroundTasks.waitForRunningTasks();
   for (const sweep of Object.values(sweeps)) {
     await sweep(context);
   }

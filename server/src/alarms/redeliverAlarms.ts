@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import pMap from 'p-map';
 import type { ServerContext } from '../context';
-import { getRedeliveryTime, pushEvent } from '../realtime/push';
+import { getRedeliveryTime, preparePushes, sendPushes } from '../realtime/push';
 import { readActiveSnapshot } from './alarmSnapshot';
 import { readAudience } from './audience';
 import { createDeliveries } from './deliverAlarm';
 import { markRecipients, selectLockedAlarmId } from './recipients';
 
-/** A slow push for one alarm must not delay the redelivery of all the others. */
+/** A wait for one alarm's row lock must not delay the redelivery of all the others. */
 const REDELIVERY_CONCURRENCY = 4;
 
 /** Postponing `redeliver_at` leases the due buckets to this server. */
@@ -45,13 +45,18 @@ async function redeliverAlarm(
   const circleKeys = audience.circleKeys.filter(key => unreachedKeys.has(key));
   const nearbyKeys = audience.nearbyKeys.filter(key => unreachedKeys.has(key));
   context.hub.publish([...circleKeys, ...nearbyKeys], { type: 'resync' });
-  for (const delivery of createDeliveries(snapshot, {
-    circleKeys,
-    nearbyKeys,
-  })) {
-    await pushEvent(context, delivery, 'all');
-  }
-  await markRecipients(context.db, alarmId, 'pushedKeys', [...unreachedKeys]);
+  const deliveries = createDeliveries(snapshot, { circleKeys, nearbyKeys });
+  const pushes = await preparePushes(context, deliveries, 'all');
+  // A push that hangs must not delay the next alarm or the next sweep.
+  context.backgroundTasks.start(async () => {
+    const { failedKeys } = await sendPushes(context, pushes);
+    await markRecipients(
+      context.db,
+      alarmId,
+      'pushedKeys',
+      [...unreachedKeys].filter(key => !failedKeys.has(key)),
+    );
+  });
 }
 
 /** Covers a half-open socket, a failed push, and a crash between the commit and the send. */

@@ -2,10 +2,12 @@ import { DAY_MS, type NoticeList } from '@bavn/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { getRedeliveryTime, pushEvent } from './push';
+import { getRedeliveryTime, preparePushes, sendPushes } from './push';
 import type { NoticeEvent } from './tables';
 
 const NOTICE_RETENTION_MS = 30 * DAY_MS;
+/** A retry waits this fraction of the notice's age, so that invalid tokens do not fill every sweep. */
+const BACKOFF_FRACTION = 0.1;
 
 export interface Notice {
   recipientKeys: readonly number[];
@@ -45,19 +47,22 @@ async function cancelRedelivery(
   }
 }
 
-/** Sends a stored notice by socket, or by push where there is none. Never rejects. */
+/** Sends a stored notice by socket, or by push where there is none. Never rejects, and does not wait for the push sender. */
 export async function deliverNotice(
   context: ServerContext,
   { recipientKeys: memberKeys, event }: Notice,
 ): Promise<void> {
   context.hub.publish(memberKeys, event);
   try {
-    const pushedKeys = await pushEvent(
+    const pushes = await preparePushes(
       context,
-      { memberKeys, event },
+      [{ memberKeys, event }],
       'disconnected',
     );
-    await cancelRedelivery(context.db, event.noticeId, pushedKeys);
+    context.backgroundTasks.start(async () => {
+      const { pushedKeys } = await sendPushes(context, pushes);
+      await cancelRedelivery(context.db, event.noticeId, pushedKeys);
+    });
   } catch (err) {
     context.log.error({ err }, 'notice push failed');
   }
@@ -70,7 +75,10 @@ export async function redeliverNotices(context: ServerContext): Promise<void> {
   // Postponing `redeliver_at` leases the rows to this server.
   const { rows } = await sql<{ memberKeys: number[]; event: NoticeEvent }>`
     WITH leased AS (
-      UPDATE notices SET redeliver_at = ${getRedeliveryTime(now)}
+      UPDATE notices SET redeliver_at = greatest(
+        ${getRedeliveryTime(now)},
+        ${now}::timestamptz + (${now} - created_at) * ${BACKOFF_FRACTION}
+      )
       WHERE (recipient_key, id) IN (
         SELECT recipient_key, id FROM notices WHERE redeliver_at <= ${now} FOR UPDATE SKIP LOCKED
       )
@@ -82,10 +90,18 @@ export async function redeliverNotices(context: ServerContext): Promise<void> {
   hub.publish([...new Set(rows.flatMap(row => row.memberKeys))], {
     type: 'resync',
   });
-  for (const delivery of rows) {
-    await pushEvent(context, delivery, 'all');
-    await cancelRedelivery(db, delivery.event.noticeId, delivery.memberKeys);
-  }
+  const pushes = await preparePushes(context, rows, 'all');
+  // A push that hangs must not delay the next sweep.
+  context.backgroundTasks.start(async () => {
+    const { failedKeys } = await sendPushes(context, pushes);
+    for (const { memberKeys, event } of rows) {
+      await cancelRedelivery(
+        db,
+        event.noticeId,
+        memberKeys.filter(key => !failedKeys.has(key)),
+      );
+    }
+  });
 }
 
 export async function listNotices(

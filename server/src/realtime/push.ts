@@ -1,30 +1,39 @@
 import { SECOND_MS, type ServerEvent } from '@bavn/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import type { PushMessage } from '../dependencies';
 import { rejectAfterTimeout } from '../rejectAfterTimeout';
 import type { Delivery } from './hub';
 
 const PUSH_TIMEOUT_MS = 4 * SECOND_MS;
 const REDELIVERY_DELAY_MS = 5 * SECOND_MS;
 
+type PushAudience = 'disconnected' | 'all';
+
+interface MemberPush {
+  memberKey: number;
+  messages: PushMessage[];
+}
+
 /** The deadline for acknowledging an event that is sent at `sentAt`. */
 export function getRedeliveryTime(sentAt: Date): Date {
   return new Date(sentAt.getTime() + REDELIVERY_DELAY_MS);
 }
 
-/** Passes `event` to the push sender. Returns the keys of the members that it was sent to. */
-export async function pushEvent(
+/** Groups `deliveries` by member, in order. Omits members without a push token. */
+export async function preparePushes(
   { db, pushSender }: ServerContext,
-  { memberKeys, event }: Delivery<ServerEvent>,
-  audience: 'disconnected' | 'all',
-): Promise<number[]> {
-  if (!pushSender || memberKeys.length === 0) {
+  deliveries: Delivery<ServerEvent>[],
+  audience: PushAudience,
+): Promise<MemberPush[]> {
+  const allKeys = deliveries.flatMap(({ memberKeys }) => memberKeys);
+  if (!pushSender || allKeys.length === 0) {
     return [];
   }
   const members = await db
     .selectFrom('members')
     .select(['key', 'pushToken', 'language'])
-    .where(sql<boolean>`key = ANY(${memberKeys})`)
+    .where(sql<boolean>`key = ANY(${allKeys})`)
     .where('pushToken', 'is not', null)
     .$narrowType<{ pushToken: string }>()
     .$if(audience === 'disconnected', query =>
@@ -33,16 +42,58 @@ export async function pushEvent(
       ),
     )
     .execute();
-  if (members.length > 0) {
-    const messages = members.map(({ pushToken, language }) => ({
-      pushToken,
-      language,
-      event,
-    }));
-    await Promise.race([
-      pushSender.send(messages),
-      rejectAfterTimeout('pushSender.send', PUSH_TIMEOUT_MS),
-    ]);
+  const eventsByKey = new Map<number, ServerEvent[]>(
+    members.map(({ key }) => [key, []]),
+  );
+  for (const { memberKeys, event } of deliveries) {
+    memberKeys.forEach(key => eventsByKey.get(key)?.push(event));
   }
-  return members.map(({ key }) => key);
+  return members.map(({ key, pushToken, language }) => ({
+    memberKey: key,
+    messages: eventsByKey
+      .get(key)!
+      .map(event => ({ pushToken, language, event })),
+  }));
+}
+
+/** Makes one concurrent call per member, so that a failure affects only that member. Never rejects. */
+export async function sendPushes(
+  { pushSender, log }: ServerContext,
+  pushes: MemberPush[],
+): Promise<{ pushedKeys: number[]; failedKeys: Set<number> }> {
+  const errorsByKey = new Map<number, unknown>();
+  if (pushSender && pushes.length > 0) {
+    const timeout = rejectAfterTimeout('pushSender.send', PUSH_TIMEOUT_MS);
+    // `async` turns a synchronous throw into a rejection, so `timeout` always has a handler.
+    const sendMessages = async (messages: PushMessage[]) =>
+      pushSender.send(messages);
+    await Promise.all(
+      pushes.map(({ memberKey, messages }) =>
+        Promise.race([sendMessages(messages), timeout]).catch(
+          (error: unknown) => errorsByKey.set(memberKey, error),
+        ),
+      ),
+    );
+  }
+  if (errorsByKey.size > 0) {
+    const [err] = errorsByKey.values();
+    log.error({ err, failureCount: errorsByKey.size }, 'push failed');
+  }
+  return {
+    pushedKeys: pushes
+      .map(({ memberKey }) => memberKey)
+      .filter(key => !errorsByKey.has(key)),
+    failedKeys: new Set(errorsByKey.keys()),
+  };
+}
+
+/** Returns the keys of the members whose push succeeded. It waits for the sender, so run it as a background task. */
+export async function pushEvent(
+  context: ServerContext,
+  delivery: Delivery<ServerEvent>,
+  audience: PushAudience,
+): Promise<number[]> {
+  const pushes = await preparePushes(context, [delivery], audience);
+  const { pushedKeys } = await sendPushes(context, pushes);
+  return pushedKeys;
 }
