@@ -14,6 +14,9 @@ import type { SearchQuery } from './parseSearchText';
 
 /** A suburb has its own postal name: "Valby Langgade, København" is in 2500 Valby. */
 const TOWN_RADIUS_M = 8000;
+/** People omit this word: Kongens Lyngby is called Lyngby. */
+const TOWN_QUALIFIER_PATTERN =
+  /^(Kongens|Kirke|Store|Lille|Gammel|Ny|Over|Neder|Nørre|Sønder|Øster|Vester) /;
 
 export interface Destination {
   place: NamedPlace;
@@ -28,6 +31,10 @@ export interface Candidate extends Destination {
   isExactName: boolean;
   isWholeName: boolean;
   distanceM: number;
+}
+
+function isCompleteName({ isWholeName, kind, name }: NameMatch): boolean {
+  return isWholeName || (kind === 'town' && TOWN_QUALIFIER_PATTERN.test(name));
 }
 
 async function findAddresses(
@@ -99,7 +106,7 @@ export async function findCandidates(
     const destinations = houseNumber
       ? resolveHouseNumber(match, houseNumber, addresses)
       : [{ place: match, unknownHouseNumber: null }];
-    const isExactName = match.isWholeName && keys.includes(match.term);
+    const isExactName = isCompleteName(match) && keys.includes(match.term);
     // One distance for all letters of a number keeps them in alphabetical order.
     const distanceM = getDistanceM(origin, destinations[0]?.place ?? match);
     return destinations.map(destination => ({

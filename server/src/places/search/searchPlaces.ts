@@ -6,6 +6,7 @@ import type {
 import type { Database } from '../../db/database';
 import { describePlace } from '../namedPlace';
 import { findTown } from '../towns';
+import { findByCoordinates } from './findByCoordinates';
 import {
   type Candidate,
   type Destination,
@@ -74,6 +75,10 @@ async function findDestinations(
   db: Database,
   { text, near }: PlaceSearchRequest,
 ): Promise<Destination[]> {
+  const place = await findByCoordinates(db, text);
+  if (place) {
+    return [{ place, unknownHouseNumber: null }];
+  }
   const queries = parseSearchText(text);
   const distantMatches: Candidate[][] = [];
   const partialMatches: Candidate[][] = [];

@@ -15,8 +15,10 @@ export interface SearchablePlace extends NamedPlace {
 
 function getNames({ kind, name, aliases }: SearchablePlace): string[] {
   // OpenStreetMap has "Nørreport" and "København H" where people also type the full word.
+  const shortName = name.replace(/ (station|st\.?|\(metro\))$/i, '');
   const stationNames = [
-    `${name.replace(/ (station|st\.?|\(metro\))$/i, '')} station`,
+    shortName,
+    `${shortName} station`,
     name.replace(/ H$/, ' Hovedbanegård'),
     name.replace(/s? Hovedbanegård$/, ' H'),
   ];

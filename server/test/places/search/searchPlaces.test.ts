@@ -76,6 +76,8 @@ describe('with imported streets', () => {
         name: 'H. C. Andersens Boulevard',
       }),
       createNode(200, 800, { railway: 'station', name: 'Nørreport' }),
+      createNode(-300, -300, { amenity: 'fast_food', name: 'Lyngby Shawarma' }),
+      createNode(-4100, 10_200, { railway: 'station', name: 'Lyngby St.' }),
       createNode(0, -200, { tourism: 'theme_park', name: 'Tivoli' }),
       ...createWay(
         [
@@ -92,6 +94,40 @@ describe('with imported streets', () => {
       }),
     ]);
   });
+
+  test('a station and a town precede a nearer shop that is named after them', async () => {
+    expect(await searchPlaces('Lyngby')).toMatchObject([
+      { name: 'Lyngby St.' },
+      { name: 'Kongens Lyngby' },
+      { name: 'Lyngby Shawarma' },
+    ]);
+  });
+
+  test.each([
+    '55.6851, 12.5683',
+    '55.6851,12.5683',
+    '55,6851 12,5683',
+    '55,6851, 12,5683',
+    '55,6851,12,5683',
+    '55,6851° N, 12,5683° Ø',
+    '(12.5683, 55.6851)',
+  ])('"%s" finds exactly that position', async text => {
+    expect(await searchPlaces(text)).toMatchObject([
+      {
+        lat: 55.6851,
+        lng: 12.5683,
+        name: '55.6851, 12.5683',
+        locality: '2200 København N',
+      },
+    ]);
+  });
+
+  test.each(['48.8584, 2.2945', '55.6851, -12.5683'])(
+    '"%s", outside Denmark, finds nothing',
+    async text => {
+      expect(await searchPlaces(text)).toEqual([]);
+    },
+  );
 
   test.each([
     'Nørrebrogade',
