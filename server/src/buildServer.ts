@@ -33,6 +33,9 @@ import { registerSafetyRoutes } from './safety/routes';
 import { deriveKeys } from './secrets';
 import { registerWalkRoutes } from './walks/routes';
 
+/** The senders' share of the `DATABASE_POOL_SIZE` connections for positions. */
+const SENDER_POOL_FRACTION = 0.4;
+
 /** Migrates the database and returns a server that is not yet listening. */
 export async function buildServer(dependencies: ServerDependencies) {
   const server = await createHttpServer(dependencies);
@@ -45,10 +48,16 @@ export async function buildServer(dependencies: ServerDependencies) {
     log.warn({ err }, 'database connection lost');
   const db = connectDatabase(databaseUrl, logConnectionError, poolSize);
   const sosDb = connectReservedDatabase(databaseUrl, logConnectionError);
+  const senderPoolSize = Math.ceil(poolSize * SENDER_POOL_FRACTION);
+  const senderDb = connectReservedDatabase(
+    databaseUrl,
+    logConnectionError,
+    senderPoolSize,
+  );
   const locationDb = connectReservedDatabase(
     databaseUrl,
     logConnectionError,
-    poolSize,
+    poolSize - senderPoolSize,
   );
   const recipientDb = connectReservedDatabase(databaseUrl, logConnectionError);
   const hub = new Hub(databaseUrl, db, log);
@@ -57,7 +66,9 @@ export async function buildServer(dependencies: ServerDependencies) {
     await backgroundTasks.close();
     await hub.close();
     await Promise.all(
-      [db, sosDb, locationDb, recipientDb].map(pool => pool.destroy()),
+      [db, sosDb, senderDb, locationDb, recipientDb].map(pool =>
+        pool.destroy(),
+      ),
     );
   });
   await hub.open();
@@ -66,6 +77,7 @@ export async function buildServer(dependencies: ServerDependencies) {
     ...dependencies,
     db,
     sosDb,
+    senderDb,
     locationDb,
     recipientDb,
     backgroundTasks,

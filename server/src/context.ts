@@ -11,7 +11,9 @@ export interface ServerContext extends ServerDependencies {
   db: Database;
   /** Reserved for `POST /alarms`, so that an SOS never waits behind other work. */
   sosDb: Database;
-  /** Reserved for position reports, so that their volume delays no other request. */
+  /** Reserved for the positions of members with an active alarm, and for the batched reads that identify them. */
+  senderDb: Database;
+  /** Reserved for all other position reports, so that their volume delays no other request. */
   locationDb: Database;
   /** Reserved for the requests that thousands of recipients send at once, so that they delay no PIN. */
   recipientDb: Database;

@@ -12,7 +12,7 @@ declare module 'fastify' {
     /** Omitted: a full session is required. `upload` also admits upload-only sessions. */
     access?: 'public' | 'upload';
     /** The pool for the token lookup, if the route has a reserved one. */
-    pool?: 'sosDb' | 'locationDb' | 'recipientDb';
+    pool?: 'sosDb' | 'senderDb' | 'recipientDb';
   }
   interface FastifyRequest {
     /** Unset on routes with `access: 'public'`. */
@@ -34,7 +34,9 @@ export function registerAuthentication(
     }
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     const lookUpCaller =
-      pool === 'recipientDb' ? findCallerInBatch : findCaller;
+      pool === 'recipientDb' || pool === 'senderDb'
+        ? findCallerInBatch
+        : findCaller;
     const caller = token
       ? await lookUpCaller({ db: context[pool] }, token)
       : undefined;

@@ -7,9 +7,13 @@ import { batchCalls } from '../db/batchCalls';
 import type { Caller } from '../identity/sessions';
 import { handleWalkerReport } from '../walks/handleWalkerReport';
 import { appendToTrail } from './appendToTrail';
-import { datePoint } from './datePoint';
+import { type DatedPoint, datePoint } from './datePoint';
 import { type PresenceReport, upsertPresences } from './presence';
-import { findReportTargets, isPointOfTrail } from './reportTargets';
+import {
+  findReportTargets,
+  isPointOfTrail,
+  type ReportTargets,
+} from './reportTargets';
 
 const reportPresence = batchCalls(
   (context: ServerContext, reports: readonly PresenceReport[]) =>
@@ -19,22 +23,12 @@ const reportPresence = batchCalls(
     ),
 );
 
-/** The handler of `PUT /me/location` and of the socket's `location` frame. Idempotent. */
-export async function reportLocation(
+async function storePoints(
   context: ServerContext,
   caller: Caller,
-  report: LocationReport,
-): Promise<LocationReceipt> {
-  const { locationDb, clock } = context;
-  const now = clock.now();
-  const points = report.points
-    .map(point => datePoint(point, report.sentAt, now))
-    .sort((first, second) => first.deviceTimeMs - second.deviceTimeMs);
-  const { trails, helpedAlarmIds } = await findReportTargets(
-    locationDb,
-    caller,
-  );
-
+  points: DatedPoint[],
+  { trails, helpedAlarmIds }: ReportTargets,
+): Promise<void> {
   let hasOutlier = false;
   for (const trail of trails) {
     const trailPoints = points.filter(point =>
@@ -43,7 +37,11 @@ export async function reportLocation(
     if (trailPoints.length === 0) {
       continue;
     }
-    const update = await appendToTrail(locationDb, trail.parentId, trailPoints);
+    const update = await appendToTrail(
+      context.locationDb,
+      trail.parentId,
+      trailPoints,
+    );
     if (update) {
       hasOutlier ||= update.hasOutlier;
       const handleReport =
@@ -64,9 +62,27 @@ export async function reportLocation(
       );
     }
   }
-  return {
-    isAlarmActive: trails.some(
-      trail => trail.parentType === 'alarm' && trail.isRunning,
-    ),
-  };
+}
+
+/** The handler of `PUT /me/location` and of the socket's `location` frame. Idempotent. */
+export async function reportLocation(
+  context: ServerContext,
+  caller: Caller,
+  report: LocationReport,
+): Promise<LocationReceipt> {
+  const { senderDb, clock } = context;
+  const now = clock.now();
+  const points = report.points
+    .map(point => datePoint(point, report.sentAt, now))
+    .sort((first, second) => first.deviceTimeMs - second.deviceTimeMs);
+  const targets = await findReportTargets(senderDb, caller, points);
+  const isAlarmActive = targets.trails.some(
+    trail => trail.parentType === 'alarm' && trail.isRunning,
+  );
+  // Batches are scoped by context, so a sender shares neither the others' pool nor their batch.
+  const reportContext = isAlarmActive
+    ? { ...context, locationDb: senderDb }
+    : context;
+  await storePoints(reportContext, caller, points, targets);
+  return { isAlarmActive };
 }

@@ -10,7 +10,7 @@ export function registerLocationRoutes(
   server.put(
     '/me/location',
     {
-      config: { access: 'upload', pool: 'locationDb' },
+      config: { access: 'upload', pool: 'senderDb' },
       schema: {
         summary: 'Report positions for presence and for an alarm or walk',
         body: locationReportSchema,
