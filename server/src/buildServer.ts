@@ -88,8 +88,8 @@ export async function buildServer(dependencies: ServerDependencies) {
   };
 
   await registerSocketSupport(server);
-  registerAuthentication(server, context);
   await registerRateLimits(server);
+  registerAuthentication(server, context);
   registerHealthRoutes(server, context);
   registerIdentityRoutes(server, context);
   registerMemberRoutes(server, context);

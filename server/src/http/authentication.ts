@@ -4,6 +4,7 @@ import {
   findCaller,
   findCallerInBatch,
 } from '../identity/sessions';
+import { createFailureLimiter } from './authenticationFailures';
 import type { HttpServer } from './createHttpServer';
 import { RequestError } from './RequestError';
 
@@ -26,21 +27,25 @@ export function registerAuthentication(
   server: HttpServer,
   context: ServerContext,
 ): void {
+  const failureLimiter = createFailureLimiter(server);
   server.decorateRequest('caller');
-  server.addHook('onRequest', async request => {
+  server.addHook('onRequest', async (request, reply) => {
     const { access, pool = 'db' } = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
     }
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     const lookUpCaller =
-      pool === 'recipientDb' || pool === 'senderDb'
+      pool === 'recipientDb' ||
+      pool === 'senderDb' ||
+      (await failureLimiter.isFlooded(request))
         ? findCallerInBatch
         : findCaller;
     const caller = token
       ? await lookUpCaller({ db: context[pool] }, token)
       : undefined;
     if (!caller || (caller.isUploadOnly && access !== 'upload')) {
+      await failureLimiter.countFailure(request, reply);
       throw new RequestError(
         'unauthenticated',
         'The Authorization header has no valid bearer token',

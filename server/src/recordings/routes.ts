@@ -8,11 +8,12 @@ import {
   chunkReceiptSchema,
   idParamsSchema,
   MINUTE_MS,
+  STATUS_BY_ERROR_CODE,
 } from '@bavn/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
-import { handleError } from '../http/errorHandler';
+import { handleError, toErrorResponse } from '../http/errorHandler';
 import { RequestError } from '../http/RequestError';
 import { readMediaFile } from './mediaFiles';
 import {
@@ -31,8 +32,8 @@ function handleUploadError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const status = error.statusCode ?? 500;
-  if (error instanceof RequestError || (status < 500 && status !== 429)) {
+  const status = STATUS_BY_ERROR_CODE[toErrorResponse(error).error.code];
+  if (status < 500 && status !== 429) {
     handleError(error, request, reply);
     return;
   }
