@@ -44,7 +44,7 @@ const privacy: typeof en.privacy = {
       heading: 'Blokering og misbrug',
       paragraphs: [
         'Når du blokerer en person, får I ikke hinandens alarmer eller ture, og personen får ikke besked. Blokeringen tilhører dig. Den indeholder intet navn, kun en hashværdi af personens MitID-pseudonym, dannet med en hemmelig nøgle. Derfor virker den også, hvis personen sletter sin konto og melder sig ind igen. Den gemmes, indtil du ophæver den eller sletter din konto.',
-        'Når en forbindelse eller anmodning i en kreds fjernes, kan I hver især finde den andens navn i 30 dage for at kunne blokere.',
+        'Når en forbindelse eller anmodning i en kreds fjernes, kan I hver især finde den andens navn i 30 dage for at kunne blokere. Når en konto slettes, slettes også oplysningerne om, hvem ejeren har mødt. Derefter kan den hverken blokeres eller anmeldes.',
         'En anmeldelse af misbrug angiver alarmen, de to medlemmer og årsagen. Kun Bavn læser den, og den gemmes, indtil anmelderen sletter sin konto. Sletter den anmeldte sin konto, står kun samme slags hashværdi tilbage om personen. Udelukker Bavn et medlem, gemmes hashværdien, indtil udelukkelsen ophæves.',
       ],
     },

@@ -42,7 +42,7 @@ const privacy = {
       heading: 'Blocking and misuse',
       paragraphs: [
         'When you block someone, neither of you gets the other’s alarms or walks, and they are not told. The block is your record. It holds no name, only a keyed hash of their MitID pseudonym, so it still works if they delete their account and join again. It is kept until you undo it or delete your account.',
-        'When a circle link or request is removed, each of you can find the other’s name for 30 days in order to block them.',
+        'When a circle link or request is removed, each of you can find the other’s name for 30 days in order to block them. Deleting an account also erases who its owner has met, so it can no longer be blocked or reported.',
         'A misuse report names the alarm, the two members and the reason. Only Bavn reads it, and it is kept until its author deletes their account. If the reported member deletes theirs, the report keeps only the same kind of hash of them. If Bavn suspends a member, it keeps that hash until the suspension is lifted.',
       ],
     },

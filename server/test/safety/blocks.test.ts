@@ -204,6 +204,23 @@ describe('POST /blocks', () => {
   });
 });
 
+test('an account that is deleted before a block leaves no hash to block', async () => {
+  const { sender, contact } = await createAlarmScenario(server);
+  const { identityHash } = await server.context.db
+    .selectFrom('members')
+    .select('identityHash')
+    .where('key', '=', contact.key)
+    .executeTakeFirstOrThrow();
+  const encodedHash = identityHash.toString('base64');
+  expect(await dumpDatabase(server.context.db)).toContain(encodedHash);
+  await contact.put('/me/pin', { pin: PIN });
+
+  await contact.delete('/me', { pin: PIN });
+
+  expect(await dumpDatabase(server.context.db)).not.toContain(encodedHash);
+  expect((await postBlock(sender, contact)).status).toBe(404);
+});
+
 describe('DELETE /blocks/:id', () => {
   test('lets the member receive alarms again', async () => {
     const { origin, blocker, block } = await createBlockedPair();

@@ -79,6 +79,7 @@ export function BlockSections({ blocks, candidates }: BlockList) {
         ) : (
           <Text variant="detail">{t('safety.blocks.noCandidates')}</Text>
         )}
+        <Text variant="detail">{t('safety.blocks.deletedAccountNote')}</Text>
       </Section>
     </>
   );

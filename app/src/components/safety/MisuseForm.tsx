@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReportMisuseMutation } from '../../api/safetyApi';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatFailure } from '../../i18n/formatFailure';
 import { formatName } from '../../i18n/formatName';
+import { formatSafetyFailure } from '../../i18n/formatSafetyFailure';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { RadioCard } from '../common/RadioCard';
@@ -75,7 +75,9 @@ export function MisuseForm({ alarmId, reportedRole, members }: Props) {
       header={header}
       footer={
         <>
-          {error && <Callout announced message={formatFailure(t, error)} />}
+          {error && (
+            <Callout announced message={formatSafetyFailure(t, error)} />
+          )}
           <Button
             label={t('safety.misuse.send')}
             disabled={!report}

@@ -1,7 +1,8 @@
 import type { en } from '../en';
 
 export const safety: typeof en.safety = {
-  memberGone: 'Bavn kan ikke længere finde personen. Kontoen er måske slettet.',
+  memberGone:
+    'Bavn kan ikke længere finde personen. En slettet konto kan hverken blokeres eller anmeldes.',
   signals: {
     button: 'Signal',
     title: 'Send et signal',
@@ -82,6 +83,8 @@ export const safety: typeof en.safety = {
     deletedDetail: 'Blokeret {{date}}, også med en ny konto',
     candidatesTitle: 'Personer, du kan blokere',
     noCandidates: 'Her vises personer fra din kreds og dine alarmer.',
+    deletedAccountNote:
+      'Personer, der har slettet deres konto, vises ikke. Melder de sig ind igen, kan de få dine alarmer, når de er i nærheden, og du kan blokere dem, når I mødes i en kreds eller ved en alarm.',
     relations: {
       circle: 'Forbundet via en kreds',
       former_circle: 'Forbindelsen ophørte {{date}}',
@@ -120,7 +123,8 @@ export const safety: typeof en.safety = {
     who: 'Hvem drejer det sig om?',
     what: 'Hvad skete der?',
     noHelpersTitle: 'Ingen at anmelde',
-    noHelpersMessage: 'Der er ikke registreret nogen hjælpere ved denne alarm.',
+    noHelpersMessage:
+      'Der er ikke registreret nogen hjælpere ved denne alarm. En slettet konto kan ikke anmeldes.',
     reasons: {
       false_alarm: 'Alarmen var falsk',
       trap: 'Jeg blev lokket hen til stedet',

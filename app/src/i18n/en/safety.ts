@@ -1,6 +1,6 @@
 export const safety = {
   memberGone:
-    'Bavn can no longer find this person. Their account may be deleted.',
+    'Bavn can no longer find this person. A deleted account cannot be blocked or reported.',
   signals: {
     button: 'Signal',
     title: 'Send a signal',
@@ -81,6 +81,8 @@ export const safety = {
     deletedDetail: 'Blocked {{date}}, also if they join again',
     candidatesTitle: 'People you can block',
     noCandidates: 'People from your circle and your alarms appear here.',
+    deletedAccountNote:
+      'Someone who has deleted their account is not listed. If they join again, they can get your alarms when nearby, and you can block them once you meet in a circle or an alarm.',
     relations: {
       circle: 'Linked through a circle',
       former_circle: 'Circle link ended {{date}}',
@@ -119,7 +121,8 @@ export const safety = {
     who: 'Who is it about?',
     what: 'What happened?',
     noHelpersTitle: 'Nobody to report',
-    noHelpersMessage: 'No helper is on record for this alarm.',
+    noHelpersMessage:
+      'No helper is on record for this alarm. A deleted account cannot be reported.',
     reasons: {
       false_alarm: 'The alarm was false',
       trap: 'I was lured to the place',

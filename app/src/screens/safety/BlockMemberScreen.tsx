@@ -12,6 +12,7 @@ import { PinEntry } from '../../components/pin/PinEntry';
 import { FactList } from '../../components/settings/FactList';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatShortName } from '../../i18n/formatName';
+import { formatSafetyFailure } from '../../i18n/formatSafetyFailure';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -45,9 +46,7 @@ export function BlockMemberScreen({
         submitLabel={t('safety.blocks.block')}
         offlineMessage={t('safety.blocks.blockOffline')}
         onSubmit={submitPin}
-        formatError={({ code }) =>
-          code === 'not_found' ? t('safety.memberGone') : null
-        }
+        formatError={failure => formatSafetyFailure(t, failure)}
       />
     );
   }
