@@ -53,3 +53,16 @@ test('deleting the account returns to Welcome and clears the phone', async ({
     .poll(async () => JSON.stringify(await phone.getStoredItems()))
     .not.toMatch(new RegExp(`Thyra|${member.id}|${member.token}`));
 });
+
+test('the public page deletes an account without the app', async ({
+  page,
+  server,
+}) => {
+  await page.goto(`${server.url}/delete-account?lang=en`);
+  await page.getByRole('link', { name: /Log on with MitID/ }).click();
+  await page.getByRole('button', { name: 'Freja Lund' }).click();
+  await page.getByLabel('Your Bavn PIN').fill('1234');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+});

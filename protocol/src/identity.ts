@@ -39,7 +39,7 @@ export type PinGrantRequest = z.infer<typeof pinGrantRequestSchema>;
 export const pinGrantSchema = z.object({ expiresAt: timestampSchema });
 export type PinGrant = z.infer<typeof pinGrantSchema>;
 
-const brokerFailureSchema = z.enum([
+export const brokerFailureSchema = z.enum([
   'cancelled',
   'refused',
   'unreachable',

@@ -116,16 +116,16 @@ const accountDeletion: typeof en.accountDeletion = {
   summary:
     'Du kan selv slette din Bavn-konto. Det sker med det samme og kan ikke fortrydes.',
   sections: {
+    onWeb: {
+      heading: 'Her på siden, uden appen',
+      paragraphs: [
+        'Log ind med MitID ovenfor, og bekræft med din pinkode. Har du glemt den, kan du vælge en ny. Bavn har hverken din mailadresse eller dit telefonnummer, så kun MitID kan bevise, at kontoen er din. En cookie knytter dit login til din browser i 30 minutter.',
+      ],
+    },
     inApp: {
       heading: 'I appen',
       paragraphs: [
         'Åbn Indstillinger, vælg “Slet konto”, og tast din pinkode. Afslut først en igangværende alarm eller tur.',
-      ],
-    },
-    withoutPhone: {
-      heading: 'Hvis du har mistet din telefon eller pinkode',
-      paragraphs: [
-        'Installér Bavn på en hvilken som helst telefon, og log ind med MitID. Det kræver ikke abonnement, og med MitID kan du også vælge en ny pinkode. Bavn har hverken din mailadresse eller dit telefonnummer, så kun MitID kan bevise, at kontoen er din.',
       ],
     },
     scope: {

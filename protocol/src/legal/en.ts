@@ -114,16 +114,16 @@ const accountDeletion = {
   summary:
     'You can delete your Bavn account yourself. It takes effect at once and cannot be undone.',
   sections: {
+    onWeb: {
+      heading: 'On this page, without the app',
+      paragraphs: [
+        'Log on with MitID above, and confirm with your PIN. If you have forgotten it, you can choose a new one. Bavn has neither your email address nor your phone number, so only MitID can prove that the account is yours. A cookie ties the logon to your browser for 30 minutes.',
+      ],
+    },
     inApp: {
       heading: 'In the app',
       paragraphs: [
         'Open Settings, choose “Delete account” and enter your PIN. End a running alarm or walk first.',
-      ],
-    },
-    withoutPhone: {
-      heading: 'If you have lost your phone or your PIN',
-      paragraphs: [
-        'Install Bavn on any phone and log on with MitID. You need no subscription, and MitID also lets you choose a new PIN. Bavn has neither your email address nor your phone number, so only MitID can prove that the account is yours.',
       ],
     },
     scope: {

@@ -12,7 +12,7 @@ interface LegalDocument {
 }
 
 /** The app's screens and the server's public pages show these same texts. */
-export const LEGAL_DOCUMENTS: Record<
+export const LEGAL_DOCUMENTS = { da, en } satisfies Record<
   Language,
   Record<LegalDocumentName, LegalDocument>
-> = { da, en };
+>;

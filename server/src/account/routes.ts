@@ -10,11 +10,11 @@ import type { HttpServer } from '../http/createHttpServer';
 import { deleteAccount } from './deleteAccount';
 import { exportAccount } from './export/exportAccount';
 import { renderLegalPage } from './legalPage';
+import { registerWebDeletionRoutes } from './webDeletion/routes';
 
 const DOCUMENT_BY_PATH: Record<string, LegalDocumentName> = {
   '/privacy': 'privacy',
   '/terms': 'terms',
-  '/delete-account': 'accountDeletion',
 };
 
 export function registerAccountRoutes(
@@ -64,4 +64,9 @@ export function registerAccountRoutes(
           .send(renderLegalPage(name, query.lang)),
     );
   }
+
+  server.register((instance: HttpServer, _options, done) => {
+    registerWebDeletionRoutes(instance, context);
+    done();
+  });
 }

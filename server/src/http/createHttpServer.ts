@@ -18,11 +18,11 @@ const JSON_BODY_LIMIT_BYTES = 64 * 1024;
 /** The time to receive a whole request. Longer than the app's timeout for a chunk upload. */
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** The server's pages have inline styles, and no scripts or forms. */
+/** The server's pages have inline styles, and no scripts. */
 const CONTENT_SECURITY_DIRECTIVES = {
   defaultSrc: ["'none'"],
   baseUri: ["'none'"],
-  formAction: ["'none'"],
+  formAction: ["'self'"],
   frameAncestors: ["'none'"],
   imgSrc: ['data:'],
   styleSrc: ["'unsafe-inline'"],

@@ -40,11 +40,11 @@ function createInvalidAssertionError(): RequestError {
   );
 }
 
-/** Deleting the row makes the assertion single-use. */
-export async function redeemAssertion(
-  { db, keys, clock }: ServerContext,
+/** Resolves with the column values that select the assertion's row. */
+async function verifyAssertion(
+  { keys, clock }: ServerContext,
   { assertion, instanceSecret }: AssertionRequest,
-): Promise<{ identity: VerifiedIdentity; language: Language }> {
+) {
   const { payload } = await jwtVerify<{ jti: string }>(
     assertion,
     keys.assertion,
@@ -55,11 +55,32 @@ export async function redeemAssertion(
   ).catch(() => {
     throw createInvalidAssertionError();
   });
-  const { language, ...identity } = await db
+  return { id: payload.jti, instanceSecretHash: hashToken(instanceSecret) };
+}
+
+/** Deleting the row makes the assertion single-use. */
+export async function redeemAssertion(
+  context: ServerContext,
+  request: AssertionRequest,
+): Promise<{ identity: VerifiedIdentity; language: Language }> {
+  const filter = await verifyAssertion(context, request);
+  const { language, ...identity } = await context.db
     .deleteFrom('assertions')
-    .where('id', '=', payload.jti)
-    .where('instanceSecretHash', '=', hashToken(instanceSecret))
+    .where(eb => eb.and(filter))
     .returning(['issuer', 'pseudonymId', 'displayName', 'language'])
     .executeTakeFirstOrThrow(createInvalidAssertionError);
   return { identity, language };
+}
+
+/** Leaves the assertion valid, so that the deletion page can repeat its form after a wrong PIN. */
+export async function readAssertion(
+  context: ServerContext,
+  request: AssertionRequest,
+): Promise<Pick<VerifiedIdentity, 'issuer' | 'pseudonymId'>> {
+  const filter = await verifyAssertion(context, request);
+  return context.db
+    .selectFrom('assertions')
+    .select(['issuer', 'pseudonymId'])
+    .where(eb => eb.and(filter))
+    .executeTakeFirstOrThrow(createInvalidAssertionError);
 }

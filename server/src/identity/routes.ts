@@ -7,6 +7,7 @@ import {
   signInRequestSchema,
 } from '@bavn/protocol';
 import { z } from 'zod';
+import { formatDeletionLink } from '../account/webDeletion/paths';
 import type { ServerContext } from '../context';
 import type { HttpServer } from '../http/createHttpServer';
 import { BrokerClient } from './BrokerClient';
@@ -31,7 +32,8 @@ export function registerIdentityRoutes(
         response: { 200: signInAttemptSchema },
       },
     },
-    ({ body }) => beginSignIn(context, broker, body.language),
+    ({ body }) =>
+      beginSignIn(context, broker, { language: body.language, client: 'app' }),
   );
 
   server.get(
@@ -41,7 +43,8 @@ export function registerIdentityRoutes(
       // A HEAD request would consume the authorization code.
       exposeHeadRoute: false,
       schema: {
-        summary: "Take the broker's redirect and link back to the app",
+        summary:
+          "Take the broker's redirect and return to the app or the deletion page",
         security: [],
         querystring: z
           .object({ state: z.string().optional() })
@@ -52,6 +55,11 @@ export function registerIdentityRoutes(
     },
     async ({ query }, reply) => {
       const outcome = await completeSignIn(context, broker, query);
+      if (outcome.client === 'deletionPage') {
+        return reply.redirect(
+          formatDeletionLink('confirmation', outcome.language, outcome.result),
+        );
+      }
       return reply
         .header('refresh', `0; url=${formatSignInLink(outcome.result)}`)
         .type('text/html; charset=utf-8')

@@ -1,4 +1,4 @@
-import type { Language, SignInAttempt, SignInResult } from '@bavn/protocol';
+import type { SignInAttempt, SignInResult } from '@bavn/protocol';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import { issueAssertion } from './assertions';
@@ -8,16 +8,17 @@ import {
   createSignInState,
   decryptSignInState,
   encryptSignInState,
+  type SignInOptions,
 } from './signInState';
 import { createToken } from './tokens';
 
 export async function beginSignIn(
   context: ServerContext,
   broker: BrokerClient,
-  language: Language,
+  options: SignInOptions,
 ): Promise<SignInAttempt> {
   const instanceSecret = createToken();
-  const state = createSignInState(instanceSecret, language);
+  const state = createSignInState(instanceSecret, options);
   const encryptedState = await encryptSignInState(context, state);
   try {
     const authorizationUrl = await broker.buildAuthorizationUrl(
@@ -34,11 +35,10 @@ export async function beginSignIn(
   }
 }
 
-export interface CallbackOutcome {
-  result: SignInResult;
-  /** `null` when the `state` parameter is unreadable. */
-  language: Language | null;
-}
+/** The options are `null` when the `state` parameter is unreadable. */
+export type CallbackOutcome = { result: SignInResult } & (
+  SignInOptions | { language: null; client: null }
+);
 
 /** Handles the broker's redirect, whose query parameters are `query`. */
 export async function completeSignIn(
@@ -48,18 +48,19 @@ export async function completeSignIn(
 ): Promise<CallbackOutcome> {
   const state = await decryptSignInState(context, query.state ?? '');
   if (!state) {
-    return { result: { failure: 'expired' }, language: null };
+    return { result: { failure: 'expired' }, language: null, client: null };
   }
+  const { language, client } = state;
   try {
     const identity = await broker.redeemCode(query, state);
     const assertion = await issueAssertion(context, identity, state);
-    return { result: { assertion }, language: state.language };
+    return { result: { assertion }, language, client };
   } catch (error) {
     if (!(error instanceof BrokerError)) {
       throw error;
     }
     const { failure, message: reason } = error;
     context.log.warn({ failure, reason }, 'sign-in failed');
-    return { result: { failure }, language: state.language };
+    return { result: { failure }, language, client };
   }
 }

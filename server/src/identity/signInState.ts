@@ -1,4 +1,4 @@
-import { type Language, languageSchema } from '@bavn/protocol';
+import { languageSchema } from '@bavn/protocol';
 import { addSeconds } from 'date-fns/addSeconds';
 import { EncryptJWT, jwtDecrypt } from 'jose';
 import { z } from 'zod';
@@ -14,20 +14,24 @@ const signInStateSchema = z.object({
   /** Base64. */
   instanceSecretHash: z.string(),
   language: languageSchema,
+  /** Where the broker's result is sent. */
+  client: z.enum(['app', 'deletionPage']),
 });
 
 /** Travels encrypted in the `state` parameter, so an anonymous request stores nothing. */
 export type SignInState = z.infer<typeof signInStateSchema>;
 
+export type SignInOptions = Pick<SignInState, 'language' | 'client'>;
+
 export function createSignInState(
   instanceSecret: string,
-  language: Language,
+  options: SignInOptions,
 ): SignInState {
   return {
     codeVerifier: createToken(),
     nonce: createToken(),
     instanceSecretHash: hashToken(instanceSecret).toString('base64'),
-    language,
+    ...options,
   };
 }
 

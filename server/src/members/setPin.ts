@@ -1,6 +1,7 @@
 import type { Member } from '@bavn/protocol';
 import { findActiveAlarm } from '../alarms/findActiveAlarm';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { findRunningWalk } from '../walks/findRunningWalk';
@@ -40,6 +41,28 @@ async function computePinHashes(
   return alarmOrWalk ? {} : { pinHash, duressPinHash: null };
 }
 
+/** Also lifts the lockout. A new PIN cannot end a concealed alarm, since the change may be forced. */
+async function replacePinHashes(
+  transaction: Database,
+  memberKey: number,
+  hashes: PinHashes,
+): Promise<void> {
+  await transaction
+    .updateTable('members')
+    .set({ ...hashes, pinAttemptCount: 0, pinLockedUntil: null })
+    .where('key', '=', memberKey)
+    .execute();
+  if (hashes.pinHash) {
+    await transaction
+      .updateTable('alarms')
+      .set({ isPinReplaced: true })
+      .where('senderKey', '=', memberKey)
+      .where('state', '=', 'active')
+      .where('concealedAt', 'is not', null)
+      .execute();
+  }
+}
+
 /** Consumes the session's grant. Resolves `false` when the member has a PIN and there is no grant. */
 function storePinHashes(
   { db, clock }: ServerContext,
@@ -47,24 +70,32 @@ function storePinHashes(
   hashes: PinHashes,
 ): Promise<boolean> {
   return db.transaction().execute(async transaction => {
-    const hasGrant = await consumePinGrant(transaction, caller, clock.now());
+    if (await consumePinGrant(transaction, caller, clock.now())) {
+      await replacePinHashes(transaction, caller.memberKey, hashes);
+      return true;
+    }
     const { numUpdatedRows } = await transaction
       .updateTable('members')
-      .set({ ...hashes, pinAttemptCount: 0, pinLockedUntil: null })
+      .set({ ...hashes, pinAttemptCount: 0 })
       .where('key', '=', caller.memberKey)
-      .$if(!hasGrant, query => query.where('pinHash', 'is', null))
+      .where('pinHash', 'is', null)
       .executeTakeFirstOrThrow();
-    if (hasGrant && hashes.pinHash) {
-      await transaction
-        .updateTable('alarms')
-        .set({ isPinReplaced: true })
-        .where('senderKey', '=', caller.memberKey)
-        .where('state', '=', 'active')
-        .where('concealedAt', 'is not', null)
-        .execute();
-    }
     return numUpdatedRows > 0;
   });
+}
+
+/** Replaces the PIN without a session. The caller must have verified a fresh broker sign-in. */
+export async function resetPin(
+  context: ServerContext,
+  { memberId, memberKey }: Pick<Caller, 'memberId' | 'memberKey'>,
+  pin: string,
+): Promise<void> {
+  const hashes = await serializePinChange(memberId, () =>
+    computePinHashes(context, memberKey, pin),
+  );
+  await context.db
+    .transaction()
+    .execute(transaction => replacePinHashes(transaction, memberKey, hashes));
 }
 
 export async function setPin(
