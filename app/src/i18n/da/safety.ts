@@ -39,6 +39,8 @@ export const safety: typeof en.safety = {
   sms: {
     button: 'Send position på sms',
     body: 'Jeg har brug for hjælp. Ring 112 for mig. Min position kl.\u00a0{{time}}: {{coordinates}} (inden for {{accuracy}}).',
+    bodyWithOldPosition:
+      'Jeg har brug for hjælp. Ring 112 for mig. Min sidst kendte position, {{age}}: {{coordinates}} (inden for {{accuracy}}).',
     bodyWithoutPosition:
       'Jeg har brug for hjælp. Ring 112 for mig. Min telefon kan ikke finde min position. Jeg er her: ',
     failed: 'Beskeder kunne ikke åbnes. Ring 112, eller skriv selv sms’en.',

@@ -37,6 +37,8 @@ export const safety = {
   sms: {
     button: 'Text my position',
     body: 'I need help. Call 112 for me. My position at {{time}}: {{coordinates}} (within {{accuracy}}).',
+    bodyWithOldPosition:
+      'I need help. Call 112 for me. My last known position, {{age}}: {{coordinates}} (within {{accuracy}}).',
     bodyWithoutPosition:
       'I need help. Call 112 for me. My phone cannot find my position. I am at: ',
     failed: 'Messages did not open. Call 112, or write the text yourself.',
