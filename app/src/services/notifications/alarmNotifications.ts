@@ -1,4 +1,9 @@
-import { getDistanceM, type ReceivedAlarm, SECOND_MS } from '@bavn/protocol';
+import {
+  getDistanceM,
+  type ReceivedAlarm,
+  SECOND_MS,
+  type SignalKind,
+} from '@bavn/protocol';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatSubjectName } from '../../i18n/formatName';
 import type { Unsubscribe } from '../../ports/common';
@@ -26,6 +31,14 @@ function getNotificationId(alarmId: string): string {
 
 function getEndNotificationId(alarmId: string): string {
   return `alarm.ended/${alarmId}`;
+}
+
+/** The notice's id follows it, since a topic can be announced several times. */
+function getTopicIdPrefix(
+  alarmId: string,
+  topic: 'duress' | SignalKind,
+): string {
+  return `alarm.${topic}/${alarmId}/`;
 }
 
 /** Gives a distance at most: the text shows on the lock screen. */
@@ -59,7 +72,7 @@ export const alarmDescribers: EventDescribers = {
     selectEndedAlarm(state, alarmId)
       ? null
       : {
-          id: noticeId,
+          id: getTopicIdPrefix(alarmId, 'duress') + noticeId,
           channel: 'urgent',
           title: t('duress.warning.title', {
             name: formatSubjectName(t, sender.displayName),
@@ -73,7 +86,7 @@ export const alarmDescribers: EventDescribers = {
     }
     const name = formatSubjectName(t, sender.displayName);
     return {
-      id: `alarm.signal/${noticeId}`,
+      id: getTopicIdPrefix(alarmId, kind) + noticeId,
       channel: kind === 'call_112' ? 'urgent' : 'update',
       title: `${name}: ${t(`safety.signals.kinds.${kind}`)}`,
       body: t('safety.signals.notificationBody'),
@@ -119,6 +132,26 @@ export function checkShouldRing(
   };
 }
 
+function listCurrentTopicIdPrefixes({ alarms }: RootState): string[] {
+  return Object.values(alarms.activeById).flatMap(({ id, signals = [] }) => [
+    getTopicIdPrefix(id, 'duress'),
+    ...signals.map(({ kind }) => getTopicIdPrefix(id, kind)),
+  ]);
+}
+
+/** A duress warning or a signal is outdated when its alarm is gone; a signal also by its retraction. */
+function listOutdatedTopicIds(
+  previousState: RootState,
+  state: RootState,
+): string[] {
+  const currentPrefixes = listCurrentTopicIdPrefixes(state);
+  return listCurrentTopicIdPrefixes(previousState)
+    .filter(prefix => !currentPrefixes.includes(prefix))
+    .flatMap(prefix =>
+      previousState.notices.announcedIds.filter(id => id.startsWith(prefix)),
+    );
+}
+
 /** An alarm's notification is outdated by its end or an answer; an end notice by the sender's next alarm. */
 function listOutdatedNotificationIds(
   previousState: RootState,
@@ -137,6 +170,7 @@ function listOutdatedNotificationIds(
   return [
     ...settledAlarmIds.map(getNotificationId),
     ...supersededAlarms.map(({ id }) => getEndNotificationId(id)),
+    ...listOutdatedTopicIds(previousState, state),
   ];
 }
 

@@ -261,3 +261,42 @@ test.each([
     expect(getNotifications()).toMatchObject([{ channel }]);
   },
 );
+
+describe('a notification about a running alarm', () => {
+  const signalEvent = { type: 'alarm.signal', kind: 'call_112' };
+
+  /** Resolves with the id of the notification. */
+  async function receiveNotice(event) {
+    const alarm = createReceivedAlarm({
+      signals: [{ kind: 'call_112', count: 1, sentAt: createTimestamp() }],
+    });
+    await scenario.receiveEvent({ type: 'alarm.new', alarm });
+    await scenario.receiveEvent({
+      ...event,
+      noticeId: NOTICE_ID,
+      alarmId: alarm.id,
+      sender: alarm.sender,
+    });
+    expect(scenario.spies.cancelNotification).not.toHaveBeenCalled();
+    return getNotifications()[1].id;
+  }
+
+  test.each([{ type: 'alarm.duress' }, signalEvent])(
+    'of type $type is removed when the alarm ends',
+    async event => {
+      const id = await receiveNotice(event);
+
+      await scenario.receiveEvent(createEndEvent());
+
+      expect(scenario.spies.cancelNotification).toHaveBeenCalledWith(id);
+    },
+  );
+
+  test('is removed when its signal is retracted', async () => {
+    const id = await receiveNotice(signalEvent);
+
+    await scenario.receiveEvent(createAlarmEvent({ signals: [] }));
+
+    expect(scenario.spies.cancelNotification.mock.calls).toEqual([[id]]);
+  });
+});
