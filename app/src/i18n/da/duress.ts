@@ -45,6 +45,6 @@ export const duress: typeof en.duress = {
     notification:
       'Alarmen er stadig aktiv. Ring eller skriv ikke til personen. Ring 112.',
     message:
-      'Nødkoden er brugt, så telefonen skjuler alarmen. Ring eller skriv ikke til personen. Ring 112.',
+      'Nødkoden er brugt til at skjule alarmen på telefonen. Ring eller skriv ikke til personen. Ring 112.',
   },
 };

@@ -42,6 +42,6 @@ export const duress = {
     notification:
       'The alarm is still running. Do not call or text them. Call 112.',
     message:
-      'They used their duress PIN, so their phone hides the alarm. Do not call or text them. Call 112.',
+      'They used their duress PIN to hide the alarm on their phone. Do not call or text them. Call 112.',
   },
 };

@@ -10,6 +10,7 @@ import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { LiveMap } from '../../components/map/LiveMap';
+import { DuressWarning } from '../../components/safety/DuressWarning';
 import { ReportButton } from '../../components/safety/ReportButton';
 import { formatShortName } from '../../i18n/formatName';
 import type { EndedAlarm } from '../../store/slices/alarmsSlice';
@@ -55,6 +56,7 @@ export function ExpiredAlarmView({ alarm, message }: Props) {
           />
         }
       >
+        <DuressWarning alarm={alarm} />
         <Callout icon="timer-off" title={title} message={message} />
         <EmergencyLocationCard position={position} />
         <ReportButton alarmId={alarm.id} sender={alarm.sender} />
@@ -63,6 +65,7 @@ export function ExpiredAlarmView({ alarm, message }: Props) {
   }
   return (
     <Screen {...layout}>
+      <DuressWarning alarm={alarm} />
       <StatusMessage
         icon="timer-off"
         tone="caution"

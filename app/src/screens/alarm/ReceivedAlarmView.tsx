@@ -10,6 +10,7 @@ import { OfflineCallout } from '../../components/common/OfflineCallout';
 import { Text } from '../../components/common/Text';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { DuressWarning } from '../../components/safety/DuressWarning';
 import { ReportButton } from '../../components/safety/ReportButton';
 import {
   ReceivedCallStatus,
@@ -85,17 +86,7 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
         />
       }
     >
-      {alarm.duressAt !== undefined && (
-        <Callout
-          announced
-          tone="danger"
-          icon="warning"
-          title={t('duress.warning.title', {
-            name: formatFirstName(t, alarm.sender.displayName),
-          })}
-          message={t('duress.warning.message')}
-        />
-      )}
+      <DuressWarning alarm={alarm} />
       <SenderRow alarm={alarm} />
       <SenderSignals alarmId={alarm.id} />
       <OfflineCallout message={t('alarm.detail.offline')} />

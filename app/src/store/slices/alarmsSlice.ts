@@ -23,6 +23,8 @@ export interface EndedAlarm {
   sender: MemberSummary;
   state: AlarmEndState;
   endedAt: string;
+  /** When the sender last entered her duress PIN. `alarm.ended` lacks it, so it comes from a snapshot. */
+  duressAt?: string;
   /** `none` when the member was owed no end notice, and the card clears quietly. */
   noticeStatus: 'none' | 'unread' | 'read';
 }
@@ -51,7 +53,10 @@ function applyEnd(state: AlarmsState, incoming: EndedAlarm): void {
   const stored = state.ended.find(({ id }) => id === incoming.id);
   if (!stored) {
     state.ended = [incoming, ...state.ended].slice(0, MAX_ENDED_ALARM_COUNT);
-  } else if (stored.noticeStatus === 'none') {
+    return;
+  }
+  stored.duressAt ??= incoming.duressAt;
+  if (stored.noticeStatus === 'none') {
     stored.noticeStatus = incoming.noticeStatus;
   }
 }
@@ -66,21 +71,22 @@ function applyNewerProgress(state: AlarmsState, alarmId: string): void {
 
 function applySnapshot(state: AlarmsState, alarm: Alarm): void {
   const { id, sender } = alarm;
-  if (alarm.role === 'sender' || state.ended.some(ended => ended.id === id)) {
+  if (alarm.role === 'sender') {
     return;
   }
-  if (alarm.state === 'active') {
+  if (alarm.state !== 'active') {
+    applyEnd(state, {
+      id,
+      sender,
+      state: alarm.state,
+      endedAt: alarm.endedAt ?? alarm.readAt,
+      duressAt: alarm.duressAt,
+      noticeStatus: 'none',
+    });
+  } else if (!state.ended.some(ended => ended.id === id)) {
     state.activeById[id] = mergeSnapshots(state.activeById[id], alarm);
     applyNewerProgress(state, id);
-    return;
   }
-  applyEnd(state, {
-    id,
-    sender,
-    state: alarm.state,
-    endedAt: alarm.endedAt ?? alarm.readAt,
-    noticeStatus: 'none',
-  });
 }
 
 function applyEvent(state: AlarmsState, event: ServerEvent): void {
@@ -114,6 +120,7 @@ function applyEvent(state: AlarmsState, event: ServerEvent): void {
         sender: event.sender,
         state: event.state,
         endedAt: event.endedAt,
+        duressAt: state.activeById[event.alarmId]?.duressAt,
         noticeStatus: event.noticeId ? 'unread' : 'none',
       });
       break;

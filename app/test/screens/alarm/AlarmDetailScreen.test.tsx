@@ -7,6 +7,7 @@ import {
   createPosition,
   createReceivedAlarm,
   createResponse,
+  createTimestamp,
   RECEIVED_ALARM_ID,
 } from '../../support/alarmScenario';
 import { createErrorResponse } from '../../support/fakeHttpServer';
@@ -116,6 +117,18 @@ test('an expired alarm shows the circle its last position', async () => {
   }));
   await app.receiveEvent(createEndEvent({ state: 'expired' }));
   expect(await screen.findByText('Read this to 112')).toBeVisible();
+});
+
+test('an expired alarm warns of a duress PIN whose notice never arrived', async () => {
+  const app = await renderSignedIn();
+  app.http.setHandler(`GET ${ALARM_PATH}`, () =>
+    createReceivedAlarm({ state: 'expired', duressAt: createTimestamp() }),
+  );
+  await app.receiveEvent(
+    createEndEvent({ state: 'expired', noticeId: createId(1) }),
+  );
+  await pressButton(/not confirmed safe/);
+  expect(screen.getByText('Sofie may be under threat')).toBeVisible();
 });
 
 test('an expired alarm is "not confirmed safe" for a member with no trail', async () => {
