@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { useAcceptedContacts } from '../../hooks/useAcceptedContacts';
 import { formatList } from '../../i18n/formatList';
 import { formatSubjectName } from '../../i18n/formatName';
 import { useAppSelector } from '../../store/hooks';
@@ -21,13 +22,16 @@ function selectHelpedSenderNames(state: RootState): (string | null)[] {
 export function CurrentVisibility() {
   const { t } = useTranslation();
   const isWalking = useAppSelector(selectOwnRunningWalkId) !== undefined;
+  const isCircleEmpty = useAcceptedContacts()?.length === 0;
   const senderNames = useAppSelector(selectHelpedSenderNames, shallowEqual);
   const names = formatList(
     t,
     senderNames.map(name => formatSubjectName(t, name)),
   );
   const sentences = [
-    ...(isWalking ? [t('safety.visibility.now.walking')] : []),
+    ...(isWalking && !isCircleEmpty
+      ? [t('safety.visibility.now.walking')]
+      : []),
     ...(names ? [t('safety.visibility.now.helping', { names })] : []),
   ];
   const title = t('safety.visibility.now.title');
