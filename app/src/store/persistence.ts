@@ -12,6 +12,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'permissions',
   'preferences',
   'problemReport',
+  'reportableAlarms',
   'safety',
   'savedPlaces',
   'serverClock',

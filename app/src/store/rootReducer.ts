@@ -13,6 +13,7 @@ import { pinSlice } from './slices/pinSlice';
 import { practiceSlice } from './slices/practiceSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { problemReportSlice } from './slices/problemReportSlice';
+import { reportableAlarmsSlice } from './slices/reportableAlarmsSlice';
 import { safetySlice } from './slices/safetySlice';
 import { savedPlacesSlice } from './slices/savedPlacesSlice';
 import { serverClockSlice } from './slices/serverClockSlice';
@@ -37,6 +38,7 @@ const combinedReducer = combineSlices(
   practiceSlice,
   preferencesSlice,
   problemReportSlice,
+  reportableAlarmsSlice,
   safetySlice,
   savedPlacesSlice,
   serverClockSlice,

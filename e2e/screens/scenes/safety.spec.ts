@@ -45,7 +45,7 @@ test('safety settings', async ({ openPhone, checkScene }) => {
   const phone = await openPhone({ permissions: { camera: 'blocked' } });
   await openTab(phone, 'Settings');
   await phone.tapButton('Report misuse');
-  await checkScene(phone, 'safety-misuse', { text: 'Alarms that you went to' });
+  await checkScene(phone, 'safety-misuse', { text: 'Alarms you received' });
 
   await goBack(phone);
   await phone.tapButton('Test my PIN');

@@ -119,7 +119,7 @@ export const safety: typeof en.safety = {
     link: 'Anmeld eller blokér',
     receivedAlarms: 'Alarmer, du har modtaget',
     noReceivedAlarms:
-      'Her vises alarmer, du har hjulpet ved, og din kreds’ alarmer, når de er slut.',
+      'Her vises alarmer, du har svaret på, og din kreds’ alarmer.',
     ownAlarms: 'En hjælper ved min egen alarm',
     ownAlarmsDetail: 'Åbn alarmen under Historik',
     who: 'Hvem drejer det sig om?',

@@ -117,7 +117,7 @@ export const safety = {
     link: 'Report or block',
     receivedAlarms: 'Alarms you received',
     noReceivedAlarms:
-      'Alarms that you went to, and your circle’s alarms, appear here when they have ended.',
+      'Alarms that you answered, and your circle’s alarms, appear here.',
     ownAlarms: 'A helper on my own alarm',
     ownAlarmsDetail: 'Open the alarm in History',
     who: 'Who is it about?',

@@ -11,13 +11,10 @@ import { formatDate } from '../../i18n/formatTime';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 
-/** Finds the alarm to report after its end notice was dismissed. */
+/** Finds the alarm to report after it has left Home. */
 export function MisuseScreen({ navigation }: ScreenProps<'Misuse'>) {
   const { t } = useTranslation();
-  const endedAlarms = useAppSelector(state => state.alarms.ended);
-  const alarms = endedAlarms.filter(
-    ({ noticeStatus }) => noticeStatus !== 'none',
-  );
+  const alarms = useAppSelector(state => state.reportableAlarms);
   return (
     <Screen header={<TitleBar title={t('safety.misuse.title')} />}>
       <Text>{t('safety.misuse.note')}</Text>
@@ -32,11 +29,11 @@ export function MisuseScreen({ navigation }: ScreenProps<'Misuse'>) {
       <Section title={t('safety.misuse.receivedAlarms')}>
         {alarms.length > 0 ? (
           <ListGroup>
-            {alarms.map(({ id: alarmId, sender, endedAt }) => (
+            {alarms.map(({ id: alarmId, sender, occurredAt }) => (
               <MemberRow
                 key={alarmId}
                 member={sender}
-                detail={formatDate(t, endedAt, 'dateTime')}
+                detail={formatDate(t, occurredAt, 'dateTime')}
                 onPress={() =>
                   navigation.navigate('ReportAlarm', { alarmId, sender })
                 }
