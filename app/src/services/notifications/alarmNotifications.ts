@@ -33,12 +33,12 @@ function getEndNotificationId(alarmId: string): string {
   return `alarm.ended/${alarmId}`;
 }
 
-/** The notice's id follows it, since a topic can be announced several times. */
+/** The notice's id follows it, since a topic can be announced several times. Without `topic`, it matches all. */
 function getTopicIdPrefix(
   alarmId: string,
-  topic: 'duress' | SignalKind,
+  topic?: 'duress' | SignalKind,
 ): string {
-  return `alarm.${topic}/${alarmId}/`;
+  return topic ? `alarm/${alarmId}/${topic}/` : `alarm/${alarmId}/`;
 }
 
 /** Gives a distance at most: the text shows on the lock screen. */
@@ -134,7 +134,7 @@ export function checkShouldRing(
 
 function listCurrentTopicIdPrefixes({ alarms }: RootState): string[] {
   return Object.values(alarms.activeById).flatMap(({ id, signals = [] }) => [
-    getTopicIdPrefix(id, 'duress'),
+    getTopicIdPrefix(id),
     ...signals.map(({ kind }) => getTopicIdPrefix(id, kind)),
   ]);
 }

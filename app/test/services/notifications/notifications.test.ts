@@ -266,10 +266,8 @@ describe('a notification about a running alarm', () => {
   const signalEvent = { type: 'alarm.signal', kind: 'call_112' };
 
   /** Resolves with the id of the notification. */
-  async function receiveNotice(event) {
-    const alarm = createReceivedAlarm({
-      signals: [{ kind: 'call_112', count: 1, sentAt: createTimestamp() }],
-    });
+  async function receiveNotice(event, signals = []) {
+    const alarm = createReceivedAlarm({ signals });
     await scenario.receiveEvent({ type: 'alarm.new', alarm });
     await scenario.receiveEvent({
       ...event,
@@ -293,7 +291,9 @@ describe('a notification about a running alarm', () => {
   );
 
   test('is removed when its signal is retracted', async () => {
-    const id = await receiveNotice(signalEvent);
+    const id = await receiveNotice(signalEvent, [
+      { kind: 'call_112', count: 1, sentAt: createTimestamp() },
+    ]);
 
     await scenario.receiveEvent(createAlarmEvent({ signals: [] }));
 
