@@ -88,6 +88,7 @@ export function createInMemoryPorts(overrides: Partial<Ports> = {}) {
     screenReader: {
       isEnabled: () => Promise.resolve(false),
       announce: doNothing,
+      focusView: doNothing,
     },
     lifecycle: {
       isForeground: () => isForeground,

@@ -11,6 +11,23 @@ import {
 
 const createPosition = northM => offsetCoordinates(DISTRICT_CENTER, { northM });
 
+/** Presses Tab `tabCount` times, and returns the role of each region that had the focus. */
+async function listFocusedRegions({ page }, tabCount) {
+  const roles = new Set();
+  for (let index = 0; index < tabCount; index++) {
+    await page.keyboard.press('Tab');
+    roles.add(
+      await page.evaluate(
+        () =>
+          document.activeElement.closest(
+            '[role=banner], [role=dialog], [role=main]',
+          )?.role,
+      ),
+    );
+  }
+  return [...roles].filter(Boolean).sort();
+}
+
 test('a member signs in', async ({ openFreshPhone }) => {
   const phone = await openFreshPhone({
     permissions: createPermissions('granted'),
@@ -109,4 +126,19 @@ test('positions that reorder the helpers leave the focus where it is', async ({
 
   await expect(buttons.last()).toHaveAccessibleName(/Mads Krogh/);
   await expect(buttons.last()).toBeFocused();
+});
+
+test('Tab reaches only the sheet and the 112 banner until the sheet closes', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await activateByKeyboard(phone.app.getByRole('tab', { name: 'Settings' }));
+  await pressButton(phone, /^Language/);
+  await expect(phone.app.getByRole('dialog')).toBeVisible();
+
+  expect(await listFocusedRegions(phone, 12)).toEqual(['banner', 'dialog']);
+
+  await pressButton(phone, 'Close');
+  await expect(phone.app.getByRole('dialog')).toBeHidden();
+  expect(await listFocusedRegions(phone, 12)).toContain('main');
 });

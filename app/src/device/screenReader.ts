@@ -7,4 +7,5 @@ export const screenReader: ScreenReader = {
     AccessibilityInfo.announceForAccessibilityWithOptions(text, {
       queue: true,
     }),
+  focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

@@ -1,4 +1,5 @@
 import type { Language } from '@bavn/protocol';
+import type { View } from 'react-native';
 
 export interface Speech {
   /** Queues `text`. Rejects when the device has no voice for `language`. */
@@ -16,4 +17,6 @@ export interface Haptics {
 export interface ScreenReader {
   isEnabled(): Promise<boolean>;
   announce(text: string): void;
+  /** Moves the screen reader's focus to `view`, which it then reads. */
+  focusView(view: View): void;
 }

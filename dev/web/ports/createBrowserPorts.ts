@@ -45,6 +45,11 @@ export function createBrowserPorts(system: OperatingSystem): Ports {
     screenReader: {
       isEnabled: () => Promise.resolve(device.getState().isScreenReaderEnabled),
       announce: text => device.recordOutput('announcement', text),
+      focusView(view) {
+        if (view instanceof HTMLElement) {
+          device.recordOutput('announcement', view.textContent);
+        }
+      },
     },
     backgroundService: {
       setTask: backgroundTask =>

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFocusProps } from '../../hooks/useFocusProps';
 import { useHoldGesture } from '../../hooks/useHoldGesture';
 import { type HoldSource, useSosHold } from '../../hooks/useSosHold';
 import { radii } from '../../theme/metrics';
@@ -37,6 +38,7 @@ export function SosButton({
   onBlockedTouch,
 }: Props) {
   const { t } = useTranslation();
+  const focusProps = useFocusProps();
   const { hold, startHold, cancelHold } = useSosHold(onHoldCompleted);
   const textKey = isPractice ? 'practice.button' : 'alarm.sos';
   const holdSource = hold?.source ?? null;
@@ -75,6 +77,7 @@ export function SosButton({
         accessibilityHint={isAssistiveHold ? undefined : t(`${textKey}.hint`)}
         onAccessibilityTap={toggleAssistiveHold}
         onPress={handlePress}
+        {...focusProps}
         style={{ width: diameter, height: diameter, padding: 2 * ringWidth }}
       >
         <HoldRing

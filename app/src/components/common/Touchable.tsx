@@ -5,6 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useFocusProps } from '../../hooks/useFocusProps';
 import { opacities, sizes } from '../../theme/metrics';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -13,12 +14,14 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** A `Pressable` with a button role, the minimum touch target and pressed feedback. */
 export function Touchable({ style, ...pressableProps }: Props) {
+  const focusProps = useFocusProps();
   return (
     <Pressable
       role="button"
       // Android's touch sound would be audible in discreet mode.
       android_disableSound
       {...pressableProps}
+      {...focusProps}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -6,6 +6,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useFocusProps } from '../../hooks/useFocusProps';
 import { space } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { FontScaleLimit } from './FontScaleLimit';
@@ -19,6 +20,7 @@ interface Props {
 /** Scrolling content above a pinned footer. A divider shows that content continues under the footer. */
 export function ScrollingBody({ footer, contentStyle, children }: Props) {
   const palette = usePalette();
+  const focusProps = useFocusProps();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight - viewportHeight > space.sm;
@@ -32,6 +34,7 @@ export function ScrollingBody({ footer, contentStyle, children }: Props) {
         ]}
         // A hardware keyboard scrolls only what it can focus.
         tabIndex={contentHeight > viewportHeight ? 0 : undefined}
+        {...focusProps}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) =>
           setViewportHeight(nativeEvent.layout.height)

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePorts } from '../../hooks/usePorts';
 import { radii, space } from '../../theme/metrics';
 import { brandColors, palettes } from '../../theme/palette';
 import { ColorSchemeContext } from '../../theme/usePalette';
@@ -21,7 +21,8 @@ import { FontScaleLimit } from './FontScaleLimit';
 import { ScrollingBody } from './ScrollingBody';
 import { SetOpenSheetCountContext } from './SheetHost';
 
-const ENTERING_ANIMATION = FadeInDown.duration(150);
+const ENTERING_DURATION_MS = 150;
+const ENTERING_ANIMATION = FadeInDown.duration(ENTERING_DURATION_MS);
 
 interface Props {
   title: string;
@@ -39,7 +40,18 @@ export function Sheet({ title, onClose, footer, children }: Props) {
   const setOpenSheetCount = useContext(SetOpenSheetCountContext);
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
-  useAnnouncement(title);
+  const { screenReader } = usePorts();
+  const titleRef = useRef<View>(null);
+
+  // A screen reader cannot focus the title while it is transparent.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (titleRef.current) {
+        screenReader.focusView(titleRef.current);
+      }
+    }, ENTERING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [screenReader]);
 
   // It would otherwise cover the next screen, such as one that a notification opens.
   useEffect(
@@ -92,11 +104,16 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             ]}
           >
             <View style={styles.header}>
-              <FontScaleLimit region="pinned">
-                <Text role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </Text>
-              </FontScaleLimit>
+              <View
+                ref={titleRef}
+                accessible
+                role="heading"
+                style={styles.title}
+              >
+                <FontScaleLimit region="pinned">
+                  <Text variant="heading">{title}</Text>
+                </FontScaleLimit>
+              </View>
               <IconButton
                 icon="close"
                 label={t('common.close')}

@@ -7,25 +7,26 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsCoveredContext } from '../../hooks/useFocusProps';
 import { ScreenDimmer } from './ScreenDimmer';
 
 export const SetOpenSheetCountContext = createContext<Dispatch<
   SetStateAction<number>
 > | null>(null);
 
-/** Confines sheets to the area below the 112 banner, which a native `Modal` would cover. */
+/**
+ * Confines sheets to the area below the 112 banner, which a native `Modal` would cover.
+ * While one is open, only the sheet and the banner take focus.
+ */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  const isCovered = openSheetCount > 0;
   return (
     <View role="main" style={styles.fill}>
       <SetOpenSheetCountContext value={setOpenSheetCount}>
         <PortalProvider>
-          <View
-            aria-hidden={openSheetCount > 0}
-            collapsable={false}
-            style={styles.fill}
-          >
-            {children}
+          <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+            <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
           </View>
         </PortalProvider>
       </SetOpenSheetCountContext>

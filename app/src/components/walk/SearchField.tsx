@@ -2,6 +2,7 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@bavn/protocol';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFocusProps } from '../../hooks/useFocusProps';
 import { elevations, radii, sizes, space } from '../../theme/metrics';
 import { TextRendererContext } from '../../theme/textRenderer';
 import { fontFamilies, typeScale } from '../../theme/typeScale';
@@ -23,6 +24,7 @@ export function SearchField({ text, onChangeText, onClear }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { TextInput } = useContext(TextRendererContext);
+  const focusProps = useFocusProps();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -48,6 +50,7 @@ export function SearchField({ text, onChangeText, onClear }: Props) {
         enterKeyHint="search"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        {...focusProps}
         style={[styles.input, { color: palette.text }]}
       />
       {text !== '' && (
