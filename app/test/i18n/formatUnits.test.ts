@@ -27,18 +27,18 @@ function formatInBothLanguages(format, ...values) {
 }
 
 test.each([
-  [12.4, '12 m', '12 m'],
-  [154, '150 m', '150 m'],
-  [996, '1 km', '1 km'],
-  [1240, '1.2 km', '1,2 km'],
-  [300_400, '300 km', '300 km'],
+  [12.4, '12 m', '12\u00a0m'],
+  [154, '150 m', '150\u00a0m'],
+  [996, '1 km', '1\u00a0km'],
+  [1240, '1.2 km', '1,2\u00a0km'],
+  [300_400, '300 km', '300\u00a0km'],
 ])('a distance of %d m reads "%s" and "%s"', (distanceM, ...expected) => {
   expect(formatInBothLanguages(formatDistance, distanceM)).toEqual(expected);
 });
 
 test.each([
-  [{ northM: 283, eastM: -283 }, '400 m north-west', '400 m mod nordvest'],
-  [{ northM: 400, eastM: -5 }, '400 m north', '400 m mod nord'],
+  [{ northM: 283, eastM: -283 }, '400 m north-west', '400\u00a0m mod nordvest'],
+  [{ northM: 400, eastM: -5 }, '400 m north', '400\u00a0m mod nord'],
   [{ northM: -5 }, 'Very close to you', 'Helt tæt på dig'],
 ])('an offset of %j reads "%s" and "%s"', (offset, ...expected) => {
   const target = offsetCoordinates(ORIGIN, offset);
@@ -49,10 +49,10 @@ test.each([
 
 test.each([
   [-3000, 'just now', 'lige nu'],
-  [59_999, '59 seconds ago', 'for 59 sek. siden'],
-  [MINUTE_MS, '1 min ago', 'for 1 min. siden'],
+  [59_999, '59 seconds ago', 'for 59\u00a0sek. siden'],
+  [MINUTE_MS, '1 min ago', 'for 1\u00a0min. siden'],
   [HOUR_MS, '1 hour ago', 'for 1 time siden'],
-  [65 * MINUTE_MS, '1 h 5 min ago', 'for 1 t. 5 min. siden'],
+  [65 * MINUTE_MS, '1 h 5 min ago', 'for 1\u00a0t. 5\u00a0min. siden'],
   [41.5 * HOUR_MS, '41 hours ago', 'for 41 timer siden'],
   [100 * HOUR_MS, '4 days ago', 'for 4 dage siden'],
 ])('an age of %d ms reads "%s" and "%s"', (ageMs, ...expected) => {
@@ -62,7 +62,7 @@ test.each([
 test('an estimate rounds up to a whole minute', () => {
   expect(formatInBothLanguages(formatEstimate, 61_000)).toEqual([
     '2 min',
-    '2 min.',
+    '2\u00a0min.',
   ]);
 });
 
@@ -78,7 +78,7 @@ test('a date and time follow the language', () => {
   const localTimeMs = new Date(2027, 0, 7, 2, 14).getTime();
   expect(formatInBothLanguages(formatDate, localTimeMs, 'dateTime')).toEqual([
     '7 January 02:14',
-    '7. januar kl.\u00a002.14',
+    '7.\u00a0januar kl.\u00a002.14',
   ]);
 });
 

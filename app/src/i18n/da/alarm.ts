@@ -55,7 +55,7 @@ export const alarm: typeof en.alarm = {
     alerted: '{{count}} alarmeret',
     reached_one: 'nået frem til {{count}} telefon',
     reached_other: 'nået frem til {{count}} telefoner',
-    unlistedHelpers: '{{count}} mere er på vej, men er længere væk',
+    unlistedHelpers: 'Yderligere {{count}} er på vej, men er længere væk',
     offline:
       'Ingen forbindelse. Alarmen er stadig aktiv, men din position og listen her er måske ikke opdateret.',
     wasStopped:
@@ -66,7 +66,7 @@ export const alarm: typeof en.alarm = {
   },
   helper: {
     noPosition: 'På vej · ukendt afstand',
-    arrived: 'Melder sig fremme hos dig',
+    arrived: 'Siger, at I er sammen',
     code: 'Spørg efter koden {{code}}',
     confirm: 'Jeg er i sikkerhed hos hjælperen',
     unnamed: 'Hjælperen',
@@ -101,7 +101,7 @@ export const alarm: typeof en.alarm = {
     go: 'Jeg er på vej',
     decline: 'Kan ikke hjælpe',
     withdraw: 'Kan alligevel ikke hjælpe',
-    confirm: 'Bekræft sikker kontakt',
+    confirm: 'Meld jer i sikkerhed',
     confirmTitle: 'Er I sammen og i sikkerhed?',
     confirmMessage: 'Alarmen slutter, når I begge har bekræftet.',
     confirmAnswer: 'Ja, vi er i sikkerhed',
@@ -117,7 +117,7 @@ export const alarm: typeof en.alarm = {
         'Du har bekræftet. {{name}} skal også bekræfte, før alarmen slutter.',
       declined: 'Du er ikke på vej. Du kan stadig vælge at tage af sted.',
     },
-    unavailableTitle: 'Alarmen kan ikke længere ses',
+    unavailableTitle: 'Du kan ikke længere se alarmen',
     unavailableMessage: 'Aktive alarmer i nærheden vises under Hjem.',
   },
   end: {
@@ -134,7 +134,7 @@ export const alarm: typeof en.alarm = {
       resolved_pin:
         '{{name}} afsluttede alarmen med sin pinkode kl.\u00a0{{time}}. Du behøver ikke tage derhen.',
       resolved_contact:
-        '{{name}} og en hjælper bekræftede begge sikker kontakt kl.\u00a0{{time}}. Tak, fordi du var der.',
+        '{{name}} og en hjælper meldte sig begge i sikkerhed kl.\u00a0{{time}}. Tak, fordi du stod klar.',
       expired:
         '{{name}} afsluttede aldrig alarmen, og den udløb kl.\u00a0{{time}}. Ring 112, hvis du er bekymret.',
     },

@@ -35,7 +35,7 @@ export const billing: typeof en.billing = {
   },
   sosBlocked: {
     title: 'Ring 112, hvis du er i fare',
-    detail: 'Uden abonnement alarmerer SOS ingen',
+    detail: 'Uden abonnement får ingen din alarm',
   },
   included: {
     alarm: 'SOS til medlemmer i nærheden og din kreds',
@@ -58,12 +58,12 @@ export const billing: typeof en.billing = {
     resume: 'Genoptag i {{storeName}}',
   },
   storeUnreachable:
-    'Der er ingen forbindelse til butikken, så priserne kan ikke vises. Tjek dit netværk, og prøv igen.',
+    'Der er ingen forbindelse til butikken, så priserne kan ikke vises. Tjek, at du er online, og prøv igen.',
   failure: {
     storeFailed:
-      'Butikken afviste eller svarede ikke. Dit abonnement er uændret. Tjek netværk og betalingsmetode, og prøv igen.',
+      'Butikken afviste købet eller svarede ikke. Dit abonnement er uændret. Tjek din forbindelse og betalingsmetode, og prøv igen.',
     notFound:
-      'Butikken har intet løbende Bavn-abonnement for kontoen på denne telefon.',
+      'Butikken har intet aktivt Bavn-abonnement for kontoen på denne telefon.',
     invalid:
       'Butikken bekræftede ikke købet. Har du betalt, så skriv til os under “Meld et problem” i Indstillinger.',
     inUse:

@@ -71,7 +71,7 @@ export const circle: typeof en.circle = {
     ownCode: 'Det er din egen kode. Tast den andens kode.',
     linkExists:
       'Personen er allerede i din kreds eller har fået din anmodning.',
-    full: 'Der kan højst være {{limit}} i en kreds. Fjern en først.',
+    full: 'Der kan højst være {{limit}} personer i en kreds. Fjern en for at få plads.',
     rateLimited: 'For mange forsøg. Prøv igen om en time.',
     walkActive: 'Du kan ikke fjerne nogen under din tur. Afslut den først.',
   },

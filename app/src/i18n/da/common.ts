@@ -23,8 +23,7 @@ export const common: typeof en.common = {
     settings: 'Indstillinger',
   },
   failure: {
-    network:
-      'Der er ingen forbindelse til Bavn. Tjek dit netværk, og prøv igen.',
+    network: 'Ingen forbindelse til Bavn. Tjek, at du er online, og prøv igen.',
     rateLimited: 'For mange forsøg. Vent lidt, og prøv igen.',
     unknown: 'Det lykkedes ikke. Prøv igen senere.',
   },

@@ -7,7 +7,7 @@ export const discreet: typeof en.discreet = {
   off: 'Fra',
   badge: 'Diskret',
   message:
-    'Til når du gemmer dig. Under din alarm taler Bavn ikke og spiller ingen lyde, og skærmen er dæmpet. Selve alarmen er den samme. Notifikationer om din egen tur er også lydløse.',
+    'Til situationer, hvor du gemmer dig. Under din alarm er Bavn lydløs, og skærmen er dæmpet. Selve alarmen er den samme. Notifikationer om din egen tur er også lydløse.',
   patterns: {
     title: 'Tryk for at mærke vibrationerne',
     sent: { title: 'Alarmen er sendt', detail: 'Én lang' },

@@ -13,7 +13,7 @@ export const duress: typeof en.duress = {
     hold: 'Eller hold SOS nede for at se den igen, og afslut som normalt. Er pinkoden skiftet imens, er det den eneste måde.',
   },
   limits: {
-    title: 'Det kan stadig ses',
+    title: 'Det kan andre stadig se',
     indicators:
       'Telefonens egne symboler for mikrofon og placering, og på Android Bavns faste notifikation.',
     otherActions:
@@ -43,8 +43,8 @@ export const duress: typeof en.duress = {
   warning: {
     title: '{{name}} bliver måske truet',
     notification:
-      'Alarmen er stadig aktiv. Ring eller skriv ikke til personen. Ring 112.',
+      'Alarmen er stadig aktiv. Du må ikke ringe eller skrive til personen. Ring 112.',
     message:
-      'Nødkoden er brugt til at skjule alarmen på telefonen. Ring eller skriv ikke til personen. Ring 112.',
+      'Nødkoden er brugt til at skjule alarmen på telefonen. Du må ikke ringe eller skrive til personen. Ring 112.',
   },
 };

@@ -17,14 +17,14 @@ export const history: typeof en.history = {
     message:
       'En alarm vises her, når den er slut, og kun for den, der slog alarm.',
   },
-  whatHappened: 'Det skete der',
+  whatHappened: 'Forløb',
   events: {
     raised: 'Du slog alarm',
     alerted: '{{count}} alarmeret',
     nobodyAlerted: 'ingen alarmeret',
     going: '{{name}} tog af sted',
     distance: '{{distance}} væk',
-    arrived: '{{name}} bekræftede kontakt',
+    arrived: '{{name}} bekræftede, at I var sammen',
   },
   outcomes: {
     resolved_pin: {

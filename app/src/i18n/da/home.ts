@@ -14,7 +14,7 @@ export const home: typeof en.home = {
     withCircle: 'Alarmerer folk nær dig og {{count}} i din kreds',
     emptyCircle: 'Alarmerer folk i nærheden',
     circleOnly: 'Alarmerer kun din kreds',
-    nobody: 'Alarmerer ingen uden din position',
+    nobody: 'Uden placering får ingen din alarm',
   },
   alarmCard: {
     title: '{{name}} har brug for hjælp',

@@ -35,7 +35,7 @@ export const join: typeof en.join = {
       'MitID kunne ikke bekræfte dig. Prøv igen med din MitID-app eller kodeviser.',
     unreachable: 'MitID svarede ikke. Prøv igen om lidt.',
     expired: 'Det tog for lang tid. Prøv igen.',
-    network: 'Intet svar. Tjek dit netværk, og prøv igen.',
+    network: 'Intet svar. Tjek, at du er online, og prøv igen.',
     mismatch: 'Det MitID hører ikke til denne konto. Prøv igen med dit eget.',
     unknown: 'Du blev ikke logget ind. Prøv igen.',
   },

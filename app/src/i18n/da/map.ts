@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const map: typeof en.map = {
   recenter: 'Centrér kortet',
   openInMaps: 'Åbn i kort',
-  openFailed: 'Der kunne ikke åbnes en kortapp.',
+  openFailed: 'Bavn kunne ikke åbne en kortapp.',
   noPosition: 'Ingen position endnu',
   veryClose: 'Helt tæt på dig',
   nearPlace: 'Ved {{place}}',

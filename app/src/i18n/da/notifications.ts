@@ -20,7 +20,7 @@ export const notifications: typeof en.notifications = {
     },
     resolved_contact: {
       title: '{{name}} er sammen med en hjælper',
-      body: 'Begge har bekræftet sikker kontakt. Alarmen er afsluttet.',
+      body: 'De har begge meldt sig i sikkerhed. Alarmen er afsluttet.',
     },
     expired: {
       title: '{{name}} er ikke meldt i sikkerhed',

@@ -4,7 +4,7 @@ export const permissions: typeof en.permissions = {
   title: 'Tilladelser',
   setupTitle: 'Giv Bavn lov til at hjælpe',
   recordingNote: 'Kun du kan åbne dine optagelser.\nDe slettes efter 48 timer.',
-  checkFailed: 'Bavn kunne ikke læse sine tilladelser.',
+  checkFailed: 'Bavn kunne ikke tjekke tilladelserne.',
   allow: 'Tillad',
   openSettings: 'Åbn telefonens indstillinger',
   granted: 'Tilladt',
@@ -24,7 +24,7 @@ export const permissions: typeof en.permissions = {
     notifications: 'Hør, når nogen har brug for dig',
     microphone: 'Optag lyd under din alarm',
     camera: 'Optag video under din alarm',
-    unrestrictedBattery: 'Lad Bavn køre i lommen',
+    unrestrictedBattery: 'Lad Bavn køre i baggrunden',
   },
   limits: {
     location:

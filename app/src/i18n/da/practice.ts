@@ -9,7 +9,7 @@ export const practice: typeof en.practice = {
     close: 'Luk øvelsen',
   },
   button: {
-    label: 'Øve-SOS',
+    label: 'SOS-øvelse',
     caption: 'Øvelse',
     hint: 'Starter en øvelse efter 3 sekunder. Ingen får besked',
     stop: 'Stop øvelsens nedtælling',
@@ -18,7 +18,7 @@ export const practice: typeof en.practice = {
   closesByItself:
     'Øvelsen lukker af sig selv. Brug for hjælp nu? Luk den, og hold den røde SOS nede.',
   alarm: {
-    title: 'Det sker nu ved en rigtig alarm',
+    title: 'Sådan foregår en rigtig alarm',
     alerted: 'Din kreds og medlemmer i nærheden får din position.',
     recorded: 'Din telefon optager lyd og video.',
     helpers: 'Du kan se, hvem der er på vej.',

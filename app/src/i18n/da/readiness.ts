@@ -7,7 +7,7 @@ export const readiness: typeof en.readiness = {
     detail: 'Du får alarmer inden for {{radius}}',
     emptyCircleDetail: 'Du er klar, men kun medlemmer i nærheden får din alarm',
   },
-  sections: { issues: 'Kræver et kig', passed: 'I orden' },
+  sections: { issues: 'Det bør du tjekke', passed: 'I orden' },
   limits:
     'Bavn kan ikke se, om din telefon er på lydløs, eller om der er medlemmer i nærheden.',
   issues: {
@@ -17,11 +17,11 @@ export const readiness: typeof en.readiness = {
     },
     offline: {
       title: 'Ingen forbindelse',
-      detail: 'Alarmer når måske ikke frem. Ring 112, hvis du er i fare.',
+      detail: 'Alarmer når måske ikke frem. Ring\u00a0112, hvis du er i fare.',
     },
     subscriptionExpired: {
       title: 'Du mangler abonnement',
-      detail: 'Du kan stadig hjælpe andre. Ring 112, hvis du er i fare.',
+      detail: 'Du kan stadig hjælpe andre. Ring\u00a0112, hvis du er i fare.',
     },
     preciseLocation: {
       title: 'Din position er omtrentlig',
@@ -50,7 +50,7 @@ export const readiness: typeof en.readiness = {
     },
     connecting: {
       title: 'Opretter forbindelse',
-      detail: 'Tjekker for alarmer i nærheden',
+      detail: 'Ser efter alarmer i nærheden',
     },
     locating: { title: 'Finder din position', detail: 'SOS virker imens' },
     suspended: {
@@ -88,7 +88,7 @@ export const readiness: typeof en.readiness = {
     subscription: 'Du har adgang til SOS',
     position: 'Nøjagtig og aktuel position',
     notifications: 'Notifikationer er tilladt',
-    background: 'Bavn må køre i lommen',
+    background: 'Bavn må køre i baggrunden',
     recording: 'Lyd og video er tilladt',
     circle: '{{contactCount}} i din kreds',
     nearby: 'Alarmer i nærheden er slået til',

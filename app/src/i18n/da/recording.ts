@@ -21,13 +21,13 @@ export const recording: typeof en.recording = {
     pause: 'Sæt optagelsen på pause',
     enlarge: 'Gør billedet større',
     shrink: 'Gør billedet mindre',
-    position: 'Sted i optagelsen',
+    position: 'Tidspunkt i optagelsen',
     positionValue: '{{position}} af {{duration}}',
     audioOnly: 'Kun lyd',
     videoOnly: 'Ingen lyd',
     gaps_one: '1 hul i optagelsen · {{duration}}',
     gaps_other: '{{count}} huller i optagelsen · {{duration}}',
-    failed: 'Denne del kunne ikke afspilles. Tjek dit netværk.',
+    failed: 'Denne del kunne ikke afspilles. Tjek, at du er online.',
     skip: 'Spring over',
   },
   deletion: {
@@ -47,7 +47,7 @@ export const recording: typeof en.recording = {
     progress: '{{percent}} % · hold Bavn åben',
     cancel: 'Afbryd kopieringen',
     failed:
-      'Kopien kunne ikke laves. Tjek, at der er plads på telefonen, og prøv igen.',
+      'Kopien kunne ikke oprettes. Tjek, at der er plads på telefonen, og prøv igen.',
   },
   unsent: {
     explanation:

@@ -68,7 +68,7 @@ export const settings: typeof en.settings = {
     pinMessage: 'Din konto og alle dine data slettes for altid.',
     submit: 'Slet min konto',
     offline:
-      'Bavn svarede ikke, så sletningen er ikke bekræftet. Tjek dit netværk, og prøv igen.',
+      'Bavn svarede ikke, så sletningen er ikke bekræftet. Tjek, at du er online, og prøv igen.',
   },
   report: {
     title: 'Meld et problem',

@@ -3,6 +3,7 @@ import type { en } from '../en';
 export const walk: typeof en.walk = {
   mapPin: 'Punkt på kortet',
   expectedAt: 'Ventes kl.\u00a0{{time}}',
+  expectedOn: 'Var ventet {{time}}',
   followerCount: '{{count}} i din kreds',
   nobodyFollows: {
     title: 'Ingen følger denne tur',
@@ -18,7 +19,7 @@ export const walk: typeof en.walk = {
   },
   tile: {
     emptyCircleDetail: 'Ingen følger med',
-    startDetail: 'Kredsen følger med',
+    startDetail: 'Kredsen ser med',
     nameAndOthers: '{{name}} +{{count}}',
   },
   search: {
@@ -50,7 +51,7 @@ export const walk: typeof en.walk = {
       'Det tager over 12 timer til fods. Vælg et sted tættere på, eller ret tiden.',
     followers: '{{names}} kan følge med',
     start: 'Start',
-    notStarted: 'Starten er ikke bekræftet',
+    notStarted: 'Turen er måske ikke startet',
   },
   times: {
     title: 'Tid og buffer',
@@ -74,7 +75,7 @@ export const walk: typeof en.walk = {
     positionStale: 'Position senest sendt {{age}}',
     noPositionSent: 'Der er ikke sendt en position endnu',
     overdue:
-      'Du er forsinket, og Bavn har sendt besked til din kreds. Læg tid til, eller afslut turen, hvis du er okay.',
+      'Du er forsinket, og Bavn har sendt besked til din kreds. Forlæng eller afslut turen, hvis du er okay.',
     overdueAlone: 'Du er forsinket. Din kreds er tom, så ingen får besked.',
     offline:
       'Ingen forbindelse. Turen er stadig i gang, og dine positioner sendes, når du er online igen.',
@@ -90,7 +91,7 @@ export const walk: typeof en.walk = {
     },
     extend: {
       message: 'Så går der længere tid, før du er forsinket.',
-      submit: 'Læg {{minutes}} minutter til',
+      submit: 'Forlæng med {{minutes}} minutter',
     },
   },
   follow: {
@@ -153,10 +154,10 @@ export const walk: typeof en.walk = {
     },
     ownOverdue: {
       title: 'Du er forsinket',
-      body: 'Åbn Bavn for at lægge tid til eller afslutte turen.',
+      body: 'Åbn Bavn for at forlænge eller afslutte turen.',
     },
     extended: {
-      title: '{{name}} har lagt tid til',
+      title: '{{name}} har forlænget turen',
       body: 'Pinkoden blev tastet kl.\u00a0{{time}}, og turen er ikke længere forsinket.',
     },
     contactLost: {

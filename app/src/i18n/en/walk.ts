@@ -1,6 +1,7 @@
 export const walk = {
   mapPin: 'Pin on the map',
   expectedAt: 'Expected {{time}}',
+  expectedOn: 'Was expected {{time}}',
   followerCount: '{{count}} in your circle',
   nobodyFollows: {
     title: 'Nobody follows this walk',
