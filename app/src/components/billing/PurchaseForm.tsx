@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { billingApi } from '../../api/billingApi';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import {
   type PurchaseCommand,
   type PurchaseOutcome,
@@ -10,20 +11,27 @@ import {
   restorePurchase,
 } from '../../services/billing/purchases';
 import { useAppDispatch } from '../../store/hooks';
-import { space } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { QueryStatus } from '../common/QueryStatus';
 import { RadioCard } from '../common/RadioCard';
+import { Screen } from '../layout/Screen';
 import { PurchaseTerms } from './PurchaseTerms';
 
 type Action = 'purchase' | 'restore';
 type PurchaseFailure = Exclude<PurchaseOutcome, 'subscribed' | 'dismissed'>;
 
-/** The store's plans, with purchase and restore. A success changes the member in the session. */
-export function PurchaseForm() {
+interface Props {
+  header: ReactNode;
+  /** Shown above the plans. */
+  children: ReactNode;
+}
+
+/** A whole screen: the store's plans, with purchase and restore. A success changes the member in the session. */
+export function PurchaseForm({ header, children }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompactScreen();
   const offersQuery = billingApi.useGetPlanOffersQuery();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
   const [pendingAction, setPendingAction] = useState<Action | null>(null);
@@ -73,36 +81,47 @@ export function PurchaseForm() {
     );
   }
 
+  const restoreButton = (
+    <Button
+      variant="outlined"
+      label={t('billing.restore')}
+      busy={pendingAction === 'restore'}
+      disabled={pendingAction === 'purchase'}
+      onPress={() => void runAction('restore', restorePurchase())}
+    />
+  );
+  // A short screen pins only one button.
+  const isRestorePinned = !isCompact || !selectedPlan;
   return (
-    <>
+    <Screen
+      header={header}
+      footer={
+        <>
+          {failure && (
+            <Callout announced message={t(`billing.failure.${failure}`)} />
+          )}
+          {selectedPlan && (
+            <Button
+              label={t('billing.subscribe')}
+              busy={pendingAction === 'purchase'}
+              disabled={pendingAction === 'restore'}
+              onPress={() =>
+                void runAction('purchase', purchasePlan(selectedPlan))
+              }
+            />
+          )}
+          {isRestorePinned && restoreButton}
+        </>
+      }
+    >
+      {children}
       {renderOffers()}
-      <View style={styles.actions}>
+      <View style={styles.terms}>
         <PurchaseTerms />
-        {failure && (
-          <Callout announced message={t(`billing.failure.${failure}`)} />
-        )}
-        {selectedPlan && (
-          <Button
-            label={t('billing.subscribe')}
-            busy={pendingAction === 'purchase'}
-            disabled={pendingAction === 'restore'}
-            onPress={() =>
-              void runAction('purchase', purchasePlan(selectedPlan))
-            }
-          />
-        )}
-        <Button
-          variant="outlined"
-          label={t('billing.restore')}
-          busy={pendingAction === 'restore'}
-          disabled={pendingAction === 'purchase'}
-          onPress={() => void runAction('restore', restorePurchase())}
-        />
       </View>
-    </>
+      {!isRestorePinned && restoreButton}
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { marginTop: 'auto', gap: space.md },
-});
+const styles = StyleSheet.create({ terms: { marginTop: 'auto' } });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmergencyCallCard } from '../../components/billing/EmergencyCallCard';
 import { PurchaseForm } from '../../components/billing/PurchaseForm';
 import { Text } from '../../components/common/Text';
-import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRefreshedMember } from '../../hooks/useRefreshedMember';
@@ -31,13 +30,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   }, [hasAccess, isFocused, navigation]);
 
   return (
-    <Screen header={<TitleBar dismissal="close" />}>
+    <PurchaseForm header={<TitleBar dismissal="close" />}>
       <EmergencyCallCard isAfterSos={route.params?.isAfterSos ?? false} />
       <Text role="heading" variant="title">
         {t(plan ? 'billing.paywall.planEnded' : 'billing.paywall.trialEnded')}
       </Text>
       <Text variant="detail">{t('billing.status.expired')}</Text>
-      <PurchaseForm />
-    </Screen>
+    </PurchaseForm>
   );
 }

@@ -2,6 +2,7 @@ import type { Member } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
 import { PaidPlanDetails } from '../../components/billing/PaidPlanDetails';
 import { PurchaseForm } from '../../components/billing/PurchaseForm';
+import { StoreLinkButton } from '../../components/billing/StoreLinkButton';
 import { IconTile } from '../../components/common/IconTile';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
@@ -28,7 +29,8 @@ function SubscriptionDetails({ member }: { member: Member }) {
   const isRenewalDue =
     status === 'active' && entitlement.remainingDayCount <= 0;
   useAnnouncement(title);
-  return (
+  const header = <TitleBar title={t('billing.title')} />;
+  const summary = (
     <>
       <IconTile hero icon={icon} tone={needsAttention ? 'caution' : tone} />
       <Text role="heading" variant="title" centered>
@@ -39,21 +41,24 @@ function SubscriptionDetails({ member }: { member: Member }) {
           date: formatDate(t, periodEndMs, 'dateWithYear'),
         })}
       </Text>
-      {status === 'trial' || status === 'expired' ? (
-        <PurchaseForm />
-      ) : (
-        <PaidPlanDetails willRenew={status === 'active'} />
-      )}
     </>
+  );
+  return status === 'trial' || status === 'expired' ? (
+    <PurchaseForm header={header}>{summary}</PurchaseForm>
+  ) : (
+    <Screen
+      header={header}
+      footer={
+        <StoreLinkButton action={status === 'active' ? 'cancel' : 'resume'} />
+      }
+    >
+      {summary}
+      <PaidPlanDetails />
+    </Screen>
   );
 }
 
 export function SubscriptionScreen() {
-  const { t } = useTranslation();
   const member = useRefreshedMember();
-  return (
-    <Screen header={<TitleBar title={t('billing.title')} />}>
-      {member && <SubscriptionDetails member={member} />}
-    </Screen>
-  );
+  return member && <SubscriptionDetails member={member} />;
 }
