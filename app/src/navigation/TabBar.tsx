@@ -60,6 +60,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row', paddingHorizontal: space.xs, borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
 });

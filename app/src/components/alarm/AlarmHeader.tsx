@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     backgroundColor: brandColors.sos,
   },
-  discreet: { backgroundColor: brandColors.banner },
+  discreet: { paddingRight: space.lg, backgroundColor: brandColors.banner },
   texts: { flex: 1, gap: 2 },
 });

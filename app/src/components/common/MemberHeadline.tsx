@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  fill: { flex: 1 },
+  // A long status wraps below the name, which it would otherwise squeeze.
+  fill: { flexGrow: 1, flexBasis: 160 },
   fullWidth: { width: '100%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { space } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import type { IconName } from './Icon';
@@ -17,8 +18,9 @@ interface Props {
 
 /** A centered empty, error or result state that fills the free space. */
 export function StatusMessage({ icon, tone, title, message, children }: Props) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasLargeText && styles.fullWidth]}>
       <IconTile hero icon={icon} tone={tone} />
       <Text role="heading" variant="heading" centered>
         {title}
@@ -38,4 +40,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
+  fullWidth: { paddingHorizontal: 0 },
 });

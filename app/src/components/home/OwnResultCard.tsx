@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { formatShortName } from '../../i18n/formatName';
 import { useAppDispatch } from '../../store/hooks';
 import { sosResultDismissed } from '../../store/slices/sosSlice';
 import type { SosResult } from '../../store/slices/sosState';
@@ -25,7 +26,7 @@ export function OwnResultCard({ result, isNarrow, onPress }: Props) {
       title={title}
       detail={
         helperName
-          ? t('home.result.safeWith', { name: helperName })
+          ? t('home.result.safeWith', { name: formatShortName(t, helperName) })
           : t(`home.result.${result.state}`)
       }
       wrappingText="detail"

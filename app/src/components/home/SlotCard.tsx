@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   },
   action: { justifyContent: 'center', paddingRight: space.md },
   besideDismiss: { paddingRight: 0 },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: space.xs },
 });

@@ -1,5 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  type RequestFailure,
+  toRequestFailure,
+} from '../../api/requestFailure';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   formatNewPinFailure,
@@ -23,28 +27,30 @@ export function NewPinForm({ header, kind, onSaved }: Props) {
   const [chosenPin, setChosenPin] = useState<string | null>(null);
   const [pin, setPin] = useState('');
   const [isSaving, setIsSaving] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<RequestFailure | 'mismatch' | null>(
+    null,
+  );
   useAnnouncement(chosenPin === null ? null : t('pin.repeat.title'));
 
   function startStep(nextChosenPin: string | null): void {
     setChosenPin(nextChosenPin);
     setPin('');
-    setErrorMessage(null);
+    setFailure(null);
   }
 
   async function confirmPin(): Promise<void> {
     if (pin !== chosenPin) {
       startStep(null);
-      setErrorMessage(t('pin.repeat.mismatch'));
+      setFailure('mismatch');
       return;
     }
-    setErrorMessage(null);
+    setFailure(null);
     setIsSaving(true);
     try {
       await dispatch(kind === 'duress' ? saveDuressPin(pin) : savePin(pin));
       onSaved?.();
     } catch (error) {
-      setErrorMessage(formatNewPinFailure(t, kind, error));
+      setFailure(toRequestFailure(error));
       setIsSaving(false);
     }
   }
@@ -75,8 +81,15 @@ export function NewPinForm({ header, kind, onSaved }: Props) {
       {...stepProps}
       header={header}
       notice={
-        errorMessage === null ? null : (
-          <Callout announced message={errorMessage} />
+        failure && (
+          <Callout
+            announced
+            message={
+              failure === 'mismatch'
+                ? t('pin.repeat.mismatch')
+                : formatNewPinFailure(t, kind, failure)
+            }
+          />
         )
       }
       pin={pin}

@@ -18,6 +18,7 @@ import { Keypad, type KeypadAction } from './Keypad';
 import { PinDots } from './PinDots';
 
 /** Window heights from which each part fits. */
+const MIN_HEIGHT_FOR_TITLE_AND_NOTICE = 500;
 const MIN_HEIGHT_FOR_LARGE_KEYS = 720;
 const MIN_HEIGHT_FOR_ICON = 800;
 const LARGE_KEY_HEIGHT = 60;
@@ -57,6 +58,11 @@ export function PinForm({
   const fontScale = useFontScale();
   const hasLargeKeys = height >= MIN_HEIGHT_FOR_LARGE_KEYS;
   const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
+  // Where both do not fit, the notice is the heading.
+  const hasTitle =
+    !notice ||
+    hasLargeKeys ||
+    height / fontScale >= MIN_HEIGHT_FOR_TITLE_AND_NOTICE;
 
   function changePin(nextPin: string): void {
     if (!busy && nextPin.length <= MAX_PIN_LENGTH) {
@@ -75,14 +81,19 @@ export function PinForm({
         {header}
         <ScrollView style={styles.texts} contentContainerStyle={styles.content}>
           {hasIcon && <IconTile hero icon="lock" />}
-          <Text
-            role="heading"
-            variant={hasLargeKeys ? 'title' : 'heading'}
-            centered
+          {hasTitle && (
+            <Text
+              role="heading"
+              variant={hasLargeKeys ? 'title' : 'heading'}
+              centered
+            >
+              {title}
+            </Text>
+          )}
+          <View
+            role={hasTitle ? undefined : 'heading'}
+            style={hasLargeKeys && styles.message}
           >
-            {title}
-          </Text>
-          <View style={hasLargeKeys && styles.message}>
             {notice ?? (
               <Text variant="detail" centered>
                 {message}

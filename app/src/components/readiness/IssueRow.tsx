@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useIssueAction } from '../../hooks/useIssueAction';
 import type { ReadinessIssue } from '../../services/readiness/assessReadiness';
+import { useHasLargeText } from '../../theme/fontScaleLimits';
 import { sizes, space } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
@@ -15,6 +16,7 @@ interface Props {
 
 export function IssueRow({ issue, title, detail }: Props) {
   const action = useIssueAction(issue);
+  const hasIcon = !useHasLargeText();
   return (
     <View>
       <ListRow
@@ -28,7 +30,7 @@ export function IssueRow({ issue, title, detail }: Props) {
           variant="tonal"
           size="small"
           accessibilityLabel={`${action.label}: ${title}`}
-          style={styles.action}
+          style={[styles.action, hasIcon && styles.indented]}
         />
       )}
     </View>
@@ -36,9 +38,6 @@ export function IssueRow({ issue, title, detail }: Props) {
 }
 
 const styles = StyleSheet.create({
-  action: {
-    marginLeft: space.lg + sizes.tile + space.md,
-    marginRight: space.lg,
-    marginBottom: space.md,
-  },
+  action: { marginHorizontal: space.lg, marginBottom: space.md },
+  indented: { marginLeft: space.lg + sizes.tile + space.md },
 });

@@ -1,6 +1,7 @@
 import type { Block, BlockCandidate, BlockList } from '@bavn/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { formatName } from '../../i18n/formatName';
 import { formatDate } from '../../i18n/formatTime';
 import { MemberRow } from '../circle/MemberRow';
@@ -14,13 +15,16 @@ import { Text } from '../common/Text';
 function BlockRow({ block: { id, member, createdAt } }: { block: Block }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactScreen();
   const name = member
     ? formatName(t, member.displayName)
     : t('safety.blocks.deletedAccount');
   return (
     <ListRow
       leading={
-        <Avatar displayName={member?.displayName ?? null} tone="neutral" />
+        isCompact ? undefined : (
+          <Avatar displayName={member?.displayName ?? null} tone="neutral" />
+        )
       }
       title={name}
       detail={t(`safety.blocks.${member ? 'since' : 'deletedDetail'}`, {

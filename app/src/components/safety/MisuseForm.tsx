@@ -12,6 +12,7 @@ import { formatName } from '../../i18n/formatName';
 import { formatSafetyFailure } from '../../i18n/formatSafetyFailure';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
+import { DoneButton } from '../common/DoneButton';
 import { RadioCard } from '../common/RadioCard';
 import { Section } from '../common/Section';
 import { StatusMessage } from '../common/StatusMessage';
@@ -54,10 +55,7 @@ export function MisuseForm({ alarmId, reportedRole, members }: Props) {
               label={t('safety.misuse.blockToo')}
               onPress={openBlockScreen}
             />
-            <Button
-              label={t('common.done')}
-              onPress={() => navigation.goBack()}
-            />
+            <DoneButton />
           </>
         }
       >

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Button } from '../common/Button';
+import { DoneButton } from '../common/DoneButton';
 import { StatusMessage } from '../common/StatusMessage';
 import { Screen } from '../layout/Screen';
 
@@ -12,15 +10,9 @@ export function SuccessScreen({
   title: string;
   message: string;
 }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   useAnnouncement(title);
   return (
-    <Screen
-      footer={
-        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-      }
-    >
+    <Screen footer={<DoneButton />}>
       <StatusMessage icon="check" tone="safe" title={title} message={message} />
     </Screen>
   );

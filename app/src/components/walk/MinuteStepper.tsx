@@ -45,7 +45,7 @@ export function MinuteStepper({
       accessory={
         <View style={styles.buttons}>
           <IconButton
-            icon="remove-circle-outline"
+            icon="remove-circle"
             color={action}
             label={t('walk.times.decrease', { label, minutes: STEP_MIN })}
             onPress={() => addMinutes(-STEP_MIN)}

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { DoneButton } from '../../components/common/DoneButton';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
@@ -47,9 +48,13 @@ export function AlarmDetailScreen({
   if (alarm) {
     return <ReceivedAlarmView alarm={alarm} />;
   }
+  const isUnavailable = query.error?.code === 'not_found' || query.isSuccess;
   return (
-    <Screen header={<TitleBar title={t('alarm.detail.title')} />}>
-      {query.error?.code === 'not_found' || query.isSuccess ? (
+    <Screen
+      header={<TitleBar title={t('alarm.detail.title')} />}
+      footer={isUnavailable && <DoneButton />}
+    >
+      {isUnavailable ? (
         <StatusMessage
           icon="notifications-off"
           tone="neutral"

@@ -1,7 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
+import { DoneButton } from '../../components/common/DoneButton';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
@@ -16,7 +16,6 @@ import { ExpiredAlarmView } from './ExpiredAlarmView';
 export function EndedAlarmView({ alarm }: { alarm: EndedAlarm }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const isForeground = useAppSelector(state => state.device.isForeground);
   const isVisible = useIsFocused() && isForeground;
   const message = t(`alarm.end.messages.${alarm.state}`, {
@@ -35,12 +34,7 @@ export function EndedAlarmView({ alarm }: { alarm: EndedAlarm }) {
     return <ExpiredAlarmView alarm={alarm} message={message} />;
   }
   return (
-    <Screen
-      header={<TitleBar />}
-      footer={
-        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-      }
-    >
+    <Screen header={<TitleBar />} footer={<DoneButton />}>
       <StatusMessage
         icon="check"
         tone="safe"

@@ -108,6 +108,6 @@ export function ReceivedAlarmView({ alarm }: { alarm: AlarmSummary }) {
 }
 
 const styles = StyleSheet.create({
-  advice: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  advice: { flexDirection: 'row', gap: space.md },
   adviceText: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useGetAlarmHistoryQuery } from '../../api/historyApi';
 import { useGetChunksQuery } from '../../api/recordingsApi';
 import { toRequestFailure } from '../../api/requestFailure';
 import { Callout } from '../../components/common/Callout';
+import { DoneButton } from '../../components/common/DoneButton';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { AlarmEvents } from '../../components/history/AlarmEvents';
@@ -103,9 +104,13 @@ export function AlarmHistoryScreen({ route }: ScreenProps<'AlarmHistory'>) {
     isFetching: alarmQuery.isFetching || chunksQuery.isFetching,
     refetch: () => Promise.all([alarmQuery.refetch(), chunksQuery.refetch()]),
   };
+  const isUnavailable = toRequestFailure(query.error).code === 'not_found';
   return (
-    <Screen header={<TitleBar title={t('history.alarm')} />}>
-      {toRequestFailure(query.error).code === 'not_found' ? (
+    <Screen
+      header={<TitleBar title={t('history.alarm')} />}
+      footer={isUnavailable && <DoneButton />}
+    >
+      {isUnavailable ? (
         <StatusMessage
           icon="history"
           title={t('history.unavailable.title')}

@@ -4,6 +4,7 @@ import { safetyApi } from '../../api/safetyApi';
 import { sendRequest } from '../../api/sendRequest';
 import { MemberRow } from '../../components/circle/MemberRow';
 import { Button } from '../../components/common/Button';
+import { DoneButton } from '../../components/common/DoneButton';
 import { ListGroup } from '../../components/common/ListGroup';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
@@ -17,7 +18,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 
 export function BlockMemberScreen({
-  navigation,
   route,
 }: ScreenProps<'BlockMember' | 'BlockHelper'>) {
   const { member } = route.params;
@@ -52,15 +52,7 @@ export function BlockMemberScreen({
   }
   if (step === 'done') {
     return (
-      <Screen
-        header={<TitleBar />}
-        footer={
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        }
-      >
+      <Screen header={<TitleBar />} footer={<DoneButton />}>
         <StatusMessage
           icon="block"
           tone="safe"

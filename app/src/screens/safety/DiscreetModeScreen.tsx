@@ -63,4 +63,6 @@ export function DiscreetModeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingTop: space.sm },
+});

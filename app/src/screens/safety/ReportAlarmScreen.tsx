@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetAlarmHelpersQuery } from '../../api/safetyApi';
+import { DoneButton } from '../../components/common/DoneButton';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
@@ -17,7 +18,10 @@ function HelperReport({ alarmId }: { alarmId: string }) {
     );
   }
   return (
-    <Screen header={<TitleBar title={t('safety.misuse.title')} />}>
+    <Screen
+      header={<TitleBar title={t('safety.misuse.title')} />}
+      footer={helpers && <DoneButton />}
+    >
       {helpers ? (
         <StatusMessage
           icon="person-off"

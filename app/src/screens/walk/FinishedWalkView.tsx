@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
+import { DoneButton } from '../../components/common/DoneButton';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { MapSheetScreen } from '../../components/layout/MapSheetScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -20,7 +19,6 @@ export function FinishedWalkView({
   endedAt: string;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { title, body } = formatWalkResult(t, { ...walk, endedAt });
   useAnnouncement(title);
 
@@ -31,9 +29,7 @@ export function FinishedWalkView({
       })}
     />
   );
-  const footer = (
-    <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-  );
+  const footer = <DoneButton />;
   const hasArrived = walk.state === 'arrived';
   const result = (
     <StatusMessage

@@ -13,7 +13,7 @@ import { TrailMap } from '../../components/walk/TrailMap';
 import { WalkerFacts } from '../../components/walk/WalkerFacts';
 import { TONE_BY_WALK_STATUS } from '../../components/walk/walkStatusTones';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatDate } from '../../i18n/formatTime';
+import { formatClockTime, formatDate } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectWalkerAlarmId,
@@ -55,13 +55,11 @@ export function FollowedWalkView({ walk }: { walk: WalkSummary }) {
         status={<Pill tone={tone} label={statusLabel} />}
       >
         <Text variant="detail">
-          {t('walk.expectedAt', {
-            time: formatDate(
-              t,
-              walk.etaAt,
-              walk.endedAt ? 'dateTime' : 'clockTime',
-            ),
-          })}
+          {walk.endedAt
+            ? t('walk.expectedOn', {
+                time: formatDate(t, walk.etaAt, 'dateTime'),
+              })
+            : t('walk.expectedAt', { time: formatClockTime(t, walk.etaAt) })}
         </Text>
       </MemberHeadline>
       <OfflineCallout message={t('walk.follow.offline')} />

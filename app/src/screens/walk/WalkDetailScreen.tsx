@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { DoneButton } from '../../components/common/DoneButton';
 import { QueryStatus } from '../../components/common/QueryStatus';
 import { StatusMessage } from '../../components/common/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
@@ -45,7 +46,10 @@ export function WalkDetailScreen({
     return <WalkView walk={walk} />;
   }
   return (
-    <Screen header={<TitleBar title={t('walk.follow.title')} />}>
+    <Screen
+      header={<TitleBar title={t('walk.follow.title')} />}
+      footer={query.isSuccess && <DoneButton />}
+    >
       {query.isSuccess ? (
         <StatusMessage
           icon="visibility-off"
