@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@bavn/protocol';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@bavn/protocol';
 import { test } from '../support/fixtures';
 import {
   closeSheet,
@@ -53,10 +53,18 @@ test('an alarm that ends by PIN, and its history', async ({
   await phone.setConnectivity('flightMode');
   await checkScene(phone, 'alarm-offline', { text: 'No connection', action });
 
-  await phone.setConnectivity('online');
   await phone.tapButton(action);
   await checkScene(phone, 'alarm-pin', { action: 'End the alarm' });
 
+  await submitPin(phone, '1234', 'End the alarm');
+  await checkScene(phone, 'pin-offline', {
+    text: 'Try again shortly',
+    action: 'End the alarm',
+  });
+
+  await phone.setConnectivity('online');
+  await goBack(phone);
+  await phone.tapButton(action);
   await submitPin(phone, '1234', 'End the alarm');
   await checkScene(phone, 'home-alarm-ended', {
     text: 'Your alarm has ended',
@@ -71,6 +79,47 @@ test('an alarm that ends by PIN, and its history', async ({
     text: 'What happened',
     action: 'Save a copy',
   });
+
+  await phone.app.getByText('Report or block').scrollIntoViewIfNeeded();
+  await checkScene(phone, 'history-alarm-trail', { action: 'Save a copy' });
+
+  await phone.tapButton('Report or block');
+  await checkScene(phone, 'safety-report-helper', { action: 'Send report' });
+});
+
+test('an alarm that nobody answers', async ({
+  openPhone,
+  createMember,
+  advanceClock,
+  checkScene,
+}) => {
+  await createHelper(createMember, 'Mads Krogh', createPosition(-150, 0));
+  const member = await createMember();
+  await member.raiseAlarm();
+  const phone = await openPhone({ member, device: { hasGpsFix: false } });
+  await checkScene(phone, 'alarm-waiting', { text: '1 alerted', action });
+
+  await advanceClock(MINUTE_MS);
+  await checkScene(phone, 'alarm-nobody-coming', {
+    text: 'Nobody is on the way',
+    action: 'Call 112',
+  });
+
+  await phone.setConnectivity('flightMode');
+  await advanceClock(3 * HOUR_MS);
+  await phone.setConnectivity('online');
+  await checkScene(phone, 'home-alarm-expired', {
+    text: 'Your alarm has expired',
+    action: /^SOS$/,
+  });
+
+  await phone.tapButton(/^Your alarm has expired/);
+  await checkScene(phone, 'history-no-recording', {
+    text: 'There is no recording',
+  });
+
+  await phone.tapButton('Report or block');
+  await checkScene(phone, 'safety-report-empty', { text: 'Nobody to report' });
 });
 
 test('an alarm with 20 helpers', async ({
@@ -103,6 +152,10 @@ test('an alarm with 20 helpers', async ({
   await checkScene(phone, 'alarm-confirm-helper', { action: 'Yes, I am safe' });
 
   await phone.tapButton('Not yet');
+  await phone.tapButton(`Block: ${LONG_NAME}`);
+  await checkScene(phone, 'alarm-block-helper', { action: 'Continue' });
+
+  await goBack(phone);
   await phone.tapButton(action);
   await phone.tapButton('Forgot PIN?');
   await checkScene(phone, 'pin-forgotten', { action: 'Log on with MitID' });
@@ -123,6 +176,22 @@ test('an alarm with 20 helpers', async ({
   await checkScene(phone, 'pin-locked', {
     text: 'Too many wrong PINs',
     action: 'Forgot PIN?',
+  });
+
+  await goBack(phone);
+  await phone.tapButton(`Confirm safe with helper: ${LONG_NAME}`);
+  await phone.tapButton('Yes, I am safe');
+  await checkScene(phone, 'alarm-contact-pending', {
+    text: 'The alarm ends when your helper does too',
+    action,
+  });
+
+  await helpers[1].request('POST', `/alarms/${alarmId}/contact`, {
+    helperId: helpers[1].id,
+  });
+  await checkScene(phone, 'home-safe-with-helper', {
+    text: 'Safe with Anne',
+    action: /^SOS$/,
   });
 });
 

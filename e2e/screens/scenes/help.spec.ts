@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@bavn/protocol';
 import { addCircleContact } from '../../support/circle';
 import { DISTRICT_CENTER } from '../../support/fixtures';
@@ -7,6 +8,7 @@ import {
   createPosition,
   goBack,
   LONG_NAME,
+  openTab,
 } from '../support/sceneSteps';
 
 const position = createPosition(320, 240);
@@ -14,6 +16,7 @@ const position = createPosition(320, 240);
 test('helping a member nearby', async ({
   openPhone,
   createMember,
+  advanceClock,
   checkScene,
 }) => {
   const phone = await openPhone({ name: 'Mads Krogh', position });
@@ -41,6 +44,24 @@ test('helping a member nearby', async ({
     action: 'Confirm safe contact',
   });
 
+  await sender.request('PUT', `/alarms/${alarm.id}/signals/call_112`);
+  await checkScene(phone, 'help-signal-received', {
+    text: 'Call 112 for me',
+    action: 'Confirm safe contact',
+  });
+
+  await phone.tapButton('Signal');
+  await checkScene(phone, 'help-signals', { action: 'I have called 112' });
+
+  await closeSheet(phone);
+  await sender.request('POST', `/alarms/${alarm.id}/contact`, {
+    helperId: phone.member.id,
+  });
+  await checkScene(phone, 'help-confirmed-by-sender', {
+    text: 'has confirmed being safe with you',
+    action: 'Confirm safe contact',
+  });
+
   await phone.tapButton('Confirm safe contact');
   await checkScene(phone, 'help-confirm', { action: 'Yes, we are safe' });
 
@@ -63,9 +84,25 @@ test('helping a member nearby', async ({
 
   await phone.tapButton('Send report');
   await checkScene(phone, 'safety-report-sent', { action: 'Done' });
+
+  await phone.tapButton('Done');
+  await sender.raiseAlarm();
+  await phone.tapButton('I’m going');
+  await phone.app.getByText('You are on the way').waitFor();
+  await advanceClock(3 * HOUR_MS);
+  await checkScene(phone, 'help-expired-nearby', {
+    text: 'never ended the alarm',
+    action: 'Call 112',
+  });
+
+  await goBack(phone);
+  await openTab(phone, 'Settings');
+  await phone.tapButton('Report misuse');
+  await checkScene(phone, 'safety-misuse-list', { text: 'Freja Lund' });
 });
 
 test('a circle alarm that expires', async ({
+  server,
   openPhone,
   createMember,
   advanceClock,
@@ -104,5 +141,24 @@ test('a circle alarm that expires', async ({
   await checkScene(phone, 'help-expired', {
     text: 'Read this to 112',
     action: 'Call 112',
+  });
+
+  await sender.request('POST', '/alarms', {
+    id: randomUUID(),
+    sentAt: server.context.clock.now().toISOString(),
+    location: null,
+  });
+  await checkScene(phone, 'help-no-position', {
+    text: 'No position yet',
+    action: 'I’m going',
+  });
+
+  await sender.request('POST', '/blocks', {
+    memberId: phone.member.id,
+    pin: '1234',
+  });
+  await checkScene(phone, 'help-unavailable', {
+    text: 'no longer available',
+    action: 'Done',
   });
 });

@@ -18,6 +18,23 @@ test('Home', async ({ openPhone, createMember, checkScene }) => {
   }
   await checkScene(phone, 'home-ready', { text: 'You are ready', action });
 
+  await phone.tapButton(/^You are ready/);
+  await checkScene(phone, 'safety-ready', { text: 'In order' });
+
+  await goBack(phone);
+  // In rising order of severity, since Home shows the most serious issue.
+  for (const [permission, name, text] of [
+    ['unrestrictedBattery', 'home-battery', 'Battery use is restricted'],
+    ['backgroundLocation', 'home-foreground-only', 'Only while Bavn is open'],
+    ['notifications', 'home-no-notifications', 'Notifications are off'],
+    ['preciseLocation', 'home-approximate', 'Location is approximate'],
+  ]) {
+    await phone.sendAppToBackground();
+    await phone.setPermissions({ [permission]: 'blocked' });
+    await phone.openApp();
+    await checkScene(phone, name, { text, action });
+  }
+
   await phone.setConnectivity('flightMode');
   await checkScene(phone, 'home-offline', { text: 'No connection', action });
 

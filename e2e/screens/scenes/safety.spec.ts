@@ -34,6 +34,8 @@ test('duress and blocking', async ({ openPhone, createMember, checkScene }) => {
 
   await phone.tapButton('Continue');
   await submitPin(phone, REGULAR_PIN, 'Block');
+  await checkScene(phone, 'safety-blocked', { action: 'Done' });
+
   await phone.tapButton('Done');
   await checkScene(phone, 'safety-visibility', { text: 'Unblock' });
 
@@ -51,12 +53,22 @@ test('safety settings', async ({ openPhone, checkScene }) => {
   await phone.tapButton('Test my PIN');
   await checkScene(phone, 'safety-test-pin', { action: 'Test PIN' });
 
-  await goBack(phone);
+  await submitPin(phone, REGULAR_PIN, 'Test PIN');
+  await checkScene(phone, 'safety-test-pin-accepted', { action: 'Done' });
+
+  await phone.tapButton('Done');
   await phone.tapButton('Duress PIN');
   await submitPin(phone, REGULAR_PIN, 'Continue');
   await checkScene(phone, 'safety-duress', { action: 'Choose a duress PIN' });
 
-  await goBack(phone);
+  await phone.tapButton('Choose a duress PIN');
+  await checkScene(phone, 'safety-duress-pin', { action: 'Continue' });
+
+  await submitPin(phone, DURESS_PIN, 'Continue');
+  await submitPin(phone, DURESS_PIN, 'Save PIN');
+  await checkScene(phone, 'safety-duress-saved', { action: 'Done' });
+
+  await phone.tapButton('Done');
   await phone.tapButton('Discreet mode');
   await phone.app.getByRole('switch').click();
   await checkScene(phone, 'safety-discreet', { text: 'Five short' });
@@ -78,4 +90,7 @@ test('practice', async ({ openPhone, checkScene }) => {
 
   await phone.tapButton('Cancel with PIN');
   await checkScene(phone, 'practice-pin', { action: 'End practice' });
+
+  await submitPin(phone, REGULAR_PIN, 'End practice');
+  await checkScene(phone, 'practice-done', { action: 'Done' });
 });
