@@ -1,3 +1,4 @@
+import { createPermissions } from '@bavn/dev/web/device/deviceState';
 import { SECOND_MS } from '@bavn/protocol';
 import { addCircleContact } from '../../support/circle';
 import { test } from '../support/fixtures';
@@ -35,6 +36,7 @@ test('Home', async ({ openPhone, createMember, checkScene }) => {
     await checkScene(phone, name, { text, action });
   }
 
+  await phone.setPermissions(createPermissions('granted'));
   await phone.setConnectivity('flightMode');
   await checkScene(phone, 'home-offline', { text: 'No connection', action });
 

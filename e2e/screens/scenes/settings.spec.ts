@@ -126,7 +126,7 @@ test('the subscription', async ({ openPhone, browserMonitor, checkScene }) => {
   await phone.tapButton(/^Subscribe$/);
   await checkScene(phone, 'paywall-store-failed', {
     text: 'The store refused',
-    action: /^Subscribe$/,
+    action: 'Call 112',
   });
 
   await phone.closeApp();

@@ -4,7 +4,9 @@ import { usePalette } from '../../theme/usePalette';
 import { Card } from '../common/Card';
 import { EmergencyCallButton } from '../common/EmergencyCallButton';
 import { Text } from '../common/Text';
+import { FontScaleLimit } from '../layout/FontScaleLimit';
 
+/** Its text size is limited, so that the button stays above the paywall's footer. */
 export function EmergencyCallCard({ isAfterSos }: { isAfterSos: boolean }) {
   const { t } = useTranslation();
   const { tint, foreground } = usePalette().danger;
@@ -14,10 +16,12 @@ export function EmergencyCallCard({ isAfterSos }: { isAfterSos: boolean }) {
   useAnnouncement(isAfterSos ? message : null);
   return (
     <Card style={{ backgroundColor: tint, borderColor: tint }}>
-      <Text variant="label" color={foreground}>
-        {message}
-      </Text>
-      <EmergencyCallButton />
+      <FontScaleLimit region="pinned">
+        <Text variant="label" color={foreground}>
+          {message}
+        </Text>
+        <EmergencyCallButton />
+      </FontScaleLimit>
     </Card>
   );
 }

@@ -61,7 +61,7 @@ export const billing: typeof en.billing = {
     'Der er ingen forbindelse til butikken, så priserne kan ikke vises. Tjek, at du er online, og prøv igen.',
   failure: {
     storeFailed:
-      'Butikken afviste købet eller svarede ikke. Dit abonnement er uændret. Tjek din forbindelse og betalingsmetode, og prøv igen.',
+      'Butikken afviste købet eller svarede ikke. Dit abonnement er uændret. Tjek forbindelse og betaling, og prøv igen.',
     notFound:
       'Butikken har intet aktivt Bavn-abonnement for kontoen på denne telefon.',
     invalid:
