@@ -29,15 +29,16 @@ function terminateIfCongested(socket: WebSocket): void {
   }
 }
 
-function writeFrame({ socket, stream }: Connection, frameBytes: Buffer): void {
-  terminateIfCongested(socket);
-  if (socket.readyState === socket.OPEN) {
-    stream.write(frameBytes);
-  }
+/** Separate loops are faster than one: the CPU overlaps cache misses, but not across a system call. */
+function writeFrame(connections: Connection[], frameBytes: Buffer): void {
+  connections.forEach(({ socket }) => terminateIfCongested(socket));
+  connections
+    .filter(({ socket }) => socket.readyState === socket.OPEN)
+    .forEach(({ stream }) => stream.write(frameBytes));
 }
 
 export function sendFrame(connection: Connection, frame: ServerFrame): void {
-  writeFrame(connection, encodeFrame(frame));
+  writeFrame([connection], encodeFrame(frame));
 }
 
 export function closeRevokedConnection({ socket }: Connection): void {
@@ -46,17 +47,15 @@ export function closeRevokedConnection({ socket }: Connection): void {
 
 /** The sockets of this server process. */
 export class LocalSockets {
-  private readonly connectionsByMemberKey = new Map<number, Set<Connection>>();
+  private readonly connectionsByMemberKey = new Map<number, Connection[]>();
   private readonly idleHeartbeatCounts = new Map<Connection, number>();
 
   add(connection: Connection): void {
     const { memberKey, socket } = connection;
-    const connections = this.connectionsByMemberKey.get(memberKey) ?? new Set();
-    this.connectionsByMemberKey.set(memberKey, connections.add(connection));
-    const oldestConnections = [...connections].slice(
-      0,
-      -MAX_SOCKETS_PER_MEMBER,
-    );
+    const connections = this.connectionsByMemberKey.get(memberKey) ?? [];
+    connections.push(connection);
+    this.connectionsByMemberKey.set(memberKey, connections);
+    const oldestConnections = connections.slice(0, -MAX_SOCKETS_PER_MEMBER);
     oldestConnections.forEach(oldest => oldest.socket.terminate());
 
     const resetIdleCount = () => this.idleHeartbeatCounts.set(connection, 0);
@@ -66,11 +65,15 @@ export class LocalSockets {
     socket.on('ping', () => terminateIfCongested(socket));
     socket.once('close', () => {
       this.idleHeartbeatCounts.delete(connection);
-      connections.delete(connection);
-      if (connections.size === 0) {
+      connections.splice(connections.indexOf(connection), 1);
+      if (connections.length === 0) {
         this.connectionsByMemberKey.delete(memberKey);
       }
     });
+  }
+
+  hasMember(memberKey: number): boolean {
+    return this.connectionsByMemberKey.has(memberKey);
   }
 
   listConnections(): Connection[] {
@@ -106,12 +109,11 @@ export class LocalSockets {
     memberKeys: readonly number[],
     frameBytes: Buffer,
   ): void {
+    const connections: Connection[] = [];
     for (const memberKey of memberKeys) {
-      for (const connection of this.connectionsByMemberKey.get(memberKey) ??
-        []) {
-        writeFrame(connection, frameBytes);
-      }
+      connections.push(...(this.connectionsByMemberKey.get(memberKey) ?? []));
     }
+    writeFrame(connections, frameBytes);
   }
 
   /** Yields to the event loop between slices, so that a new alarm does not wait for the rest. */

@@ -22,18 +22,23 @@ export function getRedeliveryTime(sentAt: Date): Date {
 
 /** Groups `deliveries` by member, in order. Omits members without a push token. */
 export async function preparePushes(
-  { db, pushSender }: ServerContext,
+  { db, hub, pushSender }: ServerContext,
   deliveries: Delivery<ServerEvent>[],
   audience: PushAudience,
 ): Promise<MemberPush[]> {
-  const allKeys = deliveries.flatMap(({ memberKeys }) => memberKeys);
-  if (!pushSender || allKeys.length === 0) {
+  // The query is needed only for the sockets of the other servers.
+  const isCandidate = (key: number) =>
+    audience === 'all' || !hub.sockets.hasMember(key);
+  const candidateKeys = deliveries.flatMap(({ memberKeys }) =>
+    memberKeys.filter(isCandidate),
+  );
+  if (!pushSender || candidateKeys.length === 0) {
     return [];
   }
   const members = await db
     .selectFrom('members')
     .select(['key', 'pushToken', 'language'])
-    .where(sql<boolean>`key = ANY(${allKeys})`)
+    .where(sql<boolean>`key = ANY(${candidateKeys})`)
     .where('pushToken', 'is not', null)
     .$narrowType<{ pushToken: string }>()
     .$if(audience === 'disconnected', query =>
