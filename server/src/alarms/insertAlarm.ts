@@ -24,7 +24,7 @@ export interface InsertResult {
   displayName: string | null;
   location: Position | null;
   circleKeys: number[];
-  recipientBuckets: number[][];
+  nearbyKeys: number[];
 }
 
 /** Checks access, matches, and stores the alarm, its trail and its recipients in one statement. */
@@ -35,13 +35,7 @@ export async function insertAlarm(
 ): Promise<InsertResult | undefined> {
   const deviceTimeMs = point?.deviceTimeMs ?? null;
   const concealedAt = isConcealed ? now : null;
-  const recipientKeys = sql`
-    SELECT unnest(circle_keys) FROM alarm
-    UNION ALL
-    SELECT presences.member_key FROM origin, presences
-    WHERE EXISTS (SELECT FROM alarm)
-      AND ${isNearOrigin(now)} AND presences.member_key <> ALL(origin.circle_keys)
-  `;
+  const recipientKeys = sql`SELECT unnest(circle_keys || nearby_keys) FROM matches`;
   const { rows } = await sql<InsertResult>`
     WITH sender AS (
       SELECT key, display_name,
@@ -51,7 +45,7 @@ export async function insertAlarm(
         ARRAY(${selectContactKeys(memberKey)}) AS circle_keys
       FROM members WHERE key = ${memberKey}
     ), origin AS MATERIALIZED (
-      SELECT key AS sender_key, circle_keys, ${selectBlockedKeys(memberKey)} AS blocked_keys,
+      SELECT key || circle_keys || ${selectBlockedKeys(memberKey)} AS excluded_keys,
         (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
       FROM sender
     ), alarm AS (
@@ -72,12 +66,15 @@ export async function insertAlarm(
       FROM alarm, sender,
         jsonb_to_record(location) AS point (lat float8, lng float8, "accuracyM" float8, at timestamptz)
       WHERE location IS NOT NULL
-    ), buckets AS (
-      ${insertRecipients(id, recipientKeys, now)} RETURNING member_keys
-    )
+    ), matches AS (
+      SELECT circle_keys,
+        ARRAY(SELECT member_key FROM origin, presences WHERE ${isNearOrigin(now)}) AS nearby_keys
+      FROM alarm
+    ), buckets AS (${insertRecipients(id, recipientKeys, now)})
     SELECT has_access, display_name, location, circle_keys,
       EXISTS (SELECT FROM alarm) AS is_inserted,
-      (SELECT coalesce(json_agg(member_keys), '[]') FROM buckets) AS recipient_buckets
+      -- Faster than to_json, and faster for the driver to parse than an array.
+      format('[%s]', array_to_string((SELECT nearby_keys FROM matches), ','))::json AS nearby_keys
     FROM sender
   `.execute(db);
   return rows[0];

@@ -51,9 +51,8 @@ export function publishNewAlarm(
   result: InsertResult,
   { id, now, duressAt }: { id: string; now: Date; duressAt?: Date },
 ): OwnAlarm {
-  const { circleKeys } = result;
-  const recipientKeys = result.recipientBuckets.flat();
-  const nearbyKeys = recipientKeys.filter(key => !circleKeys.includes(key));
+  const { circleKeys, nearbyKeys } = result;
+  const alertedCount = circleKeys.length + nearbyKeys.length;
   const snapshot: AlarmSnapshot = {
     id,
     state: 'active',
@@ -67,13 +66,13 @@ export function publishNewAlarm(
     readAt: now.toISOString(),
   };
   deliverAlarm(context, snapshot, { circleKeys, nearbyKeys });
-  if (recipientKeys.length === 0) {
+  if (alertedCount === 0) {
     context.metrics.alarmsWithoutRecipients.inc();
   }
   return {
     ...snapshot,
     role: 'sender',
-    alertedCount: recipientKeys.length,
+    alertedCount,
     reachedCount: 0,
     helpers: [],
   };

@@ -35,7 +35,7 @@ export function selectAlertedAlarmIds(memberKey: number) {
   )`;
 }
 
-/** SQL statement that appends the member keys that `keyQuery` returns, which must be new. */
+/** SQL statement that stores the member keys that `keyQuery` returns, for an alarm that has none. */
 export function insertRecipients(
   alarmId: string,
   keyQuery: RawBuilder<unknown>,
@@ -46,6 +46,17 @@ export function insertRecipients(
     SELECT ${alarmId}, key % ${BUCKET_COUNT}, array_agg(key), ${getRedeliveryTime(now)}
     FROM (${keyQuery}) AS recipients (key)
     GROUP BY key % ${BUCKET_COUNT}
+  `;
+}
+
+/** SQL statement that appends the member keys that `keyQuery` returns, which must be new. */
+export function appendRecipients(
+  alarmId: string,
+  keyQuery: RawBuilder<unknown>,
+  now: Date,
+) {
+  return sql`
+    ${insertRecipients(alarmId, keyQuery, now)}
     ON CONFLICT (alarm_id, bucket) DO UPDATE SET
       member_keys = stored.member_keys || excluded.member_keys,
       redeliver_at = least(stored.redeliver_at, excluded.redeliver_at)

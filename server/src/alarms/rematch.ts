@@ -10,7 +10,7 @@ import {
   selectActiveOrigins,
   selectContactKeys,
 } from './matching';
-import { insertRecipients, wasAlerted } from './recipients';
+import { appendRecipients, wasAlerted } from './recipients';
 import { scheduleSenderUpdate } from './scheduleUpdates';
 
 /** Stores and returns the members who match now and were not alerted before. */
@@ -47,7 +47,7 @@ async function insertNewRecipients(
       UPDATE alarms SET circle_keys = ARRAY(SELECT unnest(circle_keys) UNION TABLE contacts)
       WHERE id = ${alarmId} AND NOT circle_keys @> ARRAY(TABLE contacts)
     ),
-    buckets AS (${insertRecipients(alarmId, newKeys, now)})
+    buckets AS (${appendRecipients(alarmId, newKeys, now)})
     SELECT ARRAY(TABLE new_circle) AS circle_keys, to_json(ARRAY(TABLE new_nearby)) AS nearby_keys
   `.execute(transaction);
   return rows[0];

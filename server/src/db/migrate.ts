@@ -14,6 +14,7 @@ import * as billing from './migrations/010_billing';
 import * as reports from './migrations/011_reports';
 import * as safety from './migrations/012_safety';
 import * as duress from './migrations/013_duress';
+import * as boundingBoxGrid from './migrations/014_bounding_box_grid';
 import * as pinAttempts from './migrations/015_pin_attempts';
 
 const migrations = {
@@ -30,6 +31,7 @@ const migrations = {
   '011_reports': reports,
   '012_safety': safety,
   '013_duress': duress,
+  '014_bounding_box_grid': boundingBoxGrid,
   '015_pin_attempts': pinAttempts,
 };
 
