@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import { getRedeliveryTime } from '../realtime/push';
 
 /** Stored rows depend on this value. An alarm writes at most this many; a lookup reads one. */
-const BUCKET_COUNT = sql.lit(32);
+const BUCKET_COUNT = sql.lit(8);
 
 /** SQL condition: the member was alerted to the alarm in `alarmIdColumn`. */
 export function wasAlerted(

@@ -16,8 +16,9 @@ import * as safety from './migrations/012_safety';
 import * as duress from './migrations/013_duress';
 import * as boundingBoxGrid from './migrations/014_bounding_box_grid';
 import * as pinAttempts from './migrations/015_pin_attempts';
+import * as recipientBuckets from './migrations/016_recipient_buckets';
 
-const migrations = {
+export const migrations = {
   '001_members': members,
   '002_identity': identity,
   '003_circle': circle,
@@ -33,6 +34,7 @@ const migrations = {
   '013_duress': duress,
   '014_bounding_box_grid': boundingBoxGrid,
   '015_pin_attempts': pinAttempts,
+  '016_recipient_buckets': recipientBuckets,
 };
 
 /**
