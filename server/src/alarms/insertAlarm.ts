@@ -13,7 +13,7 @@ interface NewAlarm {
   id: string;
   point: DatedPoint | null;
   now: Date;
-  /** Raised by the duress PIN. It needs no subscription. */
+  /** Raised by the duress PIN. It needs no subscription, and survives a concurrent sign-out. */
   isConcealed?: boolean;
 }
 
@@ -27,7 +27,10 @@ export interface InsertResult {
   nearbyKeys: number[];
 }
 
-/** Checks access, matches, and stores the alarm, its trail and its recipients in one statement. */
+/**
+ * Checks the session and access, matches, and stores the alarm, its trail and its recipients
+ * in one statement. Returns `undefined` if the session has been revoked.
+ */
 export async function insertAlarm(
   db: Database,
   { memberKey, sessionId }: Caller,
@@ -37,13 +40,15 @@ export async function insertAlarm(
   const concealedAt = isConcealed ? now : null;
   const recipientKeys = sql`SELECT unnest(circle_keys || nearby_keys) FROM matches`;
   const { rows } = await sql<InsertResult>`
-    WITH sender AS (
+    WITH session AS (
+      SELECT id FROM sessions WHERE id = ${sessionId} AND (NOT is_upload_only OR ${isConcealed}) FOR KEY SHARE
+    ), sender AS (
       SELECT key, display_name,
         access_ends_at > ${now} OR ${isConcealed}
           OR EXISTS (SELECT FROM walks WHERE walker_key = key AND ended_at IS NULL) AS has_access,
         coalesce(${point?.position ?? null}::jsonb, ${selectFreshPosition(memberKey, now)}) AS location,
         ARRAY(${selectContactKeys(memberKey)}) AS circle_keys
-      FROM members WHERE key = ${memberKey}
+      FROM members WHERE key = ${memberKey} AND (EXISTS (TABLE session) OR ${isConcealed})
     ), origin AS MATERIALIZED (
       SELECT key || circle_keys || ${selectBlockedKeys(memberKey)} AS excluded_keys,
         (location -> 'lat')::float8 AS lat, (location -> 'lng')::float8 AS lng
@@ -51,7 +56,7 @@ export async function insertAlarm(
     ), alarm AS (
       INSERT INTO alarms (id, sender_key, session_id, circle_keys, started_at, expires_at,
         duress_at, concealed_at, is_unlisted)
-      SELECT ${id}, key, (SELECT id FROM sessions WHERE id = ${sessionId} FOR KEY SHARE),
+      SELECT ${id}, key, (TABLE session),
         circle_keys, ${now}, ${getExpiryTime(now)}, ${concealedAt}, ${concealedAt}, ${isConcealed}
       FROM sender
       WHERE has_access AND NOT EXISTS (SELECT FROM trails WHERE parent_id = ${id})

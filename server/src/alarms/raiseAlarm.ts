@@ -92,7 +92,7 @@ export async function raiseAlarm(
     datedPoint && isFreshAt(datedPoint.position, now) ? datedPoint : null;
   const result = await insertAlarm(context.sosDb, caller, { id, point, now });
   if (!result) {
-    throw new RequestError('unauthenticated', 'The member was deleted');
+    throw new RequestError('unauthenticated', 'The session has been revoked');
   }
 
   if (result.isInserted) {

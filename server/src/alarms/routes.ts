@@ -29,7 +29,7 @@ export function registerAlarmRoutes(
   server.post(
     '/alarms',
     {
-      config: { pool: 'sosDb' },
+      config: { pool: 'sosDb', acceptsCachedCaller: true },
       schema: {
         summary: 'Raise an alarm, or return the one that is already active',
         body: alarmRequestSchema,

@@ -1,3 +1,5 @@
+import type { FastifyRequest } from 'fastify';
+import { LruMap } from 'toad-cache';
 import type { ServerContext } from '../context';
 import {
   type Caller,
@@ -14,6 +16,8 @@ declare module 'fastify' {
     access?: 'public' | 'upload';
     /** The pool for the token lookup, if the route has a reserved one. */
     pool?: 'sosDb' | 'senderDb' | 'recipientDb';
+    /** Skips the lookup of a known token. The handler must then refuse a revoked session. */
+    acceptsCachedCaller?: boolean;
   }
   interface FastifyRequest {
     /** Unset on routes with `access: 'public'`. */
@@ -22,28 +26,42 @@ declare module 'fastify' {
 }
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+const CALLER_CACHE_SIZE = 100_000;
 
 export function registerAuthentication(
   server: HttpServer,
   context: ServerContext,
 ): void {
   const failureLimiter = createFailureLimiter(server);
-  server.decorateRequest('caller');
-  server.addHook('onRequest', async (request, reply) => {
-    const { access, pool = 'db' } = request.routeOptions.config;
-    if (access === 'public' || request.is404) {
-      return;
+  const callersByToken = new LruMap<Caller>(CALLER_CACHE_SIZE);
+
+  async function identifyCaller(request: FastifyRequest, token: string) {
+    const { pool = 'db', acceptsCachedCaller } = request.routeOptions.config;
+    const cachedCaller = acceptsCachedCaller && callersByToken.get(token);
+    if (cachedCaller) {
+      return cachedCaller;
     }
-    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     const lookUpCaller =
       pool === 'recipientDb' ||
       pool === 'senderDb' ||
       (await failureLimiter.isFlooded(request))
         ? findCallerInBatch
         : findCaller;
-    const caller = token
-      ? await lookUpCaller({ db: context[pool] }, token)
-      : undefined;
+    const caller = await lookUpCaller({ db: context[pool] }, token);
+    if (caller) {
+      callersByToken.set(token, caller);
+    }
+    return caller;
+  }
+
+  server.decorateRequest('caller');
+  server.addHook('onRequest', async (request, reply) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token ? await identifyCaller(request, token) : undefined;
     if (!caller || (caller.isUploadOnly && access !== 'upload')) {
       await failureLimiter.countFailure(request, reply);
       throw new RequestError(

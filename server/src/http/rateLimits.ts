@@ -26,8 +26,13 @@ export const CPU_BOUND_ROUTES = [
 
 /** Phones share addresses, so an address is the key only where no member is known. */
 function getRateLimitKey(request: FastifyRequest): string | number {
-  return request.routeOptions.config.access === 'public'
-    ? normalizeIP(request.ip)
+  const { access, acceptsCachedCaller } = request.routeOptions.config;
+  if (access === 'public') {
+    return normalizeIP(request.ip);
+  }
+  // A cached session may be revoked, and must not use up the limit of its successor.
+  return acceptsCachedCaller
+    ? request.caller.sessionId
     : request.caller.memberKey;
 }
 
