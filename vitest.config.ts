@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { DrillFirstSequencer } from './bench/test/DrillFirstSequencer.ts';
 
 export default defineConfig({
   test: {
@@ -9,6 +10,7 @@ export default defineConfig({
     isolate: false,
     // A file may run two servers, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
+    sequence: { sequencer: DrillFirstSequencer },
     reporters: 'dot',
     testTimeout: 60_000,
     hookTimeout: 60_000,
