@@ -8,6 +8,16 @@ import {
 } from '@bavn/server/src/members/upsertMember';
 import { TEST_PIN, testIdentities } from '../broker/testIdentities';
 
+/** bcrypt is slow by design, and a test process creates many members with one PIN. */
+const pinHashCache = new Map<string, Promise<string>>();
+
+function getPinHash({ keys, settings }: ServerContext, pin: string) {
+  const cacheKey = `${settings.SERVER_SECRET}/${pin}`;
+  const pinHash = pinHashCache.get(cacheKey) ?? hashPin(keys, pin);
+  pinHashCache.set(cacheKey, pinHash);
+  return pinHash;
+}
+
 /** An existing member keeps her PIN. */
 async function upsertMemberWithPin(
   context: ServerContext,
@@ -27,7 +37,7 @@ async function upsertMemberWithPin(
 
 /** Creates the members whom the broker offers as already set up. */
 export async function seedTestMembers(context: ServerContext): Promise<void> {
-  const pinHash = await hashPin(context.keys, TEST_PIN);
+  const pinHash = await getPinHash(context, TEST_PIN);
   for (const identity of Object.values(testIdentities)) {
     await upsertMemberWithPin(context, identity, pinHash);
   }
@@ -39,7 +49,7 @@ export async function createSignedInMember(
   pin: string,
 ) {
   const identity = { pseudonymId: randomUUID(), displayName };
-  const pinHash = await hashPin(context.keys, pin);
+  const pinHash = await getPinHash(context, pin);
   const { id, key } = await upsertMemberWithPin(context, identity, pinHash);
   return { id, token: await createSession(context, key) };
 }

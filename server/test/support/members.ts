@@ -1,19 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createSession } from '../../src/identity/sessions';
-import { hashPin } from '../../src/members/pinHash';
 import { upsertMember } from '../../src/members/upsertMember';
+import { hashFixturePin } from './hashFixturePin';
 import { createHttpClient } from './httpClient';
 import type { TestServer } from './testServer';
-
-/** bcrypt is slow by design, and most scenarios share one PIN. */
-const pinHashCache = new Map<string, Promise<string>>();
-
-function getPinHash({ keys, settings }: TestServer['context'], pin: string) {
-  const cacheKey = `${settings.SERVER_SECRET}/${pin}`;
-  const pinHash = pinHashCache.get(cacheKey) ?? hashPin(keys, pin);
-  pinHashCache.set(cacheKey, pinHash);
-  return pinHash;
-}
 
 /** Creates a signed-in member with an HTTP client. */
 export async function createMember(
@@ -31,7 +21,7 @@ export async function createMember(
   };
   const { id, key } = await upsertMember(context, identity, 'en');
   if (pin) {
-    const pinHash = await getPinHash(context, pin);
+    const pinHash = hashFixturePin(context.keys, pin);
     await context.db
       .updateTable('members')
       .set({ pinHash })
