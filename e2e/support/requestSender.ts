@@ -1,3 +1,5 @@
+import { fetchJson } from '@bavn/server/test/support/httpClient';
+
 /** The returned function resolves with the JSON body, and rejects unless the status is 2xx. */
 export function createRequestSender(serverUrl: string, token?: string) {
   return async function sendRequest<Body = unknown>(
@@ -5,18 +7,12 @@ export function createRequestSender(serverUrl: string, token?: string) {
     path: string,
     body?: object,
   ): Promise<Body> {
-    const response = await fetch(serverUrl + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) {
-      throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+    const response = await fetchJson(method, serverUrl + path, { token, body });
+    if (response.status >= 300) {
+      throw new Error(
+        `${method} ${path} returned ${response.status}: ${JSON.stringify(response.body)}`,
+      );
     }
-    return JSON.parse(text || 'null') as Body;
+    return response.body as Body;
   };
 }
