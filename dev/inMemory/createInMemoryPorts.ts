@@ -1,6 +1,7 @@
 import type { Ports } from '@bavn/app/src/ports';
 import type { LocationFix } from '@bavn/app/src/ports/location';
 import type { NotificationTarget } from '@bavn/app/src/ports/notifier';
+import { createPermissions } from '../web/device/deviceState';
 import { createEmitter } from './createEmitter';
 import { InMemorySocket } from './inMemorySocket';
 
@@ -70,16 +71,7 @@ export function createInMemoryPorts(overrides: Partial<Ports> = {}) {
     backgroundService: { setTask: resolveVoid },
     display: { setKeepAwake: doNothing },
     permissions: {
-      checkAll: () =>
-        Promise.resolve({
-          location: 'granted',
-          backgroundLocation: 'granted',
-          preciseLocation: 'granted',
-          notifications: 'granted',
-          microphone: 'granted',
-          camera: 'granted',
-          unrestrictedBattery: 'granted',
-        }),
+      checkAll: () => Promise.resolve(createPermissions('granted')),
       request: () => Promise.resolve('granted'),
       openSettings: resolveVoid,
     },

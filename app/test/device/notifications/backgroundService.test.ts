@@ -3,6 +3,7 @@ import {
   nativeNotifee,
 } from '../support/nativeNotifee';
 import { AndroidForegroundServiceType } from '@notifee/react-native';
+import { createPermissions } from '../../../../dev/web/device/deviceState';
 import { createBackgroundService } from '../../../src/device/notifications/backgroundService';
 import type { PermissionStatuses } from '../../../src/ports/permissions';
 import { createTestLifecycle } from '../support/platform';
@@ -27,13 +28,7 @@ function createService(overrides: Partial<PermissionStatuses> = {}) {
     crashReporter: { reportError: jest.fn() },
     permissions: {
       checkAll: async () => ({
-        location: 'granted',
-        backgroundLocation: 'granted',
-        preciseLocation: 'granted',
-        notifications: 'granted',
-        microphone: 'granted',
-        camera: 'granted',
-        unrestrictedBattery: 'granted',
+        ...createPermissions('granted'),
         ...overrides,
       }),
     },

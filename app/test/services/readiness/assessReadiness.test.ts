@@ -1,14 +1,7 @@
+import { createPermissions } from '../../../../dev/web/device/deviceState';
 import { assessReadiness } from '../../../src/services/readiness/assessReadiness';
 
-const GRANTED_PERMISSIONS = {
-  location: 'granted',
-  backgroundLocation: 'granted',
-  preciseLocation: 'granted',
-  notifications: 'granted',
-  microphone: 'granted',
-  camera: 'granted',
-  unrestrictedBattery: 'granted',
-};
+const GRANTED_PERMISSIONS = createPermissions('granted');
 
 function assessWith(overrides) {
   return assessReadiness({
