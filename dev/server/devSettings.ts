@@ -4,7 +4,7 @@ import { getBrokerSettings } from '../broker/mountBroker';
 type DevValues = Pick<
   Settings,
   'DATABASE_URL' | 'MEDIA_DIRECTORY' | 'LOG_LEVEL' | 'PUBLIC_URL'
->;
+> & { DATABASE_POOL_SIZE?: string };
 
 /** The release defaults, with the http URLs that `parseSettings` refuses. */
 export function createDevSettings(values: DevValues): Settings {
@@ -16,5 +16,6 @@ export function createDevSettings(values: DevValues): Settings {
     OIDC_CLIENT_ID: 'unused',
     OIDC_CLIENT_SECRET: 'unused',
   });
-  return { ...defaults, ...values, ...getBrokerSettings(values.PUBLIC_URL) };
+  const { PUBLIC_URL } = values;
+  return { ...defaults, PUBLIC_URL, ...getBrokerSettings(PUBLIC_URL) };
 }

@@ -18,6 +18,7 @@ export const LOOPBACK_ADDRESS = '127.0.0.1';
 interface DevServerOptions {
   port: number;
   databaseUrl: string;
+  databasePoolSize?: number;
   mediaDirectory: string;
   /** An .osm.pbf file. Omitted: the sample district. */
   mapExtractPath?: string;
@@ -37,6 +38,7 @@ export async function startDevServer(options: DevServerOptions) {
   const { server, context } = await buildServer({
     settings: createDevSettings({
       DATABASE_URL: options.databaseUrl,
+      DATABASE_POOL_SIZE: options.databasePoolSize?.toString(),
       MEDIA_DIRECTORY: options.mediaDirectory,
       LOG_LEVEL: options.logLevel,
       PUBLIC_URL: url,

@@ -16,6 +16,8 @@ export async function startTemporaryDevServer(
   const { server, context, url } = await startDevServer({
     port: await findFreePort(),
     databaseUrl,
+    // Four of these servers run at once, and PostgreSQL allows 100 connections by default.
+    databasePoolSize: 4,
     mediaDirectory,
     logLevel: 'debug',
     logStream: new PassThrough().on('data', line =>
