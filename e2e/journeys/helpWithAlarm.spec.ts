@@ -4,6 +4,8 @@ import { DISTRICT_CENTER, expect, test } from '../support/fixtures';
 const NEARBY_POSITION = offsetCoordinates(DISTRICT_CENTER, { northM: 400 });
 const DISTANT_POSITION = offsetCoordinates(DISTRICT_CENTER, { northM: 3000 });
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('acceptance 10: an alarm nearby shows on Home without a tap on its notification', async ({
   openPhone,
   createMember,

@@ -28,6 +28,8 @@ async function listFocusedRegions({ page }, tabCount) {
   return [...roles].filter(Boolean).sort();
 }
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('a member signs in', async ({ openFreshPhone }) => {
   const phone = await openFreshPhone({
     permissions: createPermissions('granted'),

@@ -26,7 +26,10 @@ const test = base.extend({
   },
 });
 
-test.use({ viewport: { width: 1366, height: 768 } });
+test.use({
+  viewport: { width: 1366, height: 768 },
+  reducedMotion: 'no-preference',
+});
 
 /** Signs in as the member whom the page names above the phone. */
 async function signInOnPhone(page, id, name) {

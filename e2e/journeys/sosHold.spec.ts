@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
+test.use({ reducedMotion: 'no-preference' });
+
 /** Pauses the page's timers, so that a hold has an exact duration on any machine. */
 async function hoverSosWithPausedClock({ page, app }: Phone) {
   await page.clock.install();

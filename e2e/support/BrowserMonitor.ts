@@ -6,8 +6,11 @@ const ASSET_TYPES = ['script', 'stylesheet', 'font', 'image', 'media'];
 /** Collects console errors and warnings, page errors, missing assets and requests to outside hosts. */
 export class BrowserMonitor {
   private readonly problems: string[] = [];
-  /** Chromium logs every 4xx response, also an expected one such as a wrong PIN. */
-  private readonly allowedPatterns = [/responded with a status of 4\d\d/];
+  private readonly allowedPatterns = [
+    // Chromium logs every 4xx response, also an expected one such as a wrong PIN.
+    /responded with a status of 4\d\d/,
+    /\[Reanimated\] Reduced motion setting is enabled/,
+  ];
 
   allowMessage(pattern: RegExp): void {
     this.allowedPatterns.push(pattern);

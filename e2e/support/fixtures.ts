@@ -10,7 +10,7 @@ import { BrowserMonitor } from './BrowserMonitor';
 import { createMember, type MemberOptions, type TestMember } from './members';
 import { Phone } from './Phone';
 import {
-  createContextOptions,
+  createPhoneContext,
   DEVICE_ID,
   type PhoneOptions,
 } from './phoneContext';
@@ -77,8 +77,11 @@ export const test = base.extend<Fixtures>({
 
   launchPhone: async ({ browser, browserMonitor, server, phones }, use) => {
     await use(async (options, member) => {
-      const context = await browser.newContext(
-        createContextOptions(server.url, options, member),
+      const context = await createPhoneContext(
+        browser,
+        server.url,
+        options,
+        member,
       );
       browserMonitor.watchContext(context);
       const phone = new Phone(await context.newPage());

@@ -12,7 +12,7 @@ import {
   KEYCHAIN_KEY,
 } from '@bavn/dev/web/device/storageKeys';
 import type { Coordinates, Language } from '@bavn/protocol';
-import type { BrowserContextOptions, ViewportSize } from '@playwright/test';
+import type { Browser, BrowserContext, ViewportSize } from '@playwright/test';
 import type { TestMember } from './members';
 
 export const DEVICE_ID = '1';
@@ -32,17 +32,13 @@ export interface PhoneOptions {
 function createSessionItems(installationId: string, member: TestMember) {
   const prefix = getAppStoragePrefix(installationId);
   const session = JSON.stringify({ member: member.profile, endReason: null });
-  return [
-    { name: prefix + KEYCHAIN_KEY, value: member.token },
-    { name: prefix + APP_STATE_KEY, value: JSON.stringify({ session }) },
-  ];
+  return {
+    [prefix + KEYCHAIN_KEY]: member.token,
+    [prefix + APP_STATE_KEY]: JSON.stringify({ session }),
+  };
 }
 
-export function createContextOptions(
-  serverUrl: string,
-  options: PhoneOptions,
-  member: TestMember | null,
-): BrowserContextOptions {
+function createStorageItems(options: PhoneOptions, member: TestMember | null) {
   const state = createDeviceState({
     position: options.position ?? DISTRICT_CENTER,
     locale: `${options.language ?? 'en'}-DK`,
@@ -54,16 +50,32 @@ export function createContextOptions(
     isMuted: true,
     ...options.device,
   });
-  const localStorage = [
-    { name: getDeviceStateKey(DEVICE_ID), value: JSON.stringify(state) },
-    ...(member ? createSessionItems(state.installationId, member) : []),
-  ];
   return {
+    [getDeviceStateKey(DEVICE_ID)]: JSON.stringify(state),
+    ...(member && createSessionItems(state.installationId, member)),
+  };
+}
+
+export async function createPhoneContext(
+  browser: Browser,
+  serverUrl: string,
+  options: PhoneOptions,
+  member: TestMember | null,
+): Promise<BrowserContext> {
+  const context = await browser.newContext({
     colorScheme: options.colorScheme ?? 'light',
     viewport: options.viewport ?? { width: 390, height: 844 },
-    storageState: {
-      cookies: [],
-      origins: [{ origin: serverUrl, localStorage }],
+  });
+  // The `storageState` option would open a second window and renderer for each phone.
+  await context.addInitScript(
+    ({ origin, items }) => {
+      if (location.origin === origin && localStorage.length === 0) {
+        for (const [key, value] of Object.entries(items)) {
+          localStorage.setItem(key, value);
+        }
+      }
     },
-  };
+    { origin: serverUrl, items: createStorageItems(options, member) },
+  );
+  return context;
 }
