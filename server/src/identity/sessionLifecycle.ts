@@ -38,11 +38,17 @@ async function revokeSessions(
   { db, clock }: ServerContext,
   memberKey: number,
 ): Promise<string[]> {
-  const sessions = await db
+  await db
     .updateTable('sessions')
     .set({ isUploadOnly: true })
     .where('memberKey', '=', memberKey)
-    .returning('id')
+    .execute();
+  // Unlike the update, this lock waits for an alarm being inserted, so the delete sees that alarm.
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('memberKey', '=', memberKey)
+    .forUpdate()
     .execute();
   await db
     .deleteFrom('sessions')

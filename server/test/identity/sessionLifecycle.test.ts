@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, SESSION_REVOKED_CLOSE_CODE } from '@bavn/protocol';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { insertAlarm } from '../../src/alarms/insertAlarm';
+import { findCaller } from '../../src/identity/sessions';
 import { COPENHAGEN, createMemberAt, raiseAlarm } from '../support/alarms';
 import { createMember, type TestMember } from '../support/members';
 import { signIn, startServerWithBroker } from '../support/signIn';
@@ -17,6 +20,13 @@ async function uploadPoint(member: TestMember, parentId: string) {
   const sentAt = server.getTimestamp();
   const points = [{ ...COPENHAGEN, accuracyM: 10, at: sentAt, parentId }];
   return (await member.put('/me/location', { sentAt, points })).status;
+}
+
+async function isStatementBlocked() {
+  const { rows } = await sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+  `.execute(db);
+  return rows.length > 0;
 }
 
 describe('a new sign-in', () => {
@@ -68,6 +78,21 @@ describe('the replaced session that raised an alarm', () => {
   test('uploads points', async () => {
     const { oldDevice, alarm } = await replaceSessionInAlarm();
     await server.advanceClock(HOUR_MS);
+    expect(await uploadPoint(oldDevice, alarm.id)).toBe(200);
+  });
+
+  test('uploads points if the alarm was committed during the sign-in', async () => {
+    const oldDevice = await signIn(server, 'freja');
+    const caller = await findCaller(server.context, oldDevice.token);
+    const alarm = { id: randomUUID(), point: null, now: clock.now() };
+    const transaction = await db.startTransaction().execute();
+    await insertAlarm(transaction, caller!, alarm);
+
+    const pendingSignIn = signIn(server, 'freja');
+    await vi.waitUntil(isStatementBlocked, { timeout: 15_000 });
+    await transaction.commit().execute();
+    await pendingSignIn;
+
     expect(await uploadPoint(oldDevice, alarm.id)).toBe(200);
   });
 
