@@ -23,5 +23,5 @@ export async function handleSenderReport(
   }
   // Also runs for a replay, whose first attempt may have failed after storing the points.
   await rematchAlarm(context, parentId);
-  await postponeAlarmExpiry(context, parentId);
+  await postponeAlarmExpiry({ ...context, db: context.locationDb }, parentId);
 }

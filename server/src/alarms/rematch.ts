@@ -60,7 +60,8 @@ export async function rematchAlarm(
   memberKeys?: number[],
 ): Promise<void> {
   const now = context.clock.now();
-  const recipients = await context.locationDb
+  const db = context.locationDb;
+  const recipients = await db
     .transaction()
     .execute(transaction =>
       insertNewRecipients(transaction, { alarmId, memberKeys, now }),
@@ -71,7 +72,7 @@ export async function rematchAlarm(
   ) {
     return;
   }
-  const snapshot = await readActiveSnapshot(context, alarmId);
+  const snapshot = await readActiveSnapshot({ ...context, db }, alarmId);
   if (snapshot) {
     deliverAlarm(context, snapshot, recipients);
     scheduleSenderUpdate(context, alarmId);

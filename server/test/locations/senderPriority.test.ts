@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import type { Database } from '../../src/db/database';
 import {
   createMemberAt,
   createOrigin,
@@ -11,14 +12,14 @@ import { startTestServer } from '../support/testServer';
 import { createWalkRequest } from '../support/walks';
 
 const server = await startTestServer();
-const { locationDb, settings } = server.context;
+const { db, locationDb, settings } = server.context;
 
-/** Takes or queues for every connection of `locationDb`, until the test ends. */
-function exhaustLocationPool() {
+/** Takes or queues for every connection of `pool`, until the test ends. */
+function exhaustPool(pool: Database) {
   const testEnd = new Promise<void>(resolve => onTestFinished(() => resolve()));
   void Promise.allSettled(
     Array.from({ length: settings.DATABASE_POOL_SIZE }, () =>
-      locationDb.connection().execute(() => testEnd),
+      pool.connection().execute(() => testEnd),
     ),
   );
 }
@@ -31,13 +32,16 @@ async function createOverloadScenario() {
     server,
     await createMemberAt(server, origin),
   );
+  const senderSocket = await connectSocket(server, sender);
   await sender.post('/walks', createWalkRequest());
   const alarm = await raiseAlarm(server, sender, null);
-  exhaustLocationPool();
-  return { sender, helperSocket, point: { ...origin, parentId: alarm.id } };
+  exhaustPool(locationDb);
+  exhaustPool(db);
+  const point = { ...origin, parentId: alarm.id };
+  return { sender, senderSocket, helperSocket, point };
 }
 
-test("a sender's request alerts a helper while other positions use every connection", async () => {
+test("a sender's request alerts a helper while the main and location pools are exhausted", async () => {
   const { sender, helperSocket, point } = await createOverloadScenario();
 
   await reportPosition(server, sender, point);
@@ -45,17 +49,16 @@ test("a sender's request alerts a helper while other positions use every connect
   expect(await helperSocket.readFrames('alarm.new')).toHaveLength(1);
 });
 
-test("a sender's frame is acknowledged while other positions use every connection", async () => {
-  const { sender, point } = await createOverloadScenario();
-  const socket = await connectSocket(server, sender);
+test("a sender's frame is acknowledged while the main and location pools are exhausted", async () => {
+  const { senderSocket, point } = await createOverloadScenario();
   const sentAt = server.getTimestamp();
 
-  socket.send({
+  senderSocket.send({
     type: 'location',
     requestId: 1,
     sentAt,
     points: [{ ...point, accuracyM: 10, at: sentAt }],
   });
 
-  expect(await socket.readFrames('location.ack')).toHaveLength(1);
+  expect(await senderSocket.readFrames('location.ack')).toHaveLength(1);
 });
