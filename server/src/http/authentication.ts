@@ -28,6 +28,10 @@ declare module 'fastify' {
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 const CALLER_CACHE_SIZE = 100_000;
 
+function readBearerToken({ headers }: FastifyRequest): string | undefined {
+  return BEARER_PATTERN.exec(headers.authorization ?? '')?.[1];
+}
+
 export function registerAuthentication(
   server: HttpServer,
   context: ServerContext,
@@ -60,7 +64,7 @@ export function registerAuthentication(
     if (access === 'public' || request.is404) {
       return;
     }
-    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    const token = readBearerToken(request);
     const caller = token ? await identifyCaller(request, token) : undefined;
     if (!caller || (caller.isUploadOnly && access !== 'upload')) {
       await failureLimiter.countFailure(request, reply);
@@ -70,5 +74,13 @@ export function registerAuthentication(
       );
     }
     request.caller = caller;
+  });
+  // A revoked token that stayed cached would reach the SOS pool without counting as a failure.
+  server.addHook('onError', (request, _reply, error, done) => {
+    const token = readBearerToken(request);
+    if (token && error.code === 'unauthenticated') {
+      callersByToken.delete(token);
+    }
+    done();
   });
 }

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_AUTHENTICATION_FAILURES_PER_MINUTE } from '../../src/http/authenticationFailures';
 import { createAlarmScenario } from '../support/alarmScenario';
-import { raiseAlarm } from '../support/alarms';
+import { createAlarmRequest, raiseAlarm } from '../support/alarms';
 import { createHttpClient } from '../support/httpClient';
 import { createMember } from '../support/members';
 import { createChunkClient } from '../support/recordings';
@@ -46,6 +46,16 @@ test('a socket upgrade with an invalid token gets 429', async () => {
 test('a chunk with an invalid token gets 503, so that the app keeps it', async () => {
   const { putChunk } = createChunkClient(server, INVALID_TOKEN, alarm.id);
   expect((await putChunk(1)).status).toBe(503);
+});
+
+test('a cached token that an SOS found revoked gets 429 from then on', async () => {
+  const member = await createMember(server);
+  await member.delete('/me/session');
+  const postAlarm = () =>
+    member.post('/alarms', createAlarmRequest(server, null));
+  await postAlarm();
+
+  expect((await postAlarm()).status).toBe(429);
 });
 
 test('another address still gets 401', async () => {
