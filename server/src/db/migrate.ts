@@ -17,6 +17,7 @@ import * as duress from './migrations/013_duress';
 import * as boundingBoxGrid from './migrations/014_bounding_box_grid';
 import * as pinAttempts from './migrations/015_pin_attempts';
 import * as recipientBuckets from './migrations/016_recipient_buckets';
+import * as pinAttemptsReset from './migrations/017_pin_attempts_reset';
 
 export const migrations = {
   '001_members': members,
@@ -35,6 +36,7 @@ export const migrations = {
   '014_bounding_box_grid': boundingBoxGrid,
   '015_pin_attempts': pinAttempts,
   '016_recipient_buckets': recipientBuckets,
+  '017_pin_attempts_reset': pinAttemptsReset,
 };
 
 /**

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import type { Caller } from '../identity/sessions';
 import { consumePinGrant } from '../members/pinGrant';
-import { comparePin, hashPin, serializePinChange } from '../members/pinHash';
+import { comparePin, hashPin, serializePinOperation } from '../members/pinHash';
 
 /** Write-only: no response tells whether the member has a duress PIN. A refusal keeps the grant. */
 export async function setDuressPin(
@@ -13,7 +13,9 @@ export async function setDuressPin(
 ): Promise<void> {
   const duressPinHash =
     duressPin &&
-    (await serializePinChange(caller.memberId, () => hashPin(keys, duressPin)));
+    (await serializePinOperation(caller.memberKey, () =>
+      hashPin(keys, duressPin),
+    ));
   await db.transaction().execute(async transaction => {
     if (!(await consumePinGrant(transaction, caller, clock.now()))) {
       throw new RequestError(

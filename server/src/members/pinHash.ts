@@ -8,22 +8,22 @@ const BCRYPT_COST = 10;
 /** Half of libuv's four threads. A new database connection needs one, for DNS and SCRAM. */
 const limitConcurrency = pLimit(2);
 
-const queuesByMemberId = new Map<string, LimitFunction>();
+const queuesByMemberKey = new Map<number, LimitFunction>();
 
 /**
- * Runs one member's operations one at a time. The lockout bounds her concurrent
- * PIN checks but not her PIN changes, which could otherwise fill the shared queue.
+ * Runs one member's operations one at a time. Her PIN changes could otherwise fill the shared
+ * queue, and a running check, which counts as a wrong attempt, could lock out its own retry.
  */
-export function serializePinChange<Result>(
-  memberId: string,
+export function serializePinOperation<Result>(
+  memberKey: number,
   operation: () => Promise<Result>,
 ): Promise<Result> {
-  const enqueue = queuesByMemberId.get(memberId) ?? pLimit(1);
-  queuesByMemberId.set(memberId, enqueue);
+  const enqueue = queuesByMemberKey.get(memberKey) ?? pLimit(1);
+  queuesByMemberKey.set(memberKey, enqueue);
   return enqueue(() =>
     operation().finally(() => {
       if (enqueue.pendingCount === 0) {
-        queuesByMemberId.delete(memberId);
+        queuesByMemberKey.delete(memberKey);
       }
     }),
   );

@@ -7,7 +7,7 @@ import type { Caller } from '../identity/sessions';
 import { findRunningWalk } from '../walks/findRunningWalk';
 import { getMember } from './getMember';
 import { consumePinGrant } from './pinGrant';
-import { comparePin, hashPin, serializePinChange } from './pinHash';
+import { comparePin, hashPin, serializePinOperation } from './pinHash';
 import { verifyPin } from './verifyPin';
 
 interface PinHashes {
@@ -87,10 +87,10 @@ function storePinHashes(
 /** Replaces the PIN without a session. The caller must have verified a fresh broker sign-in. */
 export async function resetPin(
   context: ServerContext,
-  { memberId, memberKey }: Pick<Caller, 'memberId' | 'memberKey'>,
+  memberKey: number,
   pin: string,
 ): Promise<void> {
-  const hashes = await serializePinChange(memberId, () =>
+  const hashes = await serializePinOperation(memberKey, () =>
     computePinHashes(context, memberKey, pin),
   );
   await context.db
@@ -103,7 +103,7 @@ export async function setPin(
   caller: Caller,
   pin: string,
 ): Promise<Member> {
-  const hashes = await serializePinChange(caller.memberId, () =>
+  const hashes = await serializePinOperation(caller.memberKey, () =>
     computePinHashes(context, caller.memberKey, pin),
   );
   if (!(await storePinHashes(context, caller, hashes))) {

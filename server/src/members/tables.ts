@@ -16,7 +16,9 @@ export interface MemberTables {
     /** Attempts since the last reset or the last lockout. */
     pinAttemptCount: Generated<number>;
     pinLockedUntil: Date | null;
-    /** When the end of an alarm or a walk last reset `pinAttemptCount`. */
+    /** The end of an alarm or a walk has requested a reset of `pinAttemptCount`. */
+    isPinAttemptsResetPending: Generated<boolean>;
+    /** When a pending reset was last applied. */
     pinAttemptsResetAt: Date | null;
     alertRadiusKm: number | null;
     language: Language;

@@ -1,10 +1,9 @@
 import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MS } from '@bavn/protocol';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { createTryLaterError, RequestError } from '../http/RequestError';
-import { comparePin } from './pinHash';
+import { comparePin, serializePinOperation } from './pinHash';
 
 type PinKind = 'regular' | 'duress';
 
@@ -13,7 +12,14 @@ function reserveAttempt({ db, clock }: ServerContext, memberKey: number) {
   return db.transaction().execute(async transaction => {
     const member = await transaction
       .selectFrom('members')
-      .select(['pinHash', 'duressPinHash', 'pinAttemptCount', 'pinLockedUntil'])
+      .select([
+        'pinHash',
+        'duressPinHash',
+        'pinAttemptCount',
+        'pinLockedUntil',
+        'isPinAttemptsResetPending',
+        'pinAttemptsResetAt',
+      ])
       .where('key', '=', memberKey)
       .forNoKeyUpdate()
       .executeTakeFirst();
@@ -31,16 +37,26 @@ function reserveAttempt({ db, clock }: ServerContext, memberKey: number) {
       );
     }
 
-    const pinAttemptCount = member.pinLockedUntil
-      ? 1
-      : member.pinAttemptCount + 1;
+    const isResetDue =
+      member.isPinAttemptsResetPending &&
+      (!member.pinAttemptsResetAt ||
+        addMilliseconds(member.pinAttemptsResetAt, PIN_LOCKOUT_MS) <= now);
+    const pinAttemptCount =
+      member.pinLockedUntil || isResetDue ? 1 : member.pinAttemptCount + 1;
     const pinLockedUntil =
       pinAttemptCount < MAX_PIN_ATTEMPTS
         ? null
         : addMilliseconds(now, PIN_LOCKOUT_MS);
     await transaction
       .updateTable('members')
-      .set({ pinAttemptCount, pinLockedUntil })
+      .set({
+        pinAttemptCount,
+        pinLockedUntil,
+        ...(isResetDue && {
+          isPinAttemptsResetPending: false,
+          pinAttemptsResetAt: now,
+        }),
+      })
       .where('key', '=', memberKey)
       .execute();
     return {
@@ -87,33 +103,28 @@ async function matchPin(
 }
 
 /**
- * Accepts either PIN, for ending an alarm or a walk. Both reset the lockout counter, so that
- * it does not tell them apart, but only once per `PIN_LOCKOUT_MS`: repeated endings with the
- * duress PIN would otherwise allow unlimited guesses.
+ * Accepts either PIN, for ending an alarm or a walk. Both request a reset of the lockout counter,
+ * so that it does not tell them apart. `reserveAttempt` applies at most one per `PIN_LOCKOUT_MS`:
+ * repeated endings with the duress PIN would otherwise allow unlimited guesses.
  * Call it outside any transaction: a rollback would undo the counted attempt.
  * @throws RequestError `pin_wrong`, `pin_locked` or `pin_not_set`.
  */
-export async function identifyPin(
+export function identifyPin(
   context: ServerContext,
   memberKey: number,
   pin: string,
 ): Promise<PinKind> {
-  const pinKind = await matchPin(context, memberKey, pin);
-  await releaseAttempt(context.db, memberKey);
-  const now = context.clock.now();
-  await context.db
-    .updateTable('members')
-    .set({ pinAttemptCount: 0, pinLockedUntil: null, pinAttemptsResetAt: now })
-    .where('key', '=', memberKey)
-    .where('pinAttemptCount', '>', 0)
-    .where(eb =>
-      eb.or([
-        eb('pinAttemptsResetAt', 'is', null),
-        eb('pinAttemptsResetAt', '<=', subMilliseconds(now, PIN_LOCKOUT_MS)),
-      ]),
-    )
-    .execute();
-  return pinKind;
+  return serializePinOperation(memberKey, async () => {
+    const pinKind = await matchPin(context, memberKey, pin);
+    await releaseAttempt(context.db, memberKey);
+    await context.db
+      .updateTable('members')
+      .set({ isPinAttemptsResetPending: true })
+      .where('key', '=', memberKey)
+      .where('pinAttemptCount', '>', 0)
+      .execute();
+    return pinKind;
+  });
 }
 
 /**
@@ -121,18 +132,20 @@ export async function identifyPin(
  * request that fails in an outage does. Call it outside any transaction.
  * @throws RequestError `unavailable` for the duress PIN, and the errors of `identifyPin`.
  */
-export async function verifyPin(
+export function verifyPin(
   context: ServerContext,
   memberKey: number,
   pin: string,
 ): Promise<void> {
-  if ((await matchPin(context, memberKey, pin)) === 'duress') {
-    await releaseAttempt(context.db, memberKey);
-    throw createTryLaterError();
-  }
-  await context.db
-    .updateTable('members')
-    .set({ pinAttemptCount: 0, pinLockedUntil: null })
-    .where('key', '=', memberKey)
-    .execute();
+  return serializePinOperation(memberKey, async () => {
+    if ((await matchPin(context, memberKey, pin)) === 'duress') {
+      await releaseAttempt(context.db, memberKey);
+      throw createTryLaterError();
+    }
+    await context.db
+      .updateTable('members')
+      .set({ pinAttemptCount: 0, pinLockedUntil: null })
+      .where('key', '=', memberKey)
+      .execute();
+  });
 }

@@ -69,4 +69,32 @@ describe.each([
     await raiseAndCancelAlarm(member);
     expect(await submitWrongPin(member)).toBe(MAX_PIN_ATTEMPTS - 1);
   });
+
+  test('applies a deferred reset after the lockout period', async () => {
+    const member = await createMemberWithDuressPin();
+    await submitWrongPin(member);
+    await raiseAndCancelAlarm(member);
+    await submitWrongPin(member);
+    await raiseAndCancelAlarm(member);
+
+    await server.advanceClock(PIN_LOCKOUT_MS, { shouldSweep: false });
+
+    expect(await submitWrongPin(member)).toBe(MAX_PIN_ATTEMPTS - 1);
+  });
+});
+
+test('the regular PIN at the last attempt does not lock out its own retry', async () => {
+  const member = await createMember(server, { pin: PIN });
+  await server.context.db
+    .updateTable('members')
+    .set({ pinAttemptCount: MAX_PIN_ATTEMPTS - 1 })
+    .where('id', '=', member.id)
+    .execute();
+
+  const responses = await Promise.all([
+    submitPin(member, PIN),
+    submitPin(member, PIN),
+  ]);
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 200]);
 });

@@ -47,6 +47,6 @@ export async function submitPinReset(
   if (form.pin !== form.repeatedPin) {
     return 'pinMismatch';
   }
-  await resetPin(context, account, pin);
+  await resetPin(context, account.memberKey, pin);
   return 'pinSaved';
 }
