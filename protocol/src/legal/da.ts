@@ -119,7 +119,7 @@ const accountDeletion: typeof en.accountDeletion = {
     onWeb: {
       heading: 'Her på siden, uden appen',
       paragraphs: [
-        'Log ind med MitID ovenfor, og bekræft med din pinkode. Har du glemt den, kan du vælge en ny. Bavn har hverken din mailadresse eller dit telefonnummer, så kun MitID kan bevise, at kontoen er din. En cookie knytter dit login til din browser i 30 minutter.',
+        'Log ind med MitID ovenfor, og bekræft med din pinkode. Har du glemt den, kan du vælge en ny. Bavn har hverken din mailadresse eller dit telefonnummer, så kun MitID kan bevise, at kontoen er din. Cookies knytter dit login til din browser i 30 minutter.',
       ],
     },
     inApp: {

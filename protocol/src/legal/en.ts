@@ -117,7 +117,7 @@ const accountDeletion = {
     onWeb: {
       heading: 'On this page, without the app',
       paragraphs: [
-        'Log on with MitID above, and confirm with your PIN. If you have forgotten it, you can choose a new one. Bavn has neither your email address nor your phone number, so only MitID can prove that the account is yours. A cookie ties the logon to your browser for 30 minutes.',
+        'Log on with MitID above, and confirm with your PIN. If you have forgotten it, you can choose a new one. Bavn has neither your email address nor your phone number, so only MitID can prove that the account is yours. Cookies tie the logon to your browser for 30 minutes.',
       ],
     },
     inApp: {

@@ -38,8 +38,19 @@ async function signInOnPage(scenario = 'freja') {
   const page = await fetch(server.url + callbackPath, {
     headers: { cookie: browserCookie },
   });
+  let pageUrl = new URL(page.url);
+  const cookies = [browserCookie];
+
+  async function reloadPage(): Promise<string> {
+    const response = await fetch(pageUrl, {
+      headers: { cookie: cookies.join('; ') },
+    });
+    return response.text();
+  }
+
   return {
     html: await page.text(),
+    reloadPage,
     async submitForm(
       action: 'confirm' | 'pin',
       fields: Record<string, string>,
@@ -51,9 +62,18 @@ async function signInOnPage(scenario = 'freja') {
           method: 'POST',
           headers: { cookie },
           body: new URLSearchParams(fields),
+          redirect: 'manual',
         },
       );
-      return response.text();
+      const location = response.headers.get('location');
+      if (!location) {
+        return response.text();
+      }
+      pageUrl = new URL(location, server.url);
+      cookies.push(
+        ...response.headers.getSetCookie().map(header => header.split(';')[0]),
+      );
+      return reloadPage();
     },
   };
 }
@@ -78,6 +98,31 @@ test.each([
   expect((await member.get('/me')).status).toBe(200);
 });
 
+test('a reload after the deletion confirms it again', async () => {
+  await createAccount();
+  const { submitForm, reloadPage } = await signInOnPage();
+  await submitForm('confirm', { pin: PIN });
+
+  expect(await reloadPage()).toContain(deleted.title);
+});
+
+test('a reload shows a refusal without submitting the PIN again', async () => {
+  await createAccount();
+  const { submitForm, reloadPage } = await signInOnPage();
+  await submitForm('confirm', { pin: '9999' });
+
+  expect(await reloadPage()).toContain(messages.pinWrong);
+});
+
+test('spaces around a new PIN are ignored', async () => {
+  await signIn(server, 'freja');
+  const { submitForm } = await signInOnPage();
+
+  const html = await submitForm('pin', { pin: '5555 ', repeatedPin: ' 5555' });
+
+  expect(html).toContain(messages.pinSaved);
+});
+
 test('deletion is refused during an alarm', async () => {
   await raiseAlarm(server, await createAccount());
   const { submitForm } = await signInOnPage();
@@ -98,7 +143,7 @@ test('a forgotten PIN is replaced, and the new one deletes the account', async (
 
 test.each([
   ['5555', '5556', messages.pinMismatch],
-  ['55', '55', messages.pinFormat],
+  ['55', '55', messages.newPinFormat],
 ])('the new PINs %s and %s are refused', async (pin, repeatedPin, expected) => {
   await signIn(server, 'freja');
   const { submitForm } = await signInOnPage();

@@ -1,9 +1,4 @@
-import {
-  type Language,
-  LEGAL_DOCUMENTS,
-  MAX_PIN_LENGTH,
-  MIN_PIN_LENGTH,
-} from '@bavn/protocol';
+import { type Language, LEGAL_DOCUMENTS } from '@bavn/protocol';
 import {
   renderElement,
   renderPage,
@@ -11,8 +6,9 @@ import {
   renderStartTag,
 } from '../html';
 import { renderLegalPage } from '../legalPage';
+import type { FormResult } from './formResult';
 import type { Account } from './getAccount';
-import { formatDeletionLink } from './paths';
+import { formatDeletionLink, MESSAGE_ID } from './paths';
 import { type MessageKey, TEXTS } from './texts';
 
 function renderSignInLink(language: Language, label: string): string {
@@ -22,12 +18,21 @@ function renderSignInLink(language: Language, label: string): string {
   });
 }
 
+function renderMessage(language: Language, messageKey?: MessageKey): string {
+  return messageKey
+    ? renderElement('p', TEXTS[language].messages[messageKey], {
+        id: MESSAGE_ID,
+        role: 'alert',
+      })
+    : '';
+}
+
+/** Has no `pattern`: the browser's error names no format, and ignores the page's language. */
 function renderPinField(name: string, label: string): string {
   const input = renderStartTag('input', {
     name,
     type: 'password',
     inputmode: 'numeric',
-    pattern: `[0-9]{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}`,
     autocomplete: 'off',
     required: '',
   });
@@ -38,17 +43,23 @@ function renderForm(action: string, contentHtml: string[]): string {
   return `${renderStartTag('form', { method: 'post', action })}${contentHtml.join('')}</form>`;
 }
 
-function renderPinReset(language: Language, assertion: string): string {
+function renderPinReset(
+  language: Language,
+  assertion: string,
+  error?: FormResult,
+): string {
   const texts = TEXTS[language].reset;
   const form = renderForm(
     formatDeletionLink('pinReset', language, { assertion }),
     [
       renderPinField('pin', texts.pin),
       renderPinField('repeatedPin', texts.repeatedPin),
+      renderMessage(language, error),
       renderElement('button', texts.submit),
     ],
   );
-  return `<details>${renderElement('summary', texts.title)}${form}</details>`;
+  const startTag = renderStartTag('details', error ? { open: '' } : {});
+  return `${startTag}${renderElement('summary', texts.title)}${form}</details>`;
 }
 
 function renderBillingReminder(language: Language): string {
@@ -66,11 +77,15 @@ export function renderGuidePage(language: Language): string {
 }
 
 export function renderConfirmationPage(
-  { lang: language, assertion }: { lang: Language; assertion: string },
+  {
+    lang: language,
+    assertion,
+    result,
+  }: { lang: Language; assertion: string; result?: FormResult },
   { displayName }: Account,
-  messageKey?: MessageKey,
 ): string {
   const texts = TEXTS[language];
+  const isResetError = result === 'newPinFormat' || result === 'pinMismatch';
   return renderPage({
     language,
     title: LEGAL_DOCUMENTS[language].accountDeletion.title,
@@ -79,12 +94,10 @@ export function renderConfirmationPage(
       renderBillingReminder(language),
       renderForm(formatDeletionLink('confirmation', language, { assertion }), [
         renderPinField('pin', texts.pin),
-        messageKey
-          ? renderElement('p', texts.messages[messageKey], { role: 'alert' })
-          : '',
+        renderMessage(language, isResetError ? undefined : result),
         renderElement('button', texts.submit, { class: 'destructive' }),
       ]),
-      renderPinReset(language, assertion),
+      renderPinReset(language, assertion, isResetError ? result : undefined),
     ],
   });
 }
@@ -107,7 +120,7 @@ export function renderFailurePage(
     title: LEGAL_DOCUMENTS[language].accountDeletion.title,
     summary: texts.permanence,
     contentHtml: [
-      renderElement('p', texts.messages[messageKey], { role: 'alert' }),
+      renderMessage(language, messageKey),
       renderSignInLink(language, texts.signInAgain),
     ],
   });

@@ -1,4 +1,5 @@
 import type { Language, SignInResult } from '@bavn/protocol';
+import type { FormResult } from './formResult';
 
 export const DELETION_PATHS = {
   guide: '/delete-account',
@@ -7,11 +8,14 @@ export const DELETION_PATHS = {
   pinReset: '/delete-account/pin',
 };
 
+/** As a fragment, it scrolls a form's message into view on a short screen. */
+export const MESSAGE_ID = 'message';
+
 export function formatDeletionLink(
   page: keyof typeof DELETION_PATHS,
   language: Language,
-  result?: SignInResult,
+  parameters?: SignInResult & { result?: FormResult },
 ): string {
-  const query = new URLSearchParams({ lang: language, ...result });
+  const query = new URLSearchParams({ lang: language, ...parameters });
   return `${DELETION_PATHS[page]}?${query.toString()}`;
 }

@@ -2,6 +2,7 @@ import { parse as parseForm } from 'node:querystring';
 import {
   brokerFailureSchema,
   type ErrorCode,
+  type Language,
   languageSchema,
   STATUS_BY_ERROR_CODE,
 } from '@bavn/protocol';
@@ -15,6 +16,7 @@ import { MAX_CPU_BOUND_REQUESTS_PER_MINUTE } from '../../http/rateLimits';
 import { BrokerClient } from '../../identity/BrokerClient';
 import { beginSignIn } from '../../identity/signIn';
 import { SIGN_IN_TTL_SECONDS } from '../../identity/signInState';
+import { type FormResult, formResultSchema } from './formResult';
 import { getAccount } from './getAccount';
 import {
   renderConfirmationPage,
@@ -22,12 +24,14 @@ import {
   renderFailurePage,
   renderGuidePage,
 } from './pages';
-import { DELETION_PATHS } from './paths';
+import { DELETION_PATHS, formatDeletionLink, MESSAGE_ID } from './paths';
 import { submitDeletion, submitPinReset } from './submitForms';
 import type { MessageKey } from './texts';
 
 /** Holds the `instanceSecret`, so that an assertion works only in the browser that began its sign-in. */
-const COOKIE_NAME = 'instance_secret';
+const SECRET_COOKIE = 'instance_secret';
+/** Holds the assertion that deleted the account. The server keeps no record of a deletion. */
+const DELETION_COOKIE = 'deletion_assertion';
 
 const ROUTE_CONFIG = {
   access: 'public',
@@ -47,11 +51,39 @@ const pageSchema = {
   querystring: languageQuerySchema.extend({
     assertion: z.string().default(''),
     failure: brokerFailureSchema.optional(),
+    result: formResultSchema.optional(),
   }),
 };
 
 function sendPage(reply: FastifyReply, html: string): FastifyReply {
   return reply.type('text/html; charset=utf-8').send(html);
+}
+
+/** Answers every form, so that a reload or the back button does not submit a PIN again. */
+function redirectToConfirmation(
+  reply: FastifyReply,
+  { lang, assertion }: { lang: Language; assertion: string },
+  result: FormResult | null,
+): FastifyReply {
+  const link = formatDeletionLink('confirmation', lang, {
+    assertion,
+    ...(result && { result }),
+  });
+  return reply.redirect(`${link}#${MESSAGE_ID}`, 303);
+}
+
+function formatCookie(
+  { settings }: ServerContext,
+  name: string,
+  value: string,
+): string {
+  return stringifySetCookie(name, value, {
+    path: DELETION_PATHS.guide,
+    maxAge: SIGN_IN_TTL_SECONDS,
+    httpOnly: true,
+    sameSite: 'lax',
+    secure: settings.PUBLIC_URL.startsWith('https:'),
+  });
 }
 
 function sendErrorPage(
@@ -75,7 +107,7 @@ function readProof({
   query: { assertion },
 }: Pick<FastifyRequest, 'headers'> & { query: { assertion: string } }) {
   const cookies = parseCookie(headers.cookie ?? '');
-  return { assertion, instanceSecret: cookies[COOKIE_NAME] ?? '' };
+  return { assertion, instanceSecret: cookies[SECRET_COOKIE] ?? '' };
 }
 
 /** `server` must be an encapsulated instance: the API takes no form bodies, and its errors are JSON. */
@@ -106,13 +138,7 @@ export function registerWebDeletionRoutes(
         broker,
         { language: query.lang, client: 'deletionPage' },
       );
-      const cookie = stringifySetCookie(COOKIE_NAME, instanceSecret, {
-        path: DELETION_PATHS.guide,
-        maxAge: SIGN_IN_TTL_SECONDS,
-        httpOnly: true,
-        sameSite: 'lax',
-        secure: context.settings.PUBLIC_URL.startsWith('https:'),
-      });
+      const cookie = formatCookie(context, SECRET_COOKIE, instanceSecret);
       return reply.header('set-cookie', cookie).redirect(authorizationUrl);
     },
   );
@@ -124,6 +150,10 @@ export function registerWebDeletionRoutes(
       const { query } = request;
       if (query.failure) {
         return sendPage(reply, renderFailurePage(query.lang, query.failure));
+      }
+      const cookies = parseCookie(request.headers.cookie ?? '');
+      if (cookies[DELETION_COOKIE] === query.assertion) {
+        return sendPage(reply, renderDeletedPage(query.lang));
       }
       const account = await getAccount(context, readProof(request));
       return sendPage(reply, renderConfirmationPage(query, account));
@@ -140,12 +170,13 @@ export function registerWebDeletionRoutes(
       const { query, body } = request;
       const account = await getAccount(context, readProof(request));
       const refusal = await submitDeletion(context, account, body);
-      return sendPage(
-        reply,
-        refusal
-          ? renderConfirmationPage(query, account, refusal)
-          : renderDeletedPage(query.lang),
-      );
+      if (!refusal) {
+        reply.header(
+          'set-cookie',
+          formatCookie(context, DELETION_COOKIE, query.assertion),
+        );
+      }
+      return redirectToConfirmation(reply, query, refusal);
     },
   );
 
@@ -162,7 +193,7 @@ export function registerWebDeletionRoutes(
       const { query, body } = request;
       const account = await getAccount(context, readProof(request));
       const result = await submitPinReset(context, account, body);
-      return sendPage(reply, renderConfirmationPage(query, account, result));
+      return redirectToConfirmation(reply, query, result);
     },
   );
 }

@@ -3,10 +3,10 @@ import type { ServerContext } from '../../context';
 import { RequestError } from '../../http/RequestError';
 import { resetPin } from '../../members/setPin';
 import { deleteAccount } from '../deleteAccount';
+import type { FormResult } from './formResult';
 import type { Account } from './getAccount';
-import type { MessageKey } from './texts';
 
-const MESSAGE_BY_ERROR_CODE: Partial<Record<ErrorCode, MessageKey>> = {
+const RESULT_BY_ERROR_CODE: Partial<Record<ErrorCode, FormResult>> = {
   pin_wrong: 'pinWrong',
   pin_locked: 'pinLocked',
   pin_not_set: 'pinNotSet',
@@ -19,7 +19,7 @@ export async function submitDeletion(
   context: ServerContext,
   { memberKey }: Account,
   form: { pin: string },
-): Promise<MessageKey | null> {
+): Promise<FormResult | null> {
   const { data: pin } = pinSchema.safeParse(form.pin);
   if (!pin) {
     return 'pinFormat';
@@ -31,22 +31,22 @@ export async function submitDeletion(
     if (!(error instanceof RequestError)) {
       throw error;
     }
-    return MESSAGE_BY_ERROR_CODE[error.code] ?? 'tryLater';
+    return RESULT_BY_ERROR_CODE[error.code] ?? 'tryLater';
   }
 }
 
 export async function submitPinReset(
   context: ServerContext,
-  account: Account,
+  { memberKey }: Account,
   form: { pin: string; repeatedPin: string },
-): Promise<MessageKey> {
+): Promise<FormResult> {
   const { data: pin } = pinSchema.safeParse(form.pin);
   if (!pin) {
-    return 'pinFormat';
+    return 'newPinFormat';
   }
-  if (form.pin !== form.repeatedPin) {
+  if (pin !== pinSchema.safeParse(form.repeatedPin).data) {
     return 'pinMismatch';
   }
-  await resetPin(context, account.memberKey, pin);
+  await resetPin(context, memberKey, pin);
   return 'pinSaved';
 }

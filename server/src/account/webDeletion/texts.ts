@@ -24,6 +24,7 @@ const en = {
     noAccount:
       'This MitID has no Bavn account. It may already have been deleted.',
     pinFormat: 'A PIN has 4 to 6 digits.',
+    newPinFormat: 'The new PIN needs 4 to 6 digits. Your PIN is unchanged.',
     pinMismatch: 'The two PINs were not the same. Your PIN is unchanged.',
     pinWrong: 'Wrong PIN. Your account is not deleted.',
     pinNotSet: 'You have no PIN yet. Choose one under “Forgot your PIN?”.',
@@ -62,6 +63,8 @@ const da: typeof en = {
     noAccount:
       'Der hører ingen Bavn-konto til dette MitID. Den er måske allerede slettet.',
     pinFormat: 'En pinkode har 4 til 6 cifre.',
+    newPinFormat:
+      'Den nye pinkode skal have 4 til 6 cifre. Din pinkode er uændret.',
     pinMismatch: 'De to pinkoder var ikke ens. Din pinkode er uændret.',
     pinWrong: 'Forkert pinkode. Din konto er ikke slettet.',
     pinNotSet:
