@@ -1,10 +1,8 @@
 import { persistReducer } from 'redux-persist';
 import type { Ports } from '../ports';
 import type { KeyValueStorage } from '../ports/storage';
+import { migrateState, STATE_VERSION } from './migrations';
 import { rootReducer, type RootState } from './rootReducer';
-
-/** Raise it, and add a `migrate` step, when a released slice changes shape. */
-const STATE_VERSION = 1;
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'alarms',
@@ -52,6 +50,7 @@ export function createPersistedReducer(ports: Ports) {
     {
       key: 'bavn',
       version: STATE_VERSION,
+      migrate: migrateState,
       storage,
       whitelist: PERSISTED_SLICES,
       // After the default 5 s timeout, redux-persist overwrites storage with initial state.

@@ -34,7 +34,18 @@ describe('a state stored by version 1 during an alarm', () => {
   beforeEach(() => scenario.restartApp());
 
   test('opens with every slice intact', () => {
-    expect(scenario.getState()).toMatchObject(storedState);
+    expect(scenario.getState()).toMatchObject({
+      ...storedState,
+      _persist: { rehydrated: true },
+    });
+  });
+
+  test('keeps its ended alarm reportable', () => {
+    const [{ id, sender, endedAt }] = storedState.alarms.ended;
+
+    expect(scenario.getState().reportableAlarms).toEqual([
+      { id, sender, occurredAt: endedAt },
+    ]);
   });
 
   test('sends its queued points, newest first', async () => {
