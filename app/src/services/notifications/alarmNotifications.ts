@@ -145,7 +145,16 @@ function listOutdatedTopicIds(
   state: RootState,
 ): string[] {
   const currentPrefixes = listCurrentTopicIdPrefixes(state);
-  return listCurrentTopicIdPrefixes(previousState)
+  // A notice can arrive for an alarm that was never among the active ones.
+  const endedPrefixes = state.alarms.ended
+    .filter(alarm => !previousState.alarms.ended.includes(alarm))
+    .map(({ id }) => getTopicIdPrefix(id));
+  return [
+    ...new Set([
+      ...listCurrentTopicIdPrefixes(previousState),
+      ...endedPrefixes,
+    ]),
+  ]
     .filter(prefix => !currentPrefixes.includes(prefix))
     .flatMap(prefix =>
       previousState.notices.announcedIds.filter(id => id.startsWith(prefix)),
@@ -180,7 +189,7 @@ export function startAlarmNotificationCleanup({
 }: Runtime): Unsubscribe {
   return startListening({
     predicate: (_action, state, previousState) =>
-      state.alarms.activeById !== previousState.alarms.activeById,
+      state.alarms !== previousState.alarms,
     effect(_action, listener) {
       const notificationIds = listOutdatedNotificationIds(
         listener.getOriginalState(),

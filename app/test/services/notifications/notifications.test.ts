@@ -290,6 +290,20 @@ describe('a notification about a running alarm', () => {
     },
   );
 
+  test('is removed at the end of an alarm whose alarm.new was lost', async () => {
+    await scenario.receiveEvent({
+      type: 'alarm.duress',
+      noticeId: NOTICE_ID,
+      alarmId: RECEIVED_ALARM_ID,
+      sender: createReceivedAlarm().sender,
+    });
+    const [{ id }] = getNotifications();
+
+    await scenario.receiveEvent(createEndEvent());
+
+    expect(scenario.spies.cancelNotification).toHaveBeenCalledWith(id);
+  });
+
   test('is removed when its signal is retracted', async () => {
     const id = await receiveNotice(signalEvent, [
       { kind: 'call_112', count: 1, sentAt: createTimestamp() },
