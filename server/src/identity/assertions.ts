@@ -72,15 +72,24 @@ export async function redeemAssertion(
   return { identity, language };
 }
 
-/** Leaves the assertion valid, so that the deletion page can repeat its form after a wrong PIN. */
+/**
+ * Leaves the assertion valid, so that the deletion page can repeat its form after a wrong PIN.
+ * @throws RequestError `assertion_invalid`, or `not_found` if its row is gone, as after the account's deletion.
+ */
 export async function readAssertion(
   context: ServerContext,
   request: AssertionRequest,
 ): Promise<Pick<VerifiedIdentity, 'issuer' | 'pseudonymId'>> {
   const filter = await verifyAssertion(context, request);
-  return context.db
+  const { instanceSecretHash, ...identity } = await context.db
     .selectFrom('assertions')
-    .select(['issuer', 'pseudonymId'])
-    .where(eb => eb.and(filter))
-    .executeTakeFirstOrThrow(createInvalidAssertionError);
+    .select(['issuer', 'pseudonymId', 'instanceSecretHash'])
+    .where('id', '=', filter.id)
+    .executeTakeFirstOrThrow(
+      () => new RequestError('not_found', 'assertion has no row'),
+    );
+  if (!instanceSecretHash.equals(filter.instanceSecretHash)) {
+    throw createInvalidAssertionError();
+  }
+  return identity;
 }

@@ -106,6 +106,16 @@ test('a reload after the deletion confirms it again', async () => {
   expect(await reloadPage()).toContain(deleted.title);
 });
 
+test('the second request of a double click finds no account', async () => {
+  await createAccount();
+  const { submitForm } = await signInOnPage();
+  await submitForm('confirm', { pin: PIN });
+
+  expect(await submitForm('confirm', { pin: PIN })).toContain(
+    messages.noAccount,
+  );
+});
+
 test('a reload shows a refusal without submitting the PIN again', async () => {
   await createAccount();
   const { submitForm, reloadPage } = await signInOnPage();
