@@ -61,6 +61,7 @@ export function createInMemoryPorts(overrides: Partial<Ports> = {}) {
     notifier: {
       show: resolveVoid,
       schedule: resolveVoid,
+      listDisplayedIds: () => Promise.resolve([]),
       cancel: resolveVoid,
       cancelAll: resolveVoid,
       onOpen: notificationTaps.subscribe,

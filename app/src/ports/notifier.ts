@@ -23,6 +23,8 @@ export interface Notifier {
     notification: LocalNotification,
     deviceTimeMs: number,
   ): Promise<void>;
+  /** Includes the pushes that the system displayed while the app was closed. */
+  listDisplayedIds(): Promise<string[]>;
   /** Removes a displayed or scheduled notification. */
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;

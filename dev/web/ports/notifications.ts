@@ -13,6 +13,8 @@ export function createNotifier({
       Promise.resolve(
         notificationCenter.scheduleNotification(notification, atMs),
       ),
+    listDisplayedIds: () =>
+      Promise.resolve(device.getState().notifications.map(({ id }) => id)),
     cancel: id => Promise.resolve(notificationCenter.cancelNotification(id)),
     cancelAll: () =>
       Promise.resolve(

@@ -81,6 +81,10 @@ export function createNotifier(): Notifier {
         });
       }
     },
+    async listDisplayedIds() {
+      const notifications = await notifee.getDisplayedNotifications();
+      return notifications.flatMap(({ id }) => id ?? []);
+    },
     cancel: id => notifee.cancelNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
   };

@@ -145,16 +145,7 @@ function listOutdatedTopicIds(
   state: RootState,
 ): string[] {
   const currentPrefixes = listCurrentTopicIdPrefixes(state);
-  // A notice can arrive for an alarm that was never among the active ones.
-  const endedPrefixes = state.alarms.ended
-    .filter(alarm => !previousState.alarms.ended.includes(alarm))
-    .map(({ id }) => getTopicIdPrefix(id));
-  return [
-    ...new Set([
-      ...listCurrentTopicIdPrefixes(previousState),
-      ...endedPrefixes,
-    ]),
-  ]
+  return listCurrentTopicIdPrefixes(previousState)
     .filter(prefix => !currentPrefixes.includes(prefix))
     .flatMap(prefix =>
       previousState.notices.announcedIds.filter(id => id.startsWith(prefix)),
@@ -189,7 +180,7 @@ export function startAlarmNotificationCleanup({
 }: Runtime): Unsubscribe {
   return startListening({
     predicate: (_action, state, previousState) =>
-      state.alarms !== previousState.alarms,
+      state.alarms.activeById !== previousState.alarms.activeById,
     effect(_action, listener) {
       const notificationIds = listOutdatedNotificationIds(
         listener.getOriginalState(),
@@ -199,5 +190,35 @@ export function startAlarmNotificationCleanup({
         callPort(ports, () => ports.notifier.cancel(notificationId));
       }
     },
+  });
+}
+
+function isAboutEndedAlarm(state: RootState, notificationId: string): boolean {
+  return state.alarms.ended.some(
+    ({ id }) =>
+      notificationId === getNotificationId(id) ||
+      notificationId.startsWith(getTopicIdPrefix(id)),
+  );
+}
+
+/** Queries the system: the store has no record of a push that was displayed while the app was closed. */
+export function startEndedAlarmCleanup({
+  ports,
+  store,
+  startListening,
+}: Runtime): Unsubscribe {
+  async function cancelNotifications(): Promise<void> {
+    const displayedIds = await ports.notifier.listDisplayedIds();
+    await Promise.all(
+      displayedIds
+        .filter(id => isAboutEndedAlarm(store.getState(), id))
+        .map(id => ports.notifier.cancel(id)),
+    );
+  }
+
+  return startListening({
+    predicate: (_action, state, previousState) =>
+      state.alarms.ended !== previousState.alarms.ended,
+    effect: () => callPort(ports, cancelNotifications),
   });
 }

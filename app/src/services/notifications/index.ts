@@ -7,7 +7,10 @@ import {
   sessionReplaced,
 } from '../../store/slices/sosSlice';
 import { combineUnsubscribes } from '../subscriptions';
-import { startAlarmNotificationCleanup } from './alarmNotifications';
+import {
+  startAlarmNotificationCleanup,
+  startEndedAlarmCleanup,
+} from './alarmNotifications';
 import { startAnnouncer } from './announcer';
 import { startPushClient } from './pushClient';
 
@@ -16,6 +19,7 @@ export function startNotificationServices(runtime: Runtime): Unsubscribe {
   return combineUnsubscribes(
     startAnnouncer(runtime),
     startAlarmNotificationCleanup(runtime),
+    startEndedAlarmCleanup(runtime),
     startPushClient(runtime),
     runtime.startListening({
       predicate: (action, state) =>

@@ -290,18 +290,24 @@ describe('a notification about a running alarm', () => {
     },
   );
 
-  test('is removed at the end of an alarm whose alarm.new was lost', async () => {
-    await scenario.receiveEvent({
-      type: 'alarm.duress',
-      noticeId: NOTICE_ID,
-      alarmId: RECEIVED_ALARM_ID,
-      sender: createReceivedAlarm().sender,
-    });
-    const [{ id }] = getNotifications();
+  test('is removed after the end if the system displayed it for a closed app', async () => {
+    const outdatedIds = [
+      `alarm.new/${RECEIVED_ALARM_ID}`,
+      `alarm/${RECEIVED_ALARM_ID}/duress/${NOTICE_ID}`,
+    ];
+    jest
+      .spyOn(scenario.ports.notifier, 'listDisplayedIds')
+      .mockResolvedValue([
+        ...outdatedIds,
+        `alarm.ended/${RECEIVED_ALARM_ID}`,
+        `alarm.new/${createId(101)}`,
+      ]);
 
     await scenario.receiveEvent(createEndEvent());
 
-    expect(scenario.spies.cancelNotification).toHaveBeenCalledWith(id);
+    expect(scenario.spies.cancelNotification.mock.calls.flat()).toEqual(
+      outdatedIds,
+    );
   });
 
   test('is removed when its signal is retracted', async () => {
