@@ -8,6 +8,10 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IsCoveredContext } from '../../hooks/useFocusProps';
+import {
+  RegisterOpenerContext,
+  useFocusReturn,
+} from '../../hooks/useFocusReturn';
 import { ScreenDimmer } from './ScreenDimmer';
 
 export const SetOpenSheetCountContext = createContext<Dispatch<
@@ -21,12 +25,15 @@ export const SetOpenSheetCountContext = createContext<Dispatch<
 export function SheetHost({ children }: { children: ReactNode }) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   const isCovered = openSheetCount > 0;
+  const registerOpener = useFocusReturn(isCovered);
   return (
     <View role="main" style={styles.fill}>
       <SetOpenSheetCountContext value={setOpenSheetCount}>
         <PortalProvider>
           <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
-            <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
+            <RegisterOpenerContext value={registerOpener}>
+              <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
+            </RegisterOpenerContext>
           </View>
         </PortalProvider>
       </SetOpenSheetCountContext>

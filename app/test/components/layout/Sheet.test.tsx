@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@bavn/protocol';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { alarmFetched } from '../../../src/store/actions';
 import { createOwnAlarm } from '../../support/alarmScenario';
 import {
@@ -13,7 +13,7 @@ async function openSignalSheet() {
   const focusView = jest.spyOn(app.ports.screenReader, 'focusView');
   await app.dispatch(alarmFetched(createOwnAlarm()));
   await pressButton('Signal');
-  return { focusView };
+  return { ...app, focusView };
 }
 
 test('a sheet moves the screen reader to its title once', async () => {
@@ -24,6 +24,33 @@ test('a sheet moves the screen reader to its title once', async () => {
   expect(focusView.mock.calls.map(([view]) => view.props.role)).toEqual([
     'heading',
   ]);
+});
+
+test('closing a sheet returns the screen reader to the control that opened it', async () => {
+  const { focusView } = await openSignalSheet();
+  await advanceRenderedTime(SECOND_MS);
+  focusView.mockClear();
+
+  await pressButton('Close');
+  await advanceRenderedTime(5 * SECOND_MS);
+
+  expect(
+    focusView.mock.calls.map(([view]) => view.props.accessibilityLabel),
+  ).toEqual(['Signal']);
+});
+
+test('a sheet that closes under a new screen does not move the screen reader', async () => {
+  const app = await renderSignedIn();
+  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(/^Language/);
+  await advanceRenderedTime(SECOND_MS);
+  const focusView = jest.spyOn(app.ports.screenReader, 'focusView');
+
+  await app.dispatch(alarmFetched(createOwnAlarm()));
+  await advanceRenderedTime(5 * SECOND_MS);
+
+  expect(screen.getByRole('button', { name: 'Cancel with PIN' })).toBeVisible();
+  expect(focusView).not.toHaveBeenCalled();
 });
 
 test('a sheet hides the screen from the screen reader, but not the 112 banner', async () => {
