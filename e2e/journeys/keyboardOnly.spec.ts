@@ -130,7 +130,7 @@ test('positions that reorder the helpers leave the focus where it is', async ({
   await expect(buttons.last()).toBeFocused();
 });
 
-test('Tab reaches only the sheet and the 112 banner until the sheet closes', async ({
+test('a sheet confines the focus to itself and the 112 banner, then returns it', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
@@ -141,6 +141,8 @@ test('Tab reaches only the sheet and the 112 banner until the sheet closes', asy
   expect(await listFocusedRegions(phone, 12)).toEqual(['banner', 'dialog']);
 
   await pressButton(phone, 'Close');
-  await expect(phone.app.getByRole('dialog')).toBeHidden();
+  await expect(
+    phone.app.getByRole('button', { name: /^Language/ }),
+  ).toBeFocused();
   expect(await listFocusedRegions(phone, 12)).toContain('main');
 });

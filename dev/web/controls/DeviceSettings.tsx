@@ -6,14 +6,22 @@ import { Field } from '../Field';
 import { PermissionList } from '../systemUi/PermissionList';
 import { StoreControls } from './StoreControls';
 
+const CHECKBOXES = [
+  ['isScreenReaderEnabled', 'accessibility_new', 'Screen reader'],
+  ['usesRealCamera', 'photo_camera_front', 'This computer’s camera and mic'],
+  ['hasDialer', 'call', 'Dialler'],
+  ['hasMap', 'map', 'Map, from the next launch'],
+  ['isStorageFull', 'sd_card_alert', 'Storage full'],
+] as const;
+
 interface Props {
   device: SimulatedDevice;
   onClose: () => void;
 }
 
 export function DeviceSettings({ device, onClose }: Props) {
-  const { batteryLevel, fontScale, isScreenReaderEnabled, usesRealCamera } =
-    useDeviceState(device);
+  const state = useDeviceState(device);
+  const { batteryLevel, fontScale } = state;
   const batteryPercent = Math.round(batteryLevel * 100);
   return (
     <>
@@ -44,24 +52,17 @@ export function DeviceSettings({ device, onClose }: Props) {
             }
           />
         </Field>
-        <Field icon="accessibility_new" label="Screen reader">
-          <input
-            type="checkbox"
-            checked={isScreenReaderEnabled}
-            onChange={({ target }) =>
-              device.updateState({ isScreenReaderEnabled: target.checked })
-            }
-          />
-        </Field>
-        <Field icon="photo_camera_front" label="This computer’s camera and mic">
-          <input
-            type="checkbox"
-            checked={usesRealCamera}
-            onChange={({ target }) =>
-              device.updateState({ usesRealCamera: target.checked })
-            }
-          />
-        </Field>
+        {CHECKBOXES.map(([key, icon, label]) => (
+          <Field key={key} icon={icon} label={label}>
+            <input
+              type="checkbox"
+              checked={state[key]}
+              onChange={({ target }) =>
+                device.updateState({ [key]: target.checked })
+              }
+            />
+          </Field>
+        ))}
         <StoreControls device={device} />
       </div>
       <div className="button-row">

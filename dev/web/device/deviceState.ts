@@ -42,6 +42,11 @@ export interface DeviceState {
   connectivity: 'online' | 'flightMode' | 'droppingTraffic';
   permissions: PermissionStatuses;
   batteryLevel: number;
+  hasDialer: boolean;
+  /** False: an Android build without a Maps key. Read when the app starts. */
+  hasMap: boolean;
+  /** Writing a file fails. */
+  isStorageFull: boolean;
   locale: string;
   fontScale: number;
   isScreenReaderEnabled: boolean;
@@ -86,6 +91,9 @@ export function createDeviceState(
     connectivity: 'online',
     permissions: createPermissions('granted'),
     batteryLevel: 0.8,
+    hasDialer: true,
+    hasMap: true,
+    isStorageFull: false,
     locale: 'en-DK',
     fontScale: 1,
     isScreenReaderEnabled: false,

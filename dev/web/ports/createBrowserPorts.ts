@@ -8,6 +8,7 @@ import { createMapView } from '../map/createMapView';
 import { createLocationProvider } from './location';
 import { createNetwork } from './network';
 import { createNotifier, createPushChannel } from './notifications';
+import { createScreenReader } from './screenReader';
 import { createSocketTransport } from './socket';
 import { createSpeech } from './speech';
 import { createStorage, createTokenStore } from './storage';
@@ -19,7 +20,7 @@ import {
 
 export function createBrowserPorts(system: OperatingSystem): Ports {
   const { device } = system;
-  const { installationId, locale } = device.getState();
+  const { installationId, locale, hasMap } = device.getState();
   const clock = { now: () => device.getTimeMs() };
   const network = createNetwork(device);
   const storage = createStorage(installationId);
@@ -39,18 +40,10 @@ export function createBrowserPorts(system: OperatingSystem): Ports {
     notifier: createNotifier(system),
     location: createLocationProvider(device),
     permissions: createPermissionsPort(device),
-    MapView: createMapView(network.serverUrl),
+    MapView: hasMap ? createMapView(network.serverUrl) : null,
     speech: createSpeech(device),
     haptics: { vibrate: pattern => device.recordOutput('vibration', pattern) },
-    screenReader: {
-      isEnabled: () => Promise.resolve(device.getState().isScreenReaderEnabled),
-      announce: text => device.recordOutput('announcement', text),
-      focusView(view) {
-        if (view instanceof HTMLElement) {
-          device.recordOutput('announcement', view.textContent);
-        }
-      },
-    },
+    screenReader: createScreenReader(device),
     backgroundService: {
       setTask: backgroundTask =>
         Promise.resolve(device.updateState({ backgroundTask })),

@@ -15,7 +15,10 @@ export function createExternalApps(device: SimulatedDevice): ExternalApps {
     return Promise.resolve();
   }
   return {
-    openDialer: phoneNumber => openExternalApp('dialer', phoneNumber),
+    openDialer: phoneNumber =>
+      device.getState().hasDialer
+        ? openExternalApp('dialer', phoneNumber)
+        : Promise.reject(new Error(`No app handles tel:${phoneNumber}`)),
     openUrl: url => openExternalApp('link', url),
     composeSms: body => openExternalApp('sms', body),
     shareText: text => openExternalApp('share', text),
