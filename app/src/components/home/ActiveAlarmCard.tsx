@@ -1,5 +1,6 @@
 import { getDistanceM, type ReceivedAlarm } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatFacts } from '../../i18n/formatList';
@@ -12,10 +13,17 @@ import { SlotCard, type SlotCardLayout } from './SlotCard';
 
 interface Props extends SlotCardLayout {
   alarm: ReceivedAlarm;
+  /** Announces the title to screen readers if notifications, which otherwise do, are off. */
+  announced?: boolean;
   onPress: () => void;
 }
 
-export function ActiveAlarmCard({ alarm, isNarrow, onPress }: Props) {
+export function ActiveAlarmCard({
+  alarm,
+  announced,
+  isNarrow,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
   const fix = useAppSelector(selectLatestFix);
   const ageMs = useServerTime() - Date.parse(alarm.startedAt);
@@ -32,16 +40,20 @@ export function ActiveAlarmCard({ alarm, isNarrow, onPress }: Props) {
       goingCount > 0 &&
       t('alarm.goingCount', { count: goingCount }),
   );
+  const title = t(
+    alarm.duressAt ? 'duress.warning.title' : 'home.alarmCard.title',
+    { name: formatShortName(t, alarm.sender.displayName) },
+  );
+  const areNotificationsOff = useAppSelector(
+    ({ permissions: { statuses } }) =>
+      statuses !== null && statuses.notifications !== 'granted',
+  );
+  useAnnouncement(announced && areNotificationsOff ? title : null);
   return (
     <SlotCard
       icon="campaign"
       tone={isDeclined ? 'neutral' : 'danger'}
-      title={t(
-        alarm.duressAt ? 'duress.warning.title' : 'home.alarmCard.title',
-        {
-          name: formatShortName(t, alarm.sender.displayName),
-        },
-      )}
+      title={title}
       detail={isDeclined ? t('home.alarmCard.declined') : facts}
       wrappingText="title"
       isNarrow={isNarrow}

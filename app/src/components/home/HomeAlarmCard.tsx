@@ -13,11 +13,12 @@ export type AlarmRouteName = 'AlarmDetail' | 'AlarmHistory';
 
 interface Props extends SlotCardLayout {
   alarmId: string;
+  announced?: boolean;
   onOpen: (routeName: AlarmRouteName, alarmId: string) => void;
 }
 
 /** The card for an id from `selectHomeAlarmIds`. */
-export function HomeAlarmCard({ alarmId, isNarrow, onOpen }: Props) {
+export function HomeAlarmCard({ alarmId, announced, isNarrow, onOpen }: Props) {
   const active = useAppSelector(state => selectReceivedAlarm(state, alarmId));
   const ended = useAppSelector(state => selectEndedAlarm(state, alarmId));
   const ownResult = useAppSelector(selectSosResult);
@@ -32,7 +33,9 @@ export function HomeAlarmCard({ alarmId, isNarrow, onOpen }: Props) {
   }
   const cardProps = { isNarrow, onPress: () => onOpen('AlarmDetail', alarmId) };
   if (active) {
-    return <ActiveAlarmCard alarm={active} {...cardProps} />;
+    return (
+      <ActiveAlarmCard announced={announced} alarm={active} {...cardProps} />
+    );
   }
   return ended && <EndNoticeCard alarm={ended} {...cardProps} />;
 }

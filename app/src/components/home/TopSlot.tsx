@@ -50,6 +50,7 @@ export function TopSlot() {
       <View style={styles.firstCard}>
         <HomeAlarmCard
           alarmId={firstId}
+          announced
           isNarrow={isNarrow || hasOthers}
           onOpen={openAlarm}
         />

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type {
   PermissionGroup,
   PermissionItem,
@@ -33,6 +35,12 @@ export function PermissionRow({ item }: { item: PermissionItem }) {
   const palette = usePalette();
   const title = t(`permissions.titles.${group}`);
   const isRestricted = state === 'limited' || state === 'denied';
+  const [initialState] = useState(state);
+  useAnnouncement(
+    state === initialState || state === 'unrequested'
+      ? null
+      : `${title}: ${t(`permissions.${state}`)}`,
+  );
 
   const renderButton = (label: string, onPress: () => void) => (
     <Button

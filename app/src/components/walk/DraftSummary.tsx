@@ -6,6 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAcceptedContacts } from '../../hooks/useAcceptedContacts';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { WalkDraft } from '../../hooks/useWalkDraft';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatFollowerNames } from '../../i18n/formatFollowerNames';
@@ -45,6 +46,9 @@ export function DraftSummary({ draft, destination }: Props) {
   const isCircleEmpty = followers?.length === 0;
   const warningKey = getWarningKey(draft);
   const { route } = draft;
+  useAnnouncement(
+    t('walk.setup.selected', { place: destination.label ?? t('walk.mapPin') }),
+  );
   return (
     <>
       <View style={styles.headline}>

@@ -7,6 +7,8 @@ import type {
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useSearchPlacesQuery } from '../../api/placesApi';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePorts } from '../../hooks/usePorts';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatFacts } from '../../i18n/formatList';
 import { Callout } from '../common/Callout';
@@ -37,10 +39,14 @@ interface Props {
 
 export function SearchResults({ text, near, showsDistances, onSelect }: Props) {
   const { t } = useTranslation();
+  const hasMap = usePorts().MapView !== null;
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const query = useSearchPlacesQuery({ text: debouncedText, near });
-  const hits = query.data;
-  if (!hits || query.error) {
+  const hits = query.error ? undefined : query.data;
+  useAnnouncement(
+    hits ? t('walk.search.resultCount', { count: hits.length }) : null,
+  );
+  if (!hits) {
     return <QueryStatus query={query} />;
   }
   if (hits.length === 0) {
@@ -49,7 +55,11 @@ export function SearchResults({ text, near, showsDistances, onSelect }: Props) {
         icon="search-off"
         tone="neutral"
         title={t('walk.search.emptyTitle')}
-        message={t('walk.search.emptyMessage')}
+        message={t(
+          hasMap
+            ? 'walk.search.emptyMessage'
+            : 'walk.search.emptyMessageWithoutMap',
+        )}
       />
     );
   }
@@ -67,9 +77,14 @@ export function SearchResults({ text, near, showsDistances, onSelect }: Props) {
           announced
           tone="info"
           icon="info"
-          message={t('walk.search.unknownNumber', {
-            number: unknownHouseNumber,
-          })}
+          message={t(
+            hasMap
+              ? 'walk.search.unknownNumber'
+              : 'walk.search.unknownNumberWithoutMap',
+            {
+              number: unknownHouseNumber,
+            },
+          )}
         />
       ) : null}
       <ListGroup>

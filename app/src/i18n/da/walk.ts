@@ -27,8 +27,13 @@ export const walk: typeof en.walk = {
     clear: 'Ryd destinationen',
     emptyTitle: 'Stedet blev ikke fundet',
     emptyMessage: 'Tjek stavningen, eller ryd søgningen, og tryk på kortet.',
+    emptyMessageWithoutMap: 'Tjek stavningen, eller prøv en vej i nærheden.',
+    resultCount_one: '1 sted fundet',
+    resultCount_other: '{{count}} steder fundet',
     unknownNumber:
       'Nummer {{number}} blev ikke fundet, så vejen vises i stedet. Tryk på kortet for at vælge det præcise sted.',
+    unknownNumberWithoutMap:
+      'Nummer {{number}} blev ikke fundet, så vejen vises i stedet.',
   },
   setup: {
     title: 'Gå hjem',
@@ -40,6 +45,7 @@ export const walk: typeof en.walk = {
     home: 'Hjem',
     saveHome: 'Gem som Hjem',
     forgetHome: 'Fjern som Hjem',
+    selected: 'Destination: {{place}}',
     findingRoute: 'Finder en rute',
     distance: '{{distance}} til fods',
     estimatedDistance: 'Skøn: ca. {{distance}}',
@@ -67,6 +73,7 @@ export const walk: typeof en.walk = {
   },
   active: {
     title: 'Din tur',
+    announcement: 'Din tur er i gang. Du ventes fremme kl.\u00a0{{time}}.',
     remaining: '{{duration}} tilbage',
     late: '{{duration}} over tid',
     progress: 'Så langt er du nået på ruten',

@@ -25,8 +25,13 @@ export const walk = {
     clear: 'Clear the destination',
     emptyTitle: 'No place found',
     emptyMessage: 'Check the spelling, or clear the search and tap the map.',
+    emptyMessageWithoutMap: 'Check the spelling, or try a street nearby.',
+    resultCount_one: '1 place found',
+    resultCount_other: '{{count}} places found',
     unknownNumber:
       'Number {{number}} was not found, so the street is shown. Tap the map for the exact spot.',
+    unknownNumberWithoutMap:
+      'Number {{number}} was not found, so the street is shown.',
   },
   setup: {
     title: 'Walk home',
@@ -38,6 +43,7 @@ export const walk = {
     home: 'Home',
     saveHome: 'Save as Home',
     forgetHome: 'Remove as Home',
+    selected: 'Destination: {{place}}',
     findingRoute: 'Finding a route',
     distance: '{{distance}} on foot',
     estimatedDistance: 'Estimate: about {{distance}}',
@@ -65,6 +71,7 @@ export const walk = {
   },
   active: {
     title: 'Your walk',
+    announcement: 'Your walk is running. You are expected at {{time}}.',
     remaining: '{{duration}} left',
     late: '{{duration}} late',
     progress: 'Progress along the route',

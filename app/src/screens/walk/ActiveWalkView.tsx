@@ -13,8 +13,10 @@ import { RouteProgress } from '../../components/walk/RouteProgress';
 import { SharingStatus } from '../../components/walk/SharingStatus';
 import { WalkCountdown } from '../../components/walk/WalkCountdown';
 import { WalkerMap } from '../../components/walk/WalkerMap';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { HoldSource } from '../../hooks/useSosHold';
+import { formatClockTime } from '../../i18n/formatTime';
 import { raiseAlarm } from '../../services/alarm/sosCommands';
 import { useAppDispatch } from '../../store/hooks';
 import type { WalkSummary } from '../../store/selectors/walkSelectors';
@@ -31,6 +33,11 @@ export function ActiveWalkView({ walk, onHoldChange }: Props) {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactScreen();
   const walkId = walk.id;
+  useAnnouncement(
+    walk.state === 'active'
+      ? t('walk.active.announcement', { time: formatClockTime(t, walk.etaAt) })
+      : null,
+  );
   return (
     <MapSheetScreen
       header={<TitleBar title={t('walk.active.title')} />}

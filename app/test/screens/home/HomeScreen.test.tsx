@@ -71,6 +71,18 @@ describe('the top slot', () => {
     expect(screen.getByRole('button', { name: /900 m north/ })).toBeVisible();
   });
 
+  test.each([
+    ['blocked', [['Ida Skov needs help']]],
+    ['granted', []],
+  ])('with notifications %s, announces %j', async (notifications, expected) => {
+    const app = await renderSignedIn();
+    const statuses = await app.ports.permissions.checkAll();
+    await app.dispatch(permissionsChecked({ ...statuses, notifications }));
+    const announce = jest.spyOn(app.ports.screenReader, 'announce');
+    await app.receiveEvent(createAlarmEvent('Ida Skov', 300));
+    expect(announce.mock.calls).toEqual(expected);
+  });
+
   test('puts an unanswered alarm before a nearer, declined one', async () => {
     const app = await renderSignedIn();
     const response = createResponse('declined');

@@ -122,6 +122,16 @@ describe('Permissions', () => {
     expect(screen.getByText(/collects your location/)).toBeOnTheScreen();
   });
 
+  test('announces the result of a request', async () => {
+    const { device } = await renderPermissions(
+      { camera: 'requestable' },
+      'blocked',
+    );
+    const announce = jest.spyOn(device.ports.screenReader, 'announce');
+    await pressText('Allow');
+    expect(announce.mock.calls).toEqual([['Camera: Off']]);
+  });
+
   test('leads to Home after a denial', async () => {
     await renderPermissions({ location: 'requestable' }, 'requestable');
     await pressText('Continue');
