@@ -7,7 +7,8 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Sheet } from '../layout/Sheet';
-import { UnsentRecordingOffer } from '../recording/UnsentRecordingOffer';
+import { SaveCopyButton } from '../recording/SaveCopyButton';
+import { UnsentRecordingNotice } from '../recording/UnsentRecordingNotice';
 
 export function UnsentRecordingList({
   recordings,
@@ -37,8 +38,14 @@ export function UnsentRecordingList({
         <Sheet
           title={formatTitle(openRecording)}
           onClose={() => setOpenId(null)}
+          footer={
+            <SaveCopyButton
+              source={{ unsentRecording: openRecording }}
+              label={t('recording.unsent.save')}
+            />
+          }
         >
-          <UnsentRecordingOffer localId={openRecording.localId} />
+          <UnsentRecordingNotice recording={openRecording} />
         </Sheet>
       )}
     </Section>

@@ -24,9 +24,13 @@ export function EmergencyBanner() {
       <Touchable
         aria-label={`${message} ${t('common.callEmergency')}`}
         onPress={() => void dispatch(dialEmergencyNumber())}
-        style={styles.row}
+        style={[styles.row, hasDialerFailed && styles.failedRow]}
       >
-        <Text variant="detail" color={brandColors.white} style={styles.message}>
+        <Text
+          variant="detail"
+          color={hasDialerFailed ? brandColors.banner : brandColors.white}
+          style={styles.message}
+        >
           {message}
         </Text>
         <View style={styles.callPill}>
@@ -50,6 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
+  // The tap may have been on a button far from the banner.
+  failedRow: { backgroundColor: brandColors.flame },
   message: { flex: 1 },
   callPill: {
     flexDirection: 'row',

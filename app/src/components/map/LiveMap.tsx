@@ -71,7 +71,7 @@ export function LiveMap({
       <FontScaleLimit region="pinned">
         <MapFallback
           origin={markers.find(isOwnMarker)?.position}
-          target={markers.find(marker => !isOwnMarker(marker))?.position}
+          target={markers.find(marker => !isOwnMarker(marker))}
           emptyMessage={emptyMessage ?? t('map.noPosition')}
           insets={insets}
         />

@@ -23,7 +23,7 @@ export function OpenInMapsButton({ position }: { position: Coordinates }) {
   return (
     <>
       <Button
-        variant="tonal"
+        variant="outlined"
         size="small"
         icon="map"
         label={t('map.openInMaps')}

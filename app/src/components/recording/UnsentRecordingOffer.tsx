@@ -1,19 +1,11 @@
-import { RECORDING_RETENTION_MS } from '@bavn/protocol';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../i18n/formatTime';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnsentRecordings } from '../../store/selectors/recordingSelectors';
-import type { ButtonVariant } from '../common/Button';
-import { Text } from '../common/Text';
 import { SaveCopyButton } from './SaveCopyButton';
-
-interface Props {
-  localId: string;
-  variant?: ButtonVariant;
-}
+import { UnsentRecordingNotice } from './UnsentRecordingNotice';
 
 /** Offers to save the recording of an alarm that was never sent. Renders nothing when there is none. */
-export function UnsentRecordingOffer({ localId, variant }: Props) {
+export function UnsentRecordingOffer({ localId }: { localId: string }) {
   const { t } = useTranslation();
   const unsentRecording = useAppSelector(state =>
     selectUnsentRecordings(state).find(
@@ -23,18 +15,13 @@ export function UnsentRecordingOffer({ localId, variant }: Props) {
   if (!unsentRecording) {
     return null;
   }
-  const deleteAtMs = unsentRecording.startedAtMs + RECORDING_RETENTION_MS;
   return (
     <>
-      <Text>
-        {t('recording.unsent.explanation', {
-          time: formatDate(t, deleteAtMs, 'dateTime'),
-        })}
-      </Text>
+      <UnsentRecordingNotice recording={unsentRecording} />
       <SaveCopyButton
         source={{ unsentRecording }}
         label={t('recording.unsent.save')}
-        variant={variant}
+        variant="tonal"
       />
     </>
   );

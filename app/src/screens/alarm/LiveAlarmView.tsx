@@ -67,12 +67,12 @@ export function LiveAlarmView({ isSending }: { isSending: boolean }) {
         </>
       }
     >
-      <ResponseSummary isCallAdvised={isCallAdvised} />
-      <OwnAlarmSignals />
-      <OfflineCallout message={t('alarm.active.offline')} />
       {wasStopped && (
         <Callout announced message={t('alarm.active.wasStopped')} />
       )}
+      <ResponseSummary isCallAdvised={isCallAdvised} />
+      <OwnAlarmSignals />
+      <OfflineCallout message={t('alarm.active.offline')} />
       <HelperList />
       <SenderLocationCard />
     </MapSheetScreen>

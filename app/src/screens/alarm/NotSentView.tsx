@@ -54,9 +54,7 @@ export function NotSentView() {
           onConfirm={() => dispatch(stopTrying())}
           onClose={() => setIsStopSheetOpen(false)}
         >
-          {localId && (
-            <UnsentRecordingOffer localId={localId} variant="tonal" />
-          )}
+          {localId && <UnsentRecordingOffer localId={localId} />}
         </ConfirmSheet>
       )}
     </Screen>
