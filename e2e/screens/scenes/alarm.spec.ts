@@ -1,4 +1,6 @@
+import { APP_STATE_KEY } from '@bavn/dev/web/device/storageKeys';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@bavn/protocol';
+import { signInAs } from '../../support/signIn';
 import { test } from '../support/fixtures';
 import {
   closeSheet,
@@ -31,6 +33,11 @@ async function raiseAlarmWithHelpers(phone, helpers) {
     await helper.reportPosition(helper.position);
   }
   return alarmId;
+}
+
+async function readAttemptId(phone) {
+  const { sos } = JSON.parse((await phone.getStoredItems())[APP_STATE_KEY]);
+  return JSON.parse(sos).attempt.localId;
 }
 
 test('an alarm that ends by PIN, and its history', async ({
@@ -85,6 +92,26 @@ test('an alarm that ends by PIN, and its history', async ({
 
   await phone.tapButton('Report or block');
   await checkScene(phone, 'safety-report-helper', { action: 'Send report' });
+
+  await goBack(phone);
+  await goBack(phone);
+  await phone.setConnectivity('flightMode');
+  await phone.tapButton(/^Alarm, /);
+  await phone.app.getByText('Skip it').scrollIntoViewIfNeeded();
+  await checkScene(phone, 'history-player-failed', { action: 'Save a copy' });
+
+  await phone.tapButton('Save a copy');
+  await checkScene(phone, 'history-copy-offline', {
+    text: 'Bavn cannot be reached',
+    action: 'Save a copy',
+  });
+
+  await disableTimers(phone, 4 * SECOND_MS);
+  await phone.setConnectivity('droppingTraffic');
+  await phone.tapButton('Save a copy');
+  await checkScene(phone, 'history-copy-progress', {
+    action: 'Cancel the copy',
+  });
 });
 
 test('an alarm that nobody answers', async ({
@@ -123,6 +150,7 @@ test('an alarm that nobody answers', async ({
 });
 
 test('an alarm with 20 helpers', async ({
+  server,
   openPhone,
   createMember,
   checkScene,
@@ -160,6 +188,12 @@ test('an alarm with 20 helpers', async ({
   await phone.tapButton('Forgot PIN?');
   await checkScene(phone, 'pin-forgotten', { action: 'Log on with MitID' });
 
+  await signInAs(phone, 'Mads Krogh');
+  await checkScene(phone, 'pin-forgotten-mismatch', {
+    text: 'does not belong to this account',
+    action: 'Log on with MitID',
+  });
+
   await goBack(phone);
   await Promise.allSettled(
     ['0001', '0002', '0003'].map(pin =>
@@ -193,9 +227,18 @@ test('an alarm with 20 helpers', async ({
     text: 'Safe with Anne',
     action: /^SOS$/,
   });
+
+  await server.context.db.deleteFrom('alarms').execute();
+  await phone.tapButton(/^Your alarm has ended/);
+  await checkScene(phone, 'history-unavailable', {
+    text: 'not in your history',
+    action: 'Done',
+  });
 });
 
 test('an alarm that is not sent', async ({
+  server,
+  browserMonitor,
   openPhone,
   advanceClock,
   checkScene,
@@ -211,7 +254,16 @@ test('an alarm that is not sent', async ({
   await phone.tapButton('Stop trying');
   await checkScene(phone, 'alarm-stop-trying', { action: 'Keep trying' });
 
+  await phone.tapButton('Keep trying');
+  await phone.updateDevice({ hasDialer: false });
+  await phone.tapButton(/^Call 112$/);
+  await checkScene(phone, 'alarm-dialer-failed', {
+    text: 'Dial 112 yourself',
+    action: 'Call 112',
+  });
+
   await phone.closeApp();
+  const attemptId = await readAttemptId(phone);
   await advanceClock(20 * MINUTE_MS);
   await phone.openApp();
   await checkScene(phone, 'alarm-old-attempt', {
@@ -226,6 +278,26 @@ test('an alarm that is not sent', async ({
 
   await phone.tapButton(/^Alarm, /);
   await checkScene(phone, 'history-unsent', { text: 'Save the recording' });
+
+  browserMonitor.allowMessage(/ENOSPC/);
+  await phone.updateDevice({ isStorageFull: true });
+  await phone.tapButton('Save the recording');
+  await checkScene(phone, 'history-copy-failed', {
+    text: 'The copy could not be made',
+    action: 'Save the recording',
+  });
+
+  // Stands for a request that reached the server, but whose response was lost.
+  await phone.member.request('POST', '/alarms', {
+    id: attemptId,
+    sentAt: server.context.clock.now().toISOString(),
+    location: null,
+  });
+  await phone.updateDevice({ isStorageFull: false, connectivity: 'online' });
+  await checkScene(phone, 'alarm-sent-before-stop', {
+    text: 'The alarm got through',
+    action,
+  });
 });
 
 test('requests without an answer', async ({ openPhone, checkScene }) => {

@@ -1,5 +1,9 @@
 import { createPermissions } from '@bavn/dev/web/device/deviceState';
 import { SECOND_MS } from '@bavn/protocol';
+import {
+  reinstateMember,
+  suspendMember,
+} from '@bavn/server/src/safety/suspensions';
 import { addCircleContact } from '../../support/circle';
 import { test } from '../support/fixtures';
 import {
@@ -12,7 +16,8 @@ import {
 
 const action = /^SOS$/;
 
-test('Home', async ({ openPhone, createMember, checkScene }) => {
+test('Home', async ({ server, openPhone, createMember, checkScene }) => {
+  const { db, clock } = server.context;
   const phone = await openPhone();
   for (const name of ['Karen Lund', 'Ida Skov']) {
     await addCircleContact(phone.member, await createMember({ name }));
@@ -23,7 +28,32 @@ test('Home', async ({ openPhone, createMember, checkScene }) => {
   await checkScene(phone, 'safety-ready', { text: 'In order' });
 
   await goBack(phone);
+  await phone.updateDevice({ hasDialer: false });
+  await phone.tapButton('Call 112');
+  await checkScene(phone, 'home-dialer-failed', {
+    text: 'Dial 112 yourself',
+    action,
+  });
+
   // In rising order of severity, since Home shows the most serious issue.
+  await phone.sendAppToBackground();
+  await phone.member.request('PATCH', '/me', { alertRadiusKm: null });
+  await phone.openApp();
+  await checkScene(phone, 'home-radius-off', {
+    text: 'Nearby alarms are off',
+    action,
+  });
+
+  await phone.tapButton(/^Turn on/);
+  await phone.sendAppToBackground();
+  await suspendMember(db, phone.member.id, clock.now());
+  await phone.openApp();
+  await checkScene(phone, 'home-suspended', {
+    text: 'No alarms from strangers',
+    action,
+  });
+
+  await reinstateMember(db, phone.member.id);
   for (const [permission, name, text] of [
     ['unrestrictedBattery', 'home-battery', 'Battery use is restricted'],
     ['backgroundLocation', 'home-foreground-only', 'Only while Bavn is open'],

@@ -1,9 +1,20 @@
 import { createPermissions } from '@bavn/dev/web/device/deviceState';
+import { SERVER_TIME_HEADER, STATUS_BY_ERROR_CODE } from '@bavn/protocol';
 import { signInAs } from '../../support/signIn';
 import { test } from '../support/fixtures';
 import { submitPin } from '../support/sceneSteps';
 
-test('joining', async ({ openFreshPhone, checkScene }) => {
+function stubSignInError({ page }, code) {
+  return page.route('**/sign-in', route =>
+    route.fulfill({
+      status: STATUS_BY_ERROR_CODE[code],
+      headers: { [SERVER_TIME_HEADER]: new Date().toISOString() },
+      json: { error: { code, message: code } },
+    }),
+  );
+}
+
+test('joining', async ({ openFreshPhone, browserMonitor, checkScene }) => {
   const phone = await openFreshPhone();
   await checkScene(phone, 'join-welcome', { action: 'Log on with MitID' });
 
@@ -12,6 +23,33 @@ test('joining', async ({ openFreshPhone, checkScene }) => {
     text: 'MitID could not verify you',
     action: 'Log on with MitID',
   });
+
+  await signInAs(phone, 'Cancel');
+  await checkScene(phone, 'join-cancelled', {
+    text: 'You left MitID',
+    action: 'Log on with MitID',
+  });
+
+  await phone.setConnectivity('flightMode');
+  await phone.tapButton('Log on with MitID');
+  await checkScene(phone, 'join-offline', {
+    text: 'Check your connection',
+    action: 'Log on with MitID',
+  });
+
+  // These responses are stubbed: their real causes are timeouts and server faults.
+  await phone.setConnectivity('online');
+  browserMonitor.allowMessage(/status of 50[03]/);
+  for (const [code, name, text] of [
+    ['broker_unreachable', 'join-unreachable', 'MitID did not answer'],
+    ['assertion_invalid', 'join-expired', 'That took too long'],
+    ['internal', 'join-failed', 'Logging on did not work'],
+  ]) {
+    await stubSignInError(phone, code);
+    await phone.tapButton('Log on with MitID');
+    await checkScene(phone, name, { text, action: 'Log on with MitID' });
+  }
+  await phone.page.unrouteAll();
 
   await signInAs(phone, 'New member');
   await phone.typePin('2580');

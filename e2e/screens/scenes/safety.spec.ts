@@ -69,6 +69,12 @@ test('safety settings', async ({ openPhone, checkScene }) => {
   await checkScene(phone, 'safety-duress-saved', { action: 'Done' });
 
   await phone.tapButton('Done');
+  await phone.tapButton('Duress PIN');
+  await submitPin(phone, REGULAR_PIN, 'Continue');
+  await phone.tapButton('Use no duress PIN');
+  await checkScene(phone, 'safety-duress-removed', { action: 'Done' });
+
+  await phone.tapButton('Done');
   await phone.tapButton('Discreet mode');
   await phone.app.getByRole('switch').click();
   await checkScene(phone, 'safety-discreet', { text: 'Five short' });

@@ -72,8 +72,21 @@ test('walking home', async ({
   await openTab(phone, 'History');
   await checkScene(phone, 'history-walk', { action: /^Walk, / });
 
-  await phone.moveTo(createPosition(20_000, 0));
   await openTab(phone, 'Home');
+  const { lat, lng } = (await startWalk(phone.member)).destination;
+  await phone.app.getByText(/^Position sent/).waitFor();
+  await advanceClock(2 * MINUTE_MS);
+  await phone.moveTo({ lat, lng });
+  // Arrival takes two positions, which the phone would send 15 s apart.
+  await phone.member.reportPosition({ lat, lng });
+  await phone.member.reportPosition({ lat, lng });
+  await checkScene(phone, 'walk-arrived', {
+    text: 'You have arrived',
+    action: 'Done',
+  });
+
+  await phone.moveTo(createPosition(20_000, 0));
+  await phone.tapButton('Done');
   await phone.tapButton(/Walk home/);
   await phone.app.getByRole('searchbox').fill('bavnebrogade 14');
   await phone.tapButton(/^Bavnebrogade 14B/);
