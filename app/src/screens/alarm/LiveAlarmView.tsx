@@ -67,10 +67,10 @@ export function LiveAlarmView({ isSending }: { isSending: boolean }) {
         </>
       }
     >
+      <ResponseSummary isCallAdvised={isCallAdvised} />
       {wasStopped && (
         <Callout announced message={t('alarm.active.wasStopped')} />
       )}
-      <ResponseSummary isCallAdvised={isCallAdvised} />
       <OwnAlarmSignals />
       <OfflineCallout message={t('alarm.active.offline')} />
       <HelperList />
