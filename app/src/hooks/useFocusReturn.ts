@@ -34,9 +34,11 @@ export function useFocusReturn(isCovered: boolean) {
     if (!hasSheetClosed) {
       return;
     }
+    const getOpener = getOpenerRef.current;
     const timer = setTimeout(() => {
-      const opener = getOpenerRef.current?.();
-      if (opener) {
+      const opener = getOpener?.();
+      const hasNewerPress = getOpenerRef.current !== getOpener;
+      if (opener && !hasNewerPress) {
         screenReader.focusView(opener);
       }
     }, FOCUS_DELAY_MS);

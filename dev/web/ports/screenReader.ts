@@ -9,10 +9,11 @@ export function createScreenReader(device: SimulatedDevice): ScreenReader {
       if (!(view instanceof HTMLElement)) {
         return;
       }
-      device.recordOutput('announcement', view.ariaLabel ?? view.textContent);
-      // The keyboard focus stands in for the screen reader's, unless the member has moved it.
-      if (document.activeElement === document.body) {
-        const element: HTMLElement = view;
+      const element: HTMLElement = view;
+      // A control shows the screen reader's focus as keyboard focus. A text is read out.
+      if (element.tabIndex < 0) {
+        device.recordOutput('announcement', element.textContent);
+      } else if (document.activeElement === document.body) {
         element.focus({ preventScroll: true });
       }
     },

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@bavn/protocol';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { alarmFetched } from '../../../src/store/actions';
 import { createOwnAlarm } from '../../support/alarmScenario';
 import {
@@ -13,7 +13,7 @@ async function openSignalSheet() {
   const focusView = jest.spyOn(app.ports.screenReader, 'focusView');
   await app.dispatch(alarmFetched(createOwnAlarm()));
   await pressButton('Signal');
-  return { ...app, focusView };
+  return { focusView };
 }
 
 test('a sheet moves the screen reader to its title once', async () => {
@@ -37,6 +37,18 @@ test('closing a sheet returns the screen reader to the control that opened it', 
   expect(
     focusView.mock.calls.map(([view]) => view.props.accessibilityLabel),
   ).toEqual(['Signal']);
+});
+
+test('a press just after a sheet closes cancels the return of the focus', async () => {
+  const { focusView } = await openSignalSheet();
+  await advanceRenderedTime(SECOND_MS);
+  focusView.mockClear();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Mute spoken prompts' }));
+  await advanceRenderedTime(5 * SECOND_MS);
+
+  expect(focusView).not.toHaveBeenCalled();
 });
 
 test('a sheet that closes under a new screen does not move the screen reader', async () => {
