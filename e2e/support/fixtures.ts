@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -23,6 +24,8 @@ export { DISTRICT_CENTER } from '@bavn/dev/web/device/deviceState';
 export { expect } from '@playwright/test';
 
 interface Fixtures {
+  /** Only a development build logs React's warnings. A production build renders faster. */
+  buildMode: 'development' | 'production';
   /** Fails the test on a console error or warning, page error or outside request. */
   browserMonitor: BrowserMonitor;
   /** A dev server, database and clock that belong to this test alone. */
@@ -44,6 +47,8 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  buildMode: 'development',
+
   browserMonitor: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
     async ({}, use) => {
@@ -59,13 +64,12 @@ export const test = base.extend<Fixtures>({
     await use(context);
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
-  server: async ({}, use) => {
+  server: async ({ buildMode }, use) => {
     const { E2E_TEMPLATE_URL, E2E_BUILD_DIRECTORY } = process.env;
     const databaseUrl = await createTemporaryDatabase(E2E_TEMPLATE_URL);
     const server = await startTemporaryDevServer(
       databaseUrl,
-      sirv(E2E_BUILD_DIRECTORY),
+      sirv(join(E2E_BUILD_DIRECTORY!, buildMode)),
     );
     await use(server);
     await server.stop();

@@ -14,16 +14,23 @@ import { build, mergeConfig } from 'vite';
 import { findChromium } from './chromium';
 import { startTemporaryDevServer } from '@bavn/dev/test/support/temporaryDevServer';
 
-async function buildSimulator(outDir: string): Promise<void> {
-  // React logs its warnings, which fail a test, only in a development build.
-  process.env.NODE_ENV = 'development';
-  await build(
-    mergeConfig(viteConfig, {
-      mode: 'development',
-      logLevel: 'error',
-      build: { outDir, minify: false, reportCompressedSize: false },
-    }),
-  );
+/** Builds each mode into a subdirectory. The builds are sequential, since Vite reads `NODE_ENV`. */
+async function buildSimulator(buildDirectory: string): Promise<void> {
+  for (const mode of ['production', 'development']) {
+    process.env.NODE_ENV = mode;
+    await build(
+      mergeConfig(viteConfig, {
+        mode,
+        logLevel: 'error',
+        define: { __DEV__: String(mode === 'development') },
+        build: {
+          outDir: join(buildDirectory, mode),
+          minify: false,
+          reportCompressedSize: false,
+        },
+      }),
+    );
+  }
 }
 
 /** A first start migrates and loads the map. Each server seeds its own members. */

@@ -48,6 +48,9 @@ async function waitForContent({ app }: Phone, { text, action }: SceneContent) {
 export const test = base.extend<SceneOptions & Fixtures>({
   savesScreenshots: [false, { option: true }],
 
+  buildMode: ({ savesScreenshots }, use) =>
+    use(savesScreenshots ? 'development' : 'production'),
+
   checkScene: async ({ savesScreenshots }, use) => {
     const variants = savesScreenshots ? SCREENSHOT_VARIANTS : TEST_VARIANTS;
     const problems: string[] = [];
