@@ -1,17 +1,15 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
-import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createHttpClient } from './support/httpClient';
 import { createChunkClient, createRecordingAlarm } from './support/recordings';
 import { connectSocket } from './support/socketClient';
 import { startTestServer } from './support/testServer';
 
 const seedServer = await startTestServer();
-
-beforeAll(() => void execFileSync('npm', ['run', '--silent', 'build']));
 
 /** Runs the built server, as `npm start` does. */
 function spawnServer(overrides = {}) {

@@ -1,6 +1,5 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { exportSafety } from '../../src/safety/exportSafety';
@@ -37,12 +36,9 @@ async function createSuspensionScenario() {
 }
 
 function runOperatorCommand(...commandArguments: string[]) {
-  const entryPath = fileURLToPath(
-    new URL('../../src/operator.ts', import.meta.url),
-  );
   return promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', entryPath, ...commandArguments],
+    ['server/dist/operator.js', ...commandArguments],
     {
       env: { DATABASE_URL: settings.DATABASE_URL },
     },
