@@ -1,14 +1,11 @@
 import { MINUTE_MS } from '@bavn/protocol';
 import { beforeEach, expect, test } from 'vitest';
+import { authorizeAtBroker } from '../../../dev/broker/authorizeAtBroker';
 import { TEXTS } from '../../src/account/webDeletion/texts';
 import { raiseAlarm } from '../support/alarms';
 import { PIN } from '../support/alarmScenario';
 import { DURESS_PIN, setDuressPin } from '../support/duress';
-import {
-  authorizeAtBroker,
-  signIn,
-  startServerWithBroker,
-} from '../support/signIn';
+import { signIn, startServerWithBroker } from '../support/signIn';
 
 const { messages, deleted } = TEXTS.en;
 

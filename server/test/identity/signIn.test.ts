@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@bavn/protocol';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { authorizeAtBroker } from '../../../dev/broker/authorizeAtBroker';
 import { TEST_CPR_NUMBER } from '../../../dev/broker/testIdentities';
 import { raiseAlarm } from '../support/alarms';
 import { dumpDatabase } from '../support/dumpDatabase';
 import { createMember } from '../support/members';
 import {
-  authorizeAtBroker,
   openCallback,
   signIn,
   startServerWithBroker,
