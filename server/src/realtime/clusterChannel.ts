@@ -18,6 +18,8 @@ interface ChannelOptions<Message> {
 
 /** Ordered, best-effort broadcast to the other servers, by LISTEN/NOTIFY on one connection. */
 export class ClusterChannel<Message> {
+  /** Whether a message from another server has arrived. A server that has sent none may exist. */
+  hasKnownPeer = false;
   private client: pg.Client | null = null;
   private readonly outbox: Message[] = [];
   private hasUnsentMessages = false;
@@ -91,6 +93,7 @@ export class ClusterChannel<Message> {
     client.on('notification', ({ payload = '' }) => {
       try {
         const messages = decoder.decode(payload) as Message[];
+        this.hasKnownPeer ||= messages.length > 0;
         messages.forEach(message => this.options.onMessage(message));
       } catch (error) {
         this.discardClient(client, error);

@@ -105,9 +105,14 @@ export class Hub {
   }
 
   private broadcastMessage(message: HubMessage): void {
-    // The other servers go first, so that all servers write to their sockets in parallel.
-    this.channel.send(message);
-    this.handleMessage(message);
+    if (this.channel.hasKnownPeer) {
+      // The other servers go first, so that all servers write to their sockets in parallel.
+      this.channel.send(message);
+      this.handleMessage(message);
+    } else {
+      this.handleMessage(message);
+      this.channel.send(message);
+    }
   }
 
   private handleMessage(message: HubMessage): void {

@@ -11,7 +11,8 @@ const LOW_PRIORITY_TYPES: ServerFrame['type'][] = [
   'location.updated',
   'alarm.updated',
 ];
-const LOW_PRIORITY_SLICE_SIZE = 100;
+/** The members whose sockets are looked up together. The first write waits for one slice only. */
+const SLICE_SIZE = 64;
 
 export interface Connection {
   id: string;
@@ -83,9 +84,9 @@ export class LocalSockets {
   send(memberKeys: readonly number[], frame: ServerFrame): void {
     const frameBytes = encodeFrame(frame);
     if (LOW_PRIORITY_TYPES.includes(frame.type)) {
-      this.sendInSlices(memberKeys, frameBytes);
+      this.sendGradually(memberKeys, frameBytes);
     } else {
-      this.sendToMembers(memberKeys, frameBytes);
+      this.sendAtOnce(memberKeys, frameBytes);
     }
   }
 
@@ -105,10 +106,7 @@ export class LocalSockets {
     }
   }
 
-  private sendToMembers(
-    memberKeys: readonly number[],
-    frameBytes: Buffer,
-  ): void {
+  private sendSlice(memberKeys: readonly number[], frameBytes: Buffer): void {
     const connections: Connection[] = [];
     for (const memberKey of memberKeys) {
       connections.push(...(this.connectionsByMemberKey.get(memberKey) ?? []));
@@ -116,18 +114,21 @@ export class LocalSockets {
     writeFrame(connections, frameBytes);
   }
 
+  private sendAtOnce(memberKeys: readonly number[], frameBytes: Buffer): void {
+    for (let start = 0; start < memberKeys.length; start += SLICE_SIZE) {
+      this.sendSlice(memberKeys.slice(start, start + SLICE_SIZE), frameBytes);
+    }
+  }
+
   /** Yields to the event loop between slices, so that a new alarm does not wait for the rest. */
-  private sendInSlices(
+  private sendGradually(
     memberKeys: readonly number[],
     frameBytes: Buffer,
   ): void {
-    this.sendToMembers(
-      memberKeys.slice(0, LOW_PRIORITY_SLICE_SIZE),
-      frameBytes,
-    );
-    const remainingKeys = memberKeys.slice(LOW_PRIORITY_SLICE_SIZE);
+    this.sendSlice(memberKeys.slice(0, SLICE_SIZE), frameBytes);
+    const remainingKeys = memberKeys.slice(SLICE_SIZE);
     if (remainingKeys.length > 0) {
-      setImmediate(() => this.sendInSlices(remainingKeys, frameBytes));
+      setImmediate(() => this.sendGradually(remainingKeys, frameBytes));
     }
   }
 }
