@@ -1,10 +1,13 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
+import { offsetCoordinates } from '@bavn/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { COPENHAGEN } from './support/alarms';
 import { createHttpClient } from './support/httpClient';
+import { createMember } from './support/members';
 import { createChunkClient, createRecordingAlarm } from './support/recordings';
 import { connectSocket } from './support/socketClient';
 import { startTestServer } from './support/testServer';
@@ -72,6 +75,28 @@ test('finishes an upload after SIGTERM, and then exits with 0', async () => {
 
   expect((await upload).status).toBe(200);
   expect(await exitCode).toBe(0);
+});
+
+test('the routing thread requires no ES module, which could abort a shutdown', () => {
+  const { status } = spawnSync(process.execPath, [
+    '--no-experimental-require-module',
+    '--eval',
+    "require('./server/dist/routingWorker.cjs')",
+  ]);
+
+  expect(status).toBe(0);
+});
+
+test('plans a route in the routing thread', async () => {
+  const { url } = await spawnServer().waitForUrls();
+  const { token } = await createMember(seedServer);
+
+  const response = await createHttpClient(url, token).post('/routes', {
+    from: COPENHAGEN,
+    to: offsetCoordinates(COPENHAGEN, { northM: 500 }),
+  });
+
+  expect(response.status).toBe(200);
 });
 
 test.each([

@@ -18,7 +18,7 @@ export function createRouter({
   minRoutingThreadCount = 1,
 }: ServerContext) {
   const threadPool = new Piscina<WalkingRouteRequest, WalkingRoute | null>({
-    filename: new URL('./routingWorker.js', import.meta.url).href,
+    filename: new URL('./routingWorker.cjs', import.meta.url).href,
     workerData: settings.DATABASE_URL,
     minThreads: minRoutingThreadCount,
     maxThreads: MAX_THREAD_COUNT,
