@@ -1,8 +1,11 @@
 // Node 20 cannot start a worker thread from a TypeScript file. In the built
 // server, routingWorker.cjs is the compiled routingTask.ts (see build.ts).
-const { register } = require('tsx/esm/api');
-
-register();
+async function loadRoutingTask() {
+  const { register } = await import('tsx/esm/api');
+  register();
+  const { default: runRoutingTask } = await import('./routingTask.ts');
+  return runRoutingTask;
+}
 
 // Piscina awaits an exported promise.
-module.exports = import('./routingTask.ts').then(task => task.default);
+module.exports = loadRoutingTask();
