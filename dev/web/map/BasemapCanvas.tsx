@@ -1,4 +1,4 @@
-import type { Map as LeafletMap } from 'leaflet';
+import type { Map as MapInstance } from 'leaflet';
 import { useEffect, useRef } from 'react';
 import { drawBasemap } from './drawBasemap';
 import type { MapColors } from './mapStyle';
@@ -8,7 +8,7 @@ import type { Shape } from './projectBasemap';
 const REDRAW_EVENTS = 'move resize layeradd';
 
 interface Props {
-  map: LeafletMap;
+  map: MapInstance;
   shapes: Shape[];
   colors: MapColors;
 }

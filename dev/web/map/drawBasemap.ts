@@ -1,7 +1,7 @@
 import {
   bounds,
   type LatLng,
-  type Map as LeafletMap,
+  type Map as MapInstance,
   Marker,
   type Point,
   Polyline,
@@ -16,7 +16,7 @@ import {
 
 const MIN_BUILDING_ZOOM = 13.5;
 
-function getOverlayPaths(map: LeafletMap): Point[][] {
+function getOverlayPaths(map: MapInstance): Point[][] {
   const paths: LatLng[][] = [];
   map.eachLayer(layer => {
     if (layer instanceof Marker) {
@@ -33,7 +33,7 @@ function getOverlayPaths(map: LeafletMap): Point[][] {
 /** Draws the part of `shapes` that is in the viewport of `map`. */
 export function drawBasemap(
   canvas: HTMLCanvasElement,
-  map: LeafletMap,
+  map: MapInstance,
   shapes: Shape[],
   colors: MapColors,
 ): void {

@@ -1,5 +1,5 @@
 import type { MapLine, MapMarker } from '@bavn/app/src/ports/map';
-import { divIcon, type Map as LeafletMap, marker, polyline } from 'leaflet';
+import { divIcon, type Map as MapInstance, marker, polyline } from 'leaflet';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
@@ -7,7 +7,7 @@ export function MarkerOverlay({
   map,
   position,
   view,
-}: MapMarker & { map: LeafletMap }) {
+}: MapMarker & { map: MapInstance }) {
   const [container] = useState(() => document.createElement('div'));
   const [layer] = useState(() =>
     marker(position, {
@@ -33,7 +33,7 @@ export function LineOverlay({
   path,
   color,
   isDotted,
-}: MapLine & { map: LeafletMap }) {
+}: MapLine & { map: MapInstance }) {
   useEffect(() => {
     const layer = polyline(path, {
       color,
