@@ -228,7 +228,11 @@ test('an alarm with 20 helpers', async ({
     action: /^SOS$/,
   });
 
-  await server.context.db.deleteFrom('alarms').execute();
+  // Deleting the row would fail the upload of the last chunk, which may be in progress.
+  await server.context.db
+    .updateTable('alarms')
+    .set({ isUnlisted: true })
+    .execute();
   await phone.tapButton(/^Your alarm has ended/);
   await checkScene(phone, 'history-unavailable', {
     text: 'not in your history',
