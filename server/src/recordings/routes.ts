@@ -37,9 +37,12 @@ function handleUploadError(
     handleError(error, request, reply);
     return;
   }
-  if (!request.socket.destroyed) {
-    request.log.error({ err: error }, 'chunk upload failed');
+  // A client that disconnects is not a failure of the server, so nothing is logged.
+  if (request.socket.destroyed) {
+    reply.status(STATUS_BY_ERROR_CODE.unavailable).send();
+    return;
   }
+  request.log.error({ err: error }, 'chunk upload failed');
   handleError(
     new RequestError('unavailable', 'The chunk was not stored'),
     request,

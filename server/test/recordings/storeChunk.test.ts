@@ -147,6 +147,20 @@ test('an aborted upload leaves no file', async () => {
   await expect.poll(client.listFilePaths).toEqual([]);
 });
 
+test('an aborted upload logs no warning', async () => {
+  const client = await createRecordingAlarm(server);
+  const upload = beginUpload(client, 100_000);
+  upload.write(randomBytes(50_000));
+  await expect.poll(client.listFilePaths).toHaveLength(1);
+  server.logLines.splice(0);
+
+  upload.destroy();
+  await expect.poll(client.listFilePaths).toEqual([]);
+  await client.putChunk(1);
+
+  expect(server.logLines.join()).not.toMatch(/"level":[45]0/);
+});
+
 test('an exhausted quota refuses a new chunk but not a replay', async () => {
   const { putChunk, alarm } = await createRecordingAlarm(server);
   await Promise.all([1, 2, 3, 4].map(seq => putChunk(seq, 'bytes')));
