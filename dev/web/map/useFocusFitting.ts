@@ -1,5 +1,5 @@
 import type { MapViewProps } from '@bavn/app/src/ports/map';
-import { latLngBounds, type Map as LeafletMap } from 'leaflet';
+import { latLngBounds, type Map as MapInstance } from 'leaflet';
 import { useEffect, useRef } from 'react';
 
 const MAX_FIT_ZOOM = 16;
@@ -8,7 +8,7 @@ const MARGIN_PX = 40;
 
 /** Fits the viewport to `focusPoints`, except between a pan or zoom and the next change of `focusKey`. */
 export function useFocusFitting(
-  map: LeafletMap | null,
+  map: MapInstance | null,
   { focusPoints, focusKey, insets }: MapViewProps,
 ): void {
   const overriddenFocusKey = useRef<string | null>(null);

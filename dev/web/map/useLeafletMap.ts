@@ -1,15 +1,15 @@
-import { Map as LeafletMap } from 'leaflet';
+import { Map as MapInstance } from 'leaflet';
 import { type RefObject, useEffect, useState } from 'react';
 import { DISTRICT_CENTER } from '../device/deviceState';
 
 /** Creates a map that follows the size of its container. `null` during the first render. */
 export function useLeafletMap(
   containerRef: RefObject<HTMLElement | null>,
-): LeafletMap | null {
-  const [mountedMap, setMountedMap] = useState<LeafletMap | null>(null);
+): MapInstance | null {
+  const [mountedMap, setMountedMap] = useState<MapInstance | null>(null);
   useEffect(() => {
     const container = containerRef.current!;
-    const map = new LeafletMap(container, {
+    const map = new MapInstance(container, {
       center: DISTRICT_CENTER,
       zoom: 15,
       minZoom: 5,
